@@ -1,0 +1,20 @@
+/** Size limits of the core API. Text limits count characters as people do. */
+export const LIMITS = {
+  jsonBodyBytes: 256 * 1024,
+  displayName: 60,
+  schoolName: 120,
+  passwordMin: 8,
+  passwordMax: 200,
+  courseTitle: 80,
+  courseDescription: 2000,
+  meetingPointLabel: 120,
+  groupName: 40,
+  groupsPerCourse: 100,
+  membersPerCourse: 1000,
+  linksPerParent: 20,
+  fixesPerUpload: 200,
+  helpNote: 500,
+  announcement: 500,
+  classListRows: 500,
+  pageSize: 100,
+} as const;
