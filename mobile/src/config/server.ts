@@ -1,0 +1,3 @@
+/** A school's own build can carry its address. Otherwise Sign-in asks for it. */
+export const DEFAULT_SERVER_URL: string = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+export const CAN_CHOOSE_SERVER: boolean = true;

@@ -1,0 +1,5 @@
+import type { CourseTab, ScreenRoute } from '../types';
+
+export const feedRoutes: ScreenRoute[] = [];
+
+export const feedTabs: CourseTab[] = [];

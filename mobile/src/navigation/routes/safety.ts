@@ -1,0 +1,5 @@
+import type { CourseTab, ScreenRoute } from '../types';
+
+export const safetyRoutes: ScreenRoute[] = [];
+
+export const safetyTabs: CourseTab[] = [];

@@ -1,0 +1,15 @@
+import * as SecureStore from 'expo-secure-store';
+
+// The default class is unreadable on a locked iPhone, which is where tracking runs.
+const OPTIONS: SecureStore.SecureStoreOptions = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const readSecret = (key: string): Promise<string | null> =>
+  SecureStore.getItemAsync(key, OPTIONS);
+
+export const writeSecret = (key: string, value: string): Promise<void> =>
+  SecureStore.setItemAsync(key, value, OPTIONS);
+
+export const deleteSecret = (key: string): Promise<void> =>
+  SecureStore.deleteItemAsync(key, OPTIONS);
