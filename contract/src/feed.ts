@@ -49,15 +49,11 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-const uploadUrl = z.string('Add a photo or a video').max(2000);
-
 export const newPostSchema = z.object({
   id: id.optional(),
   type: z.enum(['photo', 'video'], 'A post is a photo or a video'),
   /** What `POST /media` returned for your own upload. */
-  mediaUrl: uploadUrl,
-  /** For a video, an uploaded picture to show in its place. Without one, a plain cover is used. */
-  posterUrl: uploadUrl.nullish(),
+  mediaUrl: z.string('Add a photo or a video').max(2000),
   caption: optionalText('Caption', FEED_LIMITS.caption).default(''),
   lat: latitude.nullish(),
   lng: longitude.nullish(),
