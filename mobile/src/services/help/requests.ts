@@ -1,0 +1,59 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { call } from '@/services/api/client';
+import { queryClient } from '@/services/api/queryClient';
+import { helpApi, isUnresolved, type HelpRequest } from '@outdoor/contract/help';
+
+const KEY = ['help-requests'] as const;
+
+export const knownRequests = (): HelpRequest[] => queryClient.getQueryData(KEY) ?? [];
+
+/** Replies and events can cross, so the higher revision wins. Closed ones stay for that reason. */
+const merge = (known: HelpRequest[], arrived: HelpRequest[]): HelpRequest[] => {
+  const byId = new Map(known.map(request => [request.id, request]));
+  for (const request of arrived) {
+    if (request.revision >= (byId.get(request.id)?.revision ?? -Infinity)) {
+      byId.set(request.id, request);
+    }
+  }
+  return [...byId.values()];
+};
+
+/** A request missing from a full list is closed, unless we heard of it after asking for the list. */
+const withFullList = (list: HelpRequest[], knownWhenAsked: HelpRequest[]): HelpRequest[] => {
+  const closed = knownWhenAsked.filter(
+    request => isUnresolved(request) && !list.some(({ id }) => id === request.id)
+  );
+  const kept = knownRequests().filter(
+    request => !closed.some(({ id }) => id === request.id) || !isUnresolved(request)
+  );
+  return merge(kept, list);
+};
+
+/** The requests that this user may see, in all their courses. */
+export const helpRequestsQuery = queryOptions({
+  queryKey: KEY,
+  queryFn: async () => {
+    const knownWhenAsked = knownRequests();
+    return withFullList((await call(helpApi.unresolved, {})).items, knownWhenAsked);
+  },
+  meta: { persist: true },
+});
+
+// The background task fills this query before any screen has asked for it.
+queryClient.setQueryDefaults(KEY, { meta: helpRequestsQuery.meta });
+
+export const noteRequest = (request: HelpRequest): void =>
+  void queryClient.setQueryData(KEY, merge(knownRequests(), [request]));
+
+/** Call this before asking for a course's unresolved requests, and its result with the answer. */
+export const expectRequestsOf = (courseId: string): ((list: HelpRequest[]) => void) => {
+  const knownWhenAsked = knownRequests().filter(request => request.courseId === courseId);
+  return list => void queryClient.setQueryData(KEY, withFullList(list, knownWhenAsked));
+};
+
+export const forgetRequestsOf = (courseId: string): void =>
+  void queryClient.setQueryData(
+    KEY,
+    knownRequests().filter(request => request.courseId !== courseId)
+  );

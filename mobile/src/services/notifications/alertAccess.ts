@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import { openSystemSettings } from '@/services/location/device';
+import { logger } from '@/utils/logger';
+
+import { askForAlerts, readAlertAccess } from './device';
+import type { AlertAccess } from './types';
+
+/** `access` is null until it has been read. */
+export const useAlertStore = create<{ access: AlertAccess | null }>(() => ({ access: null }));
+
+export const refreshAlertAccess = async (): Promise<AlertAccess> => {
+  const access = await readAlertAccess().catch((error: unknown): AlertAccess => {
+    logger.warn('The notification permission is unreadable', error);
+    return { allowed: false, canAsk: false };
+  });
+  const known = useAlertStore.getState().access;
+  if (known?.allowed !== access.allowed || known.canAsk !== access.canAsk) {
+    useAlertStore.setState({ access });
+  }
+  return access;
+};
+
+/** Asks for notifications, or opens Settings once they were refused. Explain why first. */
+export const improveAlertAccess = async (): Promise<AlertAccess> => {
+  await ((await refreshAlertAccess()).canAsk ? askForAlerts() : openSystemSettings());
+  return refreshAlertAccess();
+};
