@@ -1,0 +1,20 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const root = path.dirname(require.resolve('./package.json'));
+
+const config = withNativeWind(getDefaultConfig(root), {
+  input: path.join(root, 'global.css'),
+  configPath: path.join(root, 'tailwind.config.js'),
+  // The default of 14 would make every class smaller on phones than in browsers.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
+
+// NativeWind writes this file after Metro has listed its inputs, which fails a first web export.
+fs.appendFileSync(path.resolve(config.transformer.cssInterop_outputDirectory, 'web.css'), '');
+
+module.exports = config;

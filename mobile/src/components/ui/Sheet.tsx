@@ -1,0 +1,73 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useId, useLayoutEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { setSheet, useOverlayStore } from '@/store/overlayStore';
+import { HELP_CLEARANCE } from '@/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** True also outside any screen, where `useIsFocused` would throw. */
+const useIsInFront = (): boolean => {
+  const navigation = use(NavigationContext);
+  return useSyncExternalStore(
+    changed => {
+      const stops = [
+        navigation?.addListener('focus', changed),
+        navigation?.addListener('blur', changed),
+      ];
+      return () => stops.forEach(stop => stop?.());
+    },
+    () => navigation?.isFocused() ?? true
+  );
+};
+
+/**
+ * A bottom sheet, drawn by `OverlayHost`. It is no native modal, because that would cover the help
+ * button and the teacher's alarm. Its children see the app's contexts, not their screen's.
+ */
+export const Sheet = ({ visible, title, onClose, children }: SheetProps) => {
+  const id = useId();
+  const shown = useIsInFront() && visible;
+  const { bottom } = useSafeAreaInsets();
+  const clearance = useOverlayStore(state => (state.helpButtonShown ? HELP_CLEARANCE : 16));
+
+  useLayoutEffect(() => {
+    if (!shown) return;
+    setSheet(
+      id,
+      <Scrim onDismiss={onClose} className="justify-end">
+        <View
+          role="dialog"
+          aria-label={title}
+          className="max-h-[90%] w-full max-w-content rounded-t-3xl bg-card"
+        >
+          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+            <Text variant="heading" role="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-4 px-4 pt-1" style={{ paddingBottom: bottom + clearance }}>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </Scrim>
+    );
+  });
+  useLayoutEffect(() => (shown ? () => setSheet(id, null) : undefined), [id, shown]);
+
+  return null;
+};

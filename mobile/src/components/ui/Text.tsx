@@ -1,0 +1,66 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+const VARIANTS = {
+  display: 'text-[28px] leading-[34px]',
+  title: 'text-[22px] leading-[28px]',
+  heading: 'text-[18px] leading-[24px]',
+  body: 'text-[16px] leading-[22px]',
+  small: 'text-[14px] leading-[20px]',
+  caption: 'text-[12px] leading-[16px]',
+  overline: 'text-[12px] uppercase leading-[16px] tracking-[0.6px]',
+};
+const HEADINGS = ['display', 'title', 'heading', 'overline'];
+
+const COLORS = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  brand: 'text-brand',
+  danger: 'text-danger',
+  success: 'text-success',
+  warning: 'text-warning',
+  white: 'text-white',
+};
+export type TextColor = keyof typeof COLORS;
+
+interface TextProps extends Pick<
+  NativeTextProps,
+  | 'numberOfLines'
+  | 'selectable'
+  | 'role'
+  | 'aria-label'
+  | 'aria-live'
+  | 'testID'
+  | 'style'
+  | 'maxFontSizeMultiplier'
+> {
+  children: ReactNode;
+  variant?: keyof typeof VARIANTS;
+  color?: TextColor;
+  /** Headings are bold already. */
+  bold?: boolean;
+  /** For layout and alignment. Size, weight and colour come from the props above. */
+  className?: string;
+}
+
+export const Text = ({ variant = 'body', color = 'ink', ...props }: TextProps) => (
+  <NativeText
+    className={clsx(
+      VARIANTS[variant],
+      COLORS[color],
+      (props.bold ?? HEADINGS.includes(variant)) ? 'font-strong' : 'font-regular',
+      props.className
+    )}
+    style={props.style}
+    numberOfLines={props.numberOfLines}
+    selectable={props.selectable}
+    maxFontSizeMultiplier={props.maxFontSizeMultiplier}
+    role={props.role}
+    aria-label={props['aria-label']}
+    aria-live={props['aria-live']}
+    testID={props.testID}
+  >
+    {props.children}
+  </NativeText>
+);

@@ -1,0 +1,26 @@
+export { confirm, toast } from '@/store/overlayStore';
+
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { Choice, type ChoiceOption } from './Choice';
+export { EmptyState } from './EmptyState';
+export { Field } from './Field';
+export { FormField } from './FormField';
+export { Gradient } from './Gradient';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { Pill } from './Pill';
+export { ProgressBar } from './ProgressBar';
+export { Screen } from './Screen';
+export { Section } from './Section';
+export { SettingsGroup } from './SettingsGroup';
+export { SettingsRow } from './SettingsRow';
+export { Sheet } from './Sheet';
+export { Skeleton, SkeletonCards } from './Skeleton';
+export { SwitchRow } from './SwitchRow';
+export { Text } from './Text';
+export { TextField } from './TextField';
+export type { Tone } from './tones';
