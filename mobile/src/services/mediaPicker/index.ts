@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { getPendingResultAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { currentUser } from '@/store/sessionStore';
+import { logger } from '@/utils/logger';
+
+import { openSystemPicker, resultOf } from './systemPicker';
+import type { PickPermission, PickRequest, PickResult } from './types';
+
+export type * from './types';
+
+/** The note is written for one account, so that nobody gets a photo that another took. */
+const noteKey = (): string => `picker:${currentUser()?.id}`;
+
+let isPicking = false;
+
+/** The album needs none: the system's own picker hands over just what was chosen. */
+const missingPermission = async ({ source, kind }: PickRequest): Promise<PickPermission | null> => {
+  if (source === 'album') return null;
+  if (!(await requestCameraPermissionsAsync()).granted) return 'camera';
+  // Android's camera app records under its own permission. iOS would record silence.
+  const needsMicrophone = kind === 'video' && Platform.OS === 'ios';
+  if (needsMicrophone && !(await requestRecordingPermissionsAsync()).granted) return 'microphone';
+  return null;
+};
+
+const warn = (error: unknown): null => {
+  logger.warn('The picker could not keep track of its work', error);
+  return null;
+};
+
+/** Opens the camera or the album. Every outcome is a result: it never rejects. */
+export const pickMedia = async (request: PickRequest): Promise<PickResult> => {
+  if (isPicking) return { status: 'cancelled' };
+  isPicking = true;
+  const key = noteKey();
+  try {
+    const permission = await missingPermission(request).catch(warn);
+    if (permission) return { status: 'denied', permission };
+    await AsyncStorage.setItem(key, request.purpose).catch(warn);
+    return await openSystemPicker(request);
+  } finally {
+    await AsyncStorage.removeItem(key).catch(warn);
+    isPicking = false;
+  }
+};
+
+/** What the picker was open for when the system ended the app, if it did. */
+export const interruptedPurpose = async (): Promise<string | null> =>
+  isPicking ? null : AsyncStorage.getItem(noteKey()).catch(warn);
+
+/** The outcome of an interrupted pick, once. Null when there was none for this purpose. */
+export const recoverPick = async (purpose: string): Promise<PickResult | null> => {
+  if ((await interruptedPurpose()) !== purpose) return null;
+  await AsyncStorage.removeItem(noteKey()).catch(warn);
+  const pending = await getPendingResultAsync().catch(warn);
+  return pending && 'assets' in pending
+    ? resultOf(pending)
+    : { status: 'failed', message: 'The app was closed before it got your picture. Try again.' };
+};
