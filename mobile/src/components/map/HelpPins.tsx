@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { Icon, Text } from '@/components/ui';
+import type { Point } from '@outdoor/contract/geo';
+import type { HelpRequest } from '@outdoor/contract/help';
+
+import { huddle } from './huddles';
+import { MapPin } from './MapPin';
+
+const WIDTH = 190;
+const STACK_STEP = 48;
+const POLE = 24;
+
+export type PlacedRequest = HelpRequest & Point;
+
+export const hasPlace = (request: HelpRequest): request is PlacedRequest =>
+  request.lat !== null && request.lng !== null;
+
+interface HelpPinsProps {
+  requests: PlacedRequest[];
+  zoom: number;
+  onPress: (request: HelpRequest) => void;
+}
+
+/** Red signs above all else. Each stays over its own spot; those that would overlap are stacked. */
+export const HelpPins = ({ requests, zoom, onPress }: HelpPinsProps) =>
+  huddle(requests, request => request, zoom, WIDTH).flatMap(({ items }) =>
+    [...items]
+      .sort((a, b) => a.lat - b.lat)
+      .map((request, floor) => {
+        const status = request.status === 'open' ? 'Needs help' : 'Help is coming';
+        return (
+          <MapPin
+            key={request.id}
+            at={request}
+            label={`${status}: ${request.displayName}`}
+            anchor="bottom"
+            drop={7}
+            level={3 + items.length - floor}
+            onPress={() => onPress(request)}
+          >
+            <View className="items-center">
+              <View
+                className="min-h-11 flex-row items-center gap-1.5 rounded-full border-2 border-white bg-danger-fill pl-2 pr-3.5"
+                style={{ maxWidth: WIDTH }}
+              >
+                <Icon
+                  name={request.status === 'open' ? 'alert-circle' : 'walk'}
+                  size={24}
+                  color="white"
+                />
+                <View className="shrink">
+                  <Text variant="caption" color="white" bold numberOfLines={1}>
+                    {request.displayName}
+                  </Text>
+                  <Text variant="caption" color="white" numberOfLines={1}>
+                    {status}
+                  </Text>
+                </View>
+              </View>
+              <View className="w-0.5 bg-danger" style={{ height: POLE + floor * STACK_STEP }} />
+              <View className="h-3.5 w-3.5 rounded-full border-2 border-white bg-danger-fill" />
+            </View>
+          </MapPin>
+        );
+      })
+  );

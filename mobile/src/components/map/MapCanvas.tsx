@@ -1,0 +1,96 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, EmptyState, IconButton } from '@/components/ui';
+import { useMapTiles, type MapTiles } from '@/hooks/useMapTiles';
+import { useColors } from '@/theme/useColors';
+import type { Point } from '@outdoor/contract/geo';
+
+import { MapLegend } from './MapLegend';
+import { baseStyle, shapeLayers } from './mapStyle';
+import { MapSurface } from './MapSurface';
+import { gridLines, type Shape, type Shapes } from './shapes';
+import { useCamera, type Frame } from './useCamera';
+import type { Size, Viewpoint } from './viewport';
+
+const CONTROL = 'border border-line bg-card';
+
+export interface MapCanvasProps {
+  frame: Frame;
+  shapes: Shape[];
+  /** The pins, for the view that the map has come to rest in. */
+  renderPins: (view: Viewpoint, size: Size) => ReactNode;
+  onPress: (point: Point, view: Viewpoint) => void;
+  /** How much of the map is covered by cards at its top and its bottom. */
+  covered?: { top: number; bottom: number };
+  embedded?: boolean;
+}
+
+export const MapCanvas = ({ size, map }: { size: Size; map: MapCanvasProps }) => {
+  const { frame, shapes, covered = { top: 0, bottom: 0 }, embedded = false } = map;
+  const colors = useColors();
+  const control = useCamera(frame, size, { ...covered, left: 0, right: 0 });
+  const { view } = control;
+  const [failed, setFailed] = useState(false);
+
+  const offered = useMapTiles().tiles;
+  const [rejected, setRejected] = useState<MapTiles | null>(null);
+  const tiles = offered === rejected ? null : offered;
+  const style = useMemo(() => baseStyle(tiles?.style ?? null, colors), [tiles, colors]);
+  const layers = useMemo(() => shapeLayers(colors), [colors]);
+  const drawn = useMemo(
+    (): Shapes => ({ type: 'FeatureCollection', features: [...gridLines(view, size), ...shapes] }),
+    [view, size, shapes]
+  );
+
+  if (failed) {
+    return (
+      <View className="flex-1 justify-center">
+        <EmptyState
+          title="The map cannot be drawn"
+          message="It needs a connection the first time, and a browser with WebGL switched on."
+        >
+          <Button title="Try again" variant="outline" onPress={() => setFailed(false)} />
+        </EmptyState>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <MapSurface
+        style={style}
+        layers={layers}
+        shapes={drawn}
+        camera={control.camera}
+        embedded={embedded}
+        onRest={control.rest}
+        onSteer={control.steer}
+        onPress={point => map.onPress(point, view)}
+        onStyleError={() => setRejected(offered)}
+        onFail={() => setFailed(true)}
+      >
+        {map.renderPins(view, size)}
+      </MapSurface>
+      <MapLegend view={view} tiles={tiles} bottom={covered.bottom} />
+      <View
+        className="absolute right-3 gap-2"
+        style={{ top: covered.top + 10, pointerEvents: 'box-none' }}
+      >
+        <View className={`rounded-full ${CONTROL}`}>
+          <IconButton icon="add" label="Zoom in" onPress={() => control.zoomBy(1)} />
+          <IconButton icon="remove" label="Zoom out" onPress={() => control.zoomBy(-1)} />
+        </View>
+        {control.steered && frame.points.length > 0 && (
+          <IconButton
+            icon="scan"
+            label="Fit the map"
+            color="brand"
+            className={CONTROL}
+            onPress={control.follow}
+          />
+        )}
+      </View>
+    </>
+  );
+};
