@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { userSchema } from './accounts';
-import { endpoint } from './endpoint';
+import { endpoint, serverEvent } from './endpoint';
 import { id } from './fields';
 
 export const MEGABYTE = 1024 * 1024;
@@ -76,4 +76,9 @@ export const avatarApi = {
     path: '/courses/:id/members/:userId/avatar',
     summary: "As a teacher, remove a pupil's picture",
   }),
+};
+
+export const avatarEvents = {
+  /** Someone who shares a course with you has a new picture, or none. */
+  update: serverEvent('avatar.update', z.object({ userId: id, avatarUrl: z.string().nullable() })),
 };

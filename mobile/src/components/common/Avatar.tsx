@@ -1,14 +1,17 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { Image, type ImageSource } from 'expo-image';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { serverUrlOf } from '@/store/sessionStore';
 import { initialsOf } from '@/utils/formatName';
+import { mediaSource } from '@/utils/mediaSource';
 import { GROUP_COLORS } from '@outdoor/contract/courses';
+import { AVATAR_SIZES, smallAvatarUrl } from '@outdoor/contract/media';
 
 interface AvatarProps {
   name: string;
   avatarUrl?: string | null;
+  /** A picture on this device, shown in place of the server's. */
+  localUri?: string | null;
   size?: number;
   /** A colour from data, such as the person's group's. */
   ringColor?: string;
@@ -19,8 +22,14 @@ const colorOf = (name: string): string | undefined => {
   return GROUP_COLORS[hash % GROUP_COLORS.length];
 };
 
+/** The small square still looks sharp when stretched this far, and is a tenth of the download. */
+const SMALL_UP_TO_PIXELS = AVATAR_SIZES.small * 1.4;
+
+const sourceFor = (avatarUrl: string, size: number): ImageSource =>
+  mediaSource(size * PixelRatio.get() > SMALL_UP_TO_PIXELS ? avatarUrl : smallAvatarUrl(avatarUrl));
+
 /** The initials lie under the photo, so they show while it loads and if it cannot. */
-export const Avatar = ({ name, avatarUrl, size = 40, ringColor }: AvatarProps) => (
+export const Avatar = ({ name, avatarUrl, localUri, size = 40, ringColor }: AvatarProps) => (
   <View
     aria-hidden
     className="rounded-full"
@@ -31,7 +40,7 @@ export const Avatar = ({ name, avatarUrl, size = 40, ringColor }: AvatarProps) =
   >
     <View
       className="flex-1 items-center justify-center overflow-hidden rounded-full"
-      style={{ backgroundColor: colorOf(name) }}
+      style={{ backgroundColor: ringColor ?? colorOf(name) }}
     >
       <Text
         color="white"
@@ -41,8 +50,14 @@ export const Avatar = ({ name, avatarUrl, size = 40, ringColor }: AvatarProps) =
       >
         {initialsOf(name)}
       </Text>
-      {!!avatarUrl && (
-        <Image source={{ uri: serverUrlOf(avatarUrl) }} style={StyleSheet.absoluteFill} />
+      {!!(localUri ?? avatarUrl) && (
+        <Image
+          source={localUri ?? sourceFor(avatarUrl ?? '', size)}
+          // A list reuses its rows, and must never show one child's face under another's name.
+          recyclingKey={name}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   </View>

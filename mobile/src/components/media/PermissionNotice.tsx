@@ -10,22 +10,22 @@ const NAMES: Record<PickPermission, string> = {
   album: 'Photo album',
 };
 
+const WHERE = IS_PHONE ? 'in Settings' : 'with the icon beside the address bar';
+
 interface PermissionNoticeProps {
   permission: PickPermission;
   /** Opens the album, for a screen that has no button for it beside this notice. */
   onUseOther?: () => void;
+  /** For where the album is no way round, as in a live stream. */
+  noAlbum?: boolean;
 }
 
-export const PermissionNotice = ({ permission, onUseOther }: PermissionNoticeProps) => (
+export const PermissionNotice = ({ permission, onUseOther, noAlbum }: PermissionNoticeProps) => (
   <View className="gap-2">
     <Banner
       tone="warning"
       title={`${NAMES[permission]} access is off`}
-      message={
-        IS_PHONE
-          ? 'Allow it in Settings and try again, or choose from the album.'
-          : 'Allow it with the icon beside the address bar and try again, or choose from the album.'
-      }
+      message={`Allow it ${WHERE} and try again${noAlbum ? '' : ', or choose from the album'}.`}
       action={IS_PHONE ? { title: 'Open Settings', onPress: openSystemSettings } : undefined}
     />
     {onUseOther && (

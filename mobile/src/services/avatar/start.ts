@@ -1,1 +1,35 @@
-export const startAvatar = (): void => {};
+import { Image } from 'expo-image';
+
+import { navigationRef } from '@/navigation/navigationRef';
+import { interruptedPurpose } from '@/services/mediaPicker';
+import { onServerEvent } from '@/services/socket/events';
+import { whileSignedIn } from '@/store/sessionStore';
+import { logger } from '@/utils/logger';
+import { avatarEvents } from '@outdoor/contract/media';
+
+import { replaceCachedAvatar } from './cachedAvatars';
+import { AVATAR_PURPOSES } from './purposes';
+// Defines the queue's kind, so that a picture left from before a restart is sent.
+import './pending';
+
+/** Android may end the app while the camera is open. Account picks the photo up from there. */
+const resumeInterruptedPick = async (): Promise<void> => {
+  const purpose = await interruptedPurpose();
+  if (purpose && Object.values(AVATAR_PURPOSES).includes(purpose)) {
+    navigationRef.navigate('Account');
+  }
+};
+
+/** The next person to use this phone must not find children's faces in its cache. */
+const forgetPictures = (): void =>
+  void Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]).catch(error =>
+    logger.warn('Cached pictures not erased', error)
+  );
+
+export const startAvatar = (): void => {
+  onServerEvent(avatarEvents.update, ({ userId, avatarUrl }) =>
+    replaceCachedAvatar(userId, avatarUrl)
+  );
+  navigationRef.addListener('ready', () => void resumeInterruptedPick());
+  whileSignedIn(() => forgetPictures);
+};

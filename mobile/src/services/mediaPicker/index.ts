@@ -14,8 +14,6 @@ export type * from './types';
 /** The note is written for one account, so that nobody gets a photo that another took. */
 const noteKey = (): string => `picker:${currentUser()?.id}`;
 
-let isPicking = false;
-
 /** The album needs none: the system's own picker hands over just what was chosen. */
 const missingPermission = async ({ source, kind }: PickRequest): Promise<PickPermission | null> => {
   if (source === 'album') return null;
@@ -33,8 +31,6 @@ const warn = (error: unknown): null => {
 
 /** Opens the camera or the album. Every outcome is a result: it never rejects. */
 export const pickMedia = async (request: PickRequest): Promise<PickResult> => {
-  if (isPicking) return { status: 'cancelled' };
-  isPicking = true;
   const key = noteKey();
   try {
     const permission = await missingPermission(request).catch(warn);
@@ -43,13 +39,12 @@ export const pickMedia = async (request: PickRequest): Promise<PickResult> => {
     return await openSystemPicker(request);
   } finally {
     await AsyncStorage.removeItem(key).catch(warn);
-    isPicking = false;
   }
 };
 
-/** What the picker was open for when the system ended the app, if it did. */
-export const interruptedPurpose = async (): Promise<string | null> =>
-  isPicking ? null : AsyncStorage.getItem(noteKey()).catch(warn);
+/** What the picker was open for when the system ended the app, if it did. Ask at launch. */
+export const interruptedPurpose = (): Promise<string | null> =>
+  AsyncStorage.getItem(noteKey()).catch(warn);
 
 /** The outcome of an interrupted pick, once. Null when there was none for this purpose. */
 export const recoverPick = async (purpose: string): Promise<PickResult | null> => {

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+
+import { FormError } from '@/components/common/FormError';
+import { Button, FormField, Screen } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { call } from '@/services/api/client';
+import { toast } from '@/store/overlayStore';
+import { accountsApi, passwordChangeSchema } from '@outdoor/contract/accounts';
+import { LIMITS } from '@outdoor/contract/limits';
+
+export const ChangePasswordScreen = () => {
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const release = useLeaveGuard(form.formState.isDirty);
+  const { submit, busy } = useSubmit(form, async body => {
+    await call(accountsApi.changePassword, { body });
+    toast('Password changed');
+    release();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen>
+      <FormField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        kind="password"
+        icon="lock-closed-outline"
+        onSubmit={() => form.setFocus('newPassword')}
+      />
+      <FormField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        kind="newPassword"
+        icon="key-outline"
+        hint={`At least ${LIMITS.passwordMin} characters. Your other devices will be signed out.`}
+        onSubmit={submit}
+      />
+      <FormError control={form.control} />
+      <Button title="Change password" busy={busy} onPress={submit} />
+    </Screen>
+  );
+};
