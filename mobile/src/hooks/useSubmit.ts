@@ -2,30 +2,36 @@ import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react
 
 import { ApiError, messageOf } from '@/services/api/errors';
 
-interface Submission {
-  /** Resolves once the form has been sent, or shows why it was not. */
-  submit: () => Promise<void>;
+interface Submission<Result> {
+  /** Gives what `send` gave, or nothing when the form shows why it was not sent. */
+  submit: () => Promise<Result | undefined>;
   busy: boolean;
 }
 
 /** Sends a valid form. The server's refusal shows at the field that it names, or in `FormError`. */
-export const useSubmit = <Values extends FieldValues, Parsed>(
+export const useSubmit = <Values extends FieldValues, Parsed, Result>(
   form: UseFormReturn<Values, unknown, Parsed>,
-  send: (values: Parsed) => Promise<unknown>
-): Submission => {
+  send: (values: Parsed) => Promise<Result>
+): Submission<Result> => {
   const busy = form.formState.isSubmitting;
-  const validateAndSend = form.handleSubmit(async values => {
-    try {
-      await send(values);
-    } catch (error) {
-      const field = error instanceof ApiError ? error.field : undefined;
-      const problem = { message: messageOf(error) };
-      if (field && typeof get(form.getValues(), field) === 'string') {
-        form.setError(field as FieldPath<Values>, problem, { shouldFocus: true });
-      } else {
-        form.setError('root', problem);
-      }
+
+  const show = (error: unknown): undefined => {
+    const field = error instanceof ApiError ? error.field : undefined;
+    const problem = { message: messageOf(error) };
+    if (field && typeof get(form.getValues(), field) === 'string') {
+      form.setError(field as FieldPath<Values>, problem, { shouldFocus: true });
+    } else {
+      form.setError('root', problem);
     }
-  });
-  return { busy, submit: async () => (busy ? undefined : validateAndSend()) };
+  };
+
+  const submit = async (): Promise<Result | undefined> => {
+    if (busy) return undefined;
+    let result: Result | undefined;
+    await form.handleSubmit(async values => {
+      result = await send(values).catch(show);
+    })();
+    return result;
+  };
+  return { busy, submit };
 };

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Button, EmptyState, SkeletonCards } from '@/components/ui';
 import { isNoAccess, isRefusal, messageOf } from '@/services/api/errors';
 
+import { NoAccess } from './NoAccess';
+
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
   children: (data: Data) => ReactNode;
@@ -15,16 +17,7 @@ interface QueryStateProps<Data> {
 /** Shows a query's data, also while offline, but never once the server has refused it. */
 export const QueryState = <Data,>({ query, children, skeleton, inline }: QueryStateProps<Data>) => {
   const { data, error } = query;
-  if (isNoAccess(error)) {
-    return (
-      <EmptyState
-        icon="lock-closed-outline"
-        tone="neutral"
-        title="No access"
-        message="If you should be able to see this, ask the teacher."
-      />
-    );
-  }
+  if (isNoAccess(error)) return <NoAccess />;
   if (isRefusal(error)) {
     return (
       <EmptyState

@@ -1,0 +1,64 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
+
+import { FormError } from '@/components/common/FormError';
+import { Button, Card, Pill, Screen, Text, toast } from '@/components/ui';
+import { useCourseForm } from '@/hooks/useCourseForm';
+import type { Course } from '@outdoor/contract/courses';
+
+import { CourseFields } from './CourseFields';
+import { JoinCodePanel } from './JoinCodePanel';
+import { STATUSES } from './labels';
+import { OutingButton } from './OutingButton';
+import { PupilAssignment } from './PupilAssignment';
+
+/** With no course, it makes one and goes on as that course's editor. */
+export const CourseEditor = ({ course }: { course?: Course }) => {
+  const navigation = useNavigation();
+  const { control, unsaved, busy, save, release } = useCourseForm(course);
+
+  const onSave = async (): Promise<void> => {
+    const saved = await save();
+    if (!saved) return;
+    toast('Course saved');
+    if (!course) navigation.dispatch(CommonActions.setParams({ courseId: saved.id }));
+  };
+  const openMap = (courseId: string): void => {
+    release();
+    navigation.dispatch(StackActions.popTo('CourseDetail', { courseId, screen: 'Map' }));
+  };
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: course ? 'Edit course' : 'New course',
+      headerRight: () => (
+        <Button title="Save" size="small" className="mr-2 min-w-20" busy={busy} onPress={onSave} />
+      ),
+    });
+  });
+
+  return (
+    <Screen>
+      <FormError control={control} />
+      {course && (
+        <Card className="gap-3">
+          <View className="flex-row items-center gap-2">
+            <Text variant="heading" className="flex-1">
+              {course.title}
+            </Text>
+            <Pill label={STATUSES[course.status].label} tone={STATUSES[course.status].tone} />
+          </View>
+          {course.status !== 'ended' && <JoinCodePanel course={course} />}
+          <OutingButton
+            course={course}
+            beforeStart={unsaved ? save : undefined}
+            onStarted={() => openMap(course.id)}
+          />
+        </Card>
+      )}
+      <CourseFields control={control} />
+      {course && <PupilAssignment course={course} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { FormError } from '@/components/common/FormError';
+import { Banner, Button, confirm, FormField, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { importClassList, previewClassList } from '@/services/courses/members';
+import { readTextFile } from '@/services/documents/files';
+import { pickDocument } from '@/services/documents/pick';
+import { formatCount } from '@/utils/format';
+import { LIMITS } from '@outdoor/contract/limits';
+import {
+  CLASS_LIST_MAX_CHARACTERS,
+  classListSchema,
+  type ClassListPreview,
+  type Credentials,
+} from '@outdoor/contract/school-accounts';
+
+import { ClassListReview } from './ClassListReview';
+
+// Windows and some Android file providers give a CSV file the type of Excel.
+const FILE_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/vnd.ms-excel',
+];
+const MAX_FILE_BYTES = 3 * CLASS_LIST_MAX_CHARACTERS;
+
+interface ClassListImportProps {
+  courseId: string;
+  onCreated: (accounts: Credentials[]) => void;
+}
+
+export const ClassListImport = ({ courseId, onCreated }: ClassListImportProps) => {
+  const form = useForm({ resolver: zodResolver(classListSchema), defaultValues: { text: '' } });
+  const typed = useWatch({ control: form.control, name: 'text' });
+  const [checked, setChecked] = useState<ClassListPreview & { text: string }>();
+  // Accounts are only ever made from the text that was previewed.
+  const preview = checked?.text === typed ? checked : undefined;
+  const newCount = preview?.pupils.filter(pupil => !pupil.alreadyInCourse).length ?? 0;
+  useLeaveGuard(typed.trim() !== '' && (!preview || newCount > 0));
+
+  const { submit, busy } = useSubmit(form, async ({ text }) => {
+    if (preview && newCount > 0) onCreated(await importClassList(courseId, text));
+    else setChecked({ ...(await previewClassList(courseId, text)), text });
+  });
+
+  const choose = useAction(async () => {
+    const file = await pickDocument(FILE_TYPES);
+    if (!file) return;
+    if ((file.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+      return form.setError('text', { message: `${file.name} is too large for a class list` });
+    }
+    const question = { title: `Replace the list with ${file.name}?`, action: 'Replace list' };
+    if (typed.trim() && !(await confirm(question))) return;
+    form.setValue('text', await readTextFile(file.uri), { shouldValidate: true });
+  });
+
+  return (
+    <>
+      <Text color="muted">
+        For pupils with no e-mail. Each gets a username and a password, and joins this course.
+      </Text>
+      <FormField
+        control={form.control}
+        name="text"
+        label="Class list"
+        kind="multiline"
+        placeholder={'Name, Group\nMei Lin, Otters\nTom Reed, Herons'}
+        hint={`One pupil on each line, up to ${LIMITS.classListRows}. You can paste from a spreadsheet.`}
+      />
+      <Button
+        title="Choose a CSV file"
+        icon="document-outline"
+        variant="outline"
+        onPress={choose.run}
+      />
+      {preview && <ClassListReview pupils={preview.pupils} newGroups={preview.newGroups} />}
+      <FormError control={form.control} />
+      {preview && newCount === 0 ? (
+        <Banner tone="success" message="Everyone in this list is already in the course." />
+      ) : (
+        <Button
+          title={preview ? `Create ${formatCount(newCount, 'account')}` : 'Preview'}
+          busy={busy}
+          onPress={submit}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { Banner, Button, SettingsGroup, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { credentialRows, slipsPage } from '@/services/courses/credentialSheets';
+import { printHtml, saveCsv } from '@/services/documents/files';
+import { serverUrlOf } from '@/store/sessionStore';
+import type { Credentials } from '@outdoor/contract/school-accounts';
+
+const COLUMNS = [
+  ['username', 'Username'],
+  ['password', 'Password'],
+  ['linkCode', 'Link code'],
+] as const;
+
+export const CredentialsList = ({ accounts }: { accounts: Credentials[] }) => {
+  const print = useAction(() => printHtml(slipsPage(accounts, serverUrlOf('/app/'))));
+  const save = useAction(() => saveCsv('school accounts', credentialRows(accounts)));
+  return (
+    <>
+      <Banner
+        tone="warning"
+        message="Passwords are shown only this once. Print or save them now."
+      />
+      <View className="flex-row gap-2">
+        <Button
+          title="Print"
+          icon="print-outline"
+          className="flex-1"
+          busy={print.busy}
+          onPress={print.run}
+        />
+        <Button
+          title="Save as CSV"
+          icon="download-outline"
+          variant="outline"
+          className="flex-1"
+          busy={save.busy}
+          onPress={save.run}
+        />
+      </View>
+      <SettingsGroup>
+        {accounts.map(account => (
+          <View key={account.userId} testID="credentials" className="gap-0.5 py-3">
+            <Text bold>{[account.displayName, account.groupName].filter(Boolean).join(' · ')}</Text>
+            {COLUMNS.map(([name, label]) => (
+              <View key={name} className="flex-row items-baseline gap-2">
+                <Text variant="small" color="muted" className="min-w-20">
+                  {label}
+                </Text>
+                <Text selectable testID={name} className="flex-1">
+                  {account[name]}
+                </Text>
+              </View>
+            ))}
+          </View>
+        ))}
+      </SettingsGroup>
+    </>
+  );
+};

@@ -1,0 +1,50 @@
+import { createElement, useEffect, useState, type ComponentType } from 'react';
+import { View } from 'react-native';
+
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { Button, EmptyState, SkeletonCards } from '@/components/ui';
+
+/**
+ * A screen whose code loads when it first opens, inside its own error boundary.
+ * `React.lazy` would remember a download that failed out of coverage, and never try again.
+ */
+export const lazyScreen = <Props extends object>(
+  load: () => Promise<ComponentType<Props>>
+): ComponentType<Props> => {
+  let loaded: ComponentType<Props> | undefined;
+
+  const LazyScreen = (props: Props) => {
+    const [{ screen, failed }, setState] = useState({ screen: loaded, failed: false });
+
+    useEffect(() => {
+      if (screen || failed) return;
+      load().then(
+        component => setState({ screen: (loaded = component), failed: false }),
+        () => setState({ screen: undefined, failed: true })
+      );
+    }, [screen, failed]);
+
+    if (screen) return <ErrorBoundary>{createElement(screen, props)}</ErrorBoundary>;
+    return (
+      <View className="flex-1 bg-page p-4">
+        {failed ? (
+          <EmptyState
+            icon="cloud-offline-outline"
+            tone="warning"
+            title="Could not open this screen"
+            message="Check your connection and try again."
+          >
+            <Button
+              title="Retry"
+              variant="outline"
+              onPress={() => setState({ screen, failed: false })}
+            />
+          </EmptyState>
+        ) : (
+          <SkeletonCards />
+        )}
+      </View>
+    );
+  };
+  return LazyScreen;
+};

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Header } from '@/components/common/Header';
+import { QueryState } from '@/components/common/QueryState';
+import { CourseList } from '@/components/courses/CourseList';
+import { JoinCard } from '@/components/courses/JoinCard';
+import { MyChildren } from '@/components/family/MyChildren';
+import { MyParents } from '@/components/family/MyParents';
+import { Button, EmptyState, Screen, Text } from '@/components/ui';
+import { useCourses } from '@/hooks/useCourses';
+import { useUser } from '@/hooks/useUser';
+import { refreshFamilies } from '@/services/courses/cache';
+
+const NO_COURSES = {
+  teacher: 'Create a course, then give its join code to your class.',
+  parent: 'Your child’s courses appear here once a teacher has confirmed your link.',
+};
+
+export const HomeScreen = () => {
+  const navigation = useNavigation();
+  const { role, displayName, avatarUrl, schoolName } = useUser();
+  const courses = useCourses();
+
+  return (
+    <>
+      <Header
+        title="My courses"
+        subtitle={
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {schoolName ? `${displayName} · ${schoolName}` : displayName}
+          </Text>
+        }
+        right={
+          <Pressable
+            role="button"
+            aria-label="Account"
+            className="mr-1.5 p-0.5 active:opacity-70"
+            onPress={() => navigation.navigate('Account')}
+          >
+            <Avatar name={displayName} avatarUrl={avatarUrl} size={40} />
+          </Pressable>
+        }
+      />
+      <Screen onRefresh={refreshFamilies}>
+        {role === 'teacher' && (
+          <Button
+            title="New course"
+            icon="add"
+            onPress={() => navigation.navigate('CourseEditor')}
+          />
+        )}
+        <QueryState query={courses} inline>
+          {list =>
+            list.length === 0 && role !== 'pupil' ? (
+              <EmptyState
+                icon="trail-sign-outline"
+                title="No courses yet"
+                message={NO_COURSES[role]}
+              />
+            ) : (
+              <CourseList courses={list} />
+            )
+          }
+        </QueryState>
+        {courses.hasNextPage && (
+          <Button
+            title="Show older courses"
+            variant="plain"
+            busy={courses.isFetchingNextPage}
+            onPress={courses.fetchNextPage}
+          />
+        )}
+        {role === 'pupil' && !courses.isPending && (
+          <>
+            <JoinCard />
+            <MyParents />
+          </>
+        )}
+        {role === 'parent' && <MyChildren />}
+      </Screen>
+    </>
+  );
+};

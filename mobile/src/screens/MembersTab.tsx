@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { QueryState } from '@/components/common/QueryState';
+import { AddPeople } from '@/components/members/AddPeople';
+import { DeleteCourseRow } from '@/components/members/DeleteCourseRow';
+import { MemberSheet } from '@/components/members/MemberSheet';
+import { PendingLinks } from '@/components/members/PendingLinks';
+import { Roster } from '@/components/members/Roster';
+import { Screen } from '@/components/ui';
+import { useMembers } from '@/hooks/useMembers';
+import { useUser } from '@/hooks/useUser';
+import type { CourseTabProps } from '@/navigation/types';
+import { refreshFamilies } from '@/services/courses/cache';
+
+export const MembersTab = ({ course }: CourseTabProps) => {
+  const isOwner = useUser().id === course.ownerId;
+  const isTeacher = course.myRole === 'teacher';
+  const members = useMembers(course.id);
+  const [openId, setOpenId] = useState<string>();
+  const open = members.data?.find(({ userId }) => userId === openId);
+
+  return (
+    <Screen onRefresh={refreshFamilies}>
+      {isTeacher && <PendingLinks courseId={course.id} />}
+      {isTeacher && <AddPeople course={course} />}
+      <QueryState query={members} inline>
+        {list => (
+          <Roster
+            course={course}
+            members={list}
+            onOpen={isTeacher ? ({ userId }) => setOpenId(userId) : undefined}
+          />
+        )}
+      </QueryState>
+      {isOwner && <DeleteCourseRow course={course} />}
+      {open && (
+        <MemberSheet
+          key={open.userId}
+          course={course}
+          member={open}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};

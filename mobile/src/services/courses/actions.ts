@@ -1,0 +1,41 @@
+import { call } from '@/services/api/client';
+import {
+  coursesApi,
+  type Course,
+  type CourseChange,
+  type NewCourse,
+} from '@outdoor/contract/courses';
+
+import { dropCourse, storeCourse } from './cache';
+
+const stored = async (reply: Promise<Course>): Promise<Course> => {
+  const course = await reply;
+  storeCourse(course);
+  return course;
+};
+
+export const createCourse = (body: NewCourse): Promise<Course> =>
+  stored(call(coursesApi.create, { body }));
+
+export const updateCourse = (id: string, body: CourseChange): Promise<Course> =>
+  stored(call(coursesApi.update, { params: { id }, body }));
+
+export const joinCourse = (code: string): Promise<Course> =>
+  stored(call(coursesApi.join, { body: { code } }));
+
+export const startOuting = (id: string): Promise<Course> =>
+  stored(call(coursesApi.start, { params: { id } }));
+
+export const endOuting = (id: string): Promise<Course> =>
+  stored(call(coursesApi.end, { params: { id } }));
+
+export const replaceJoinCode = (id: string): Promise<Course> =>
+  stored(call(coursesApi.replaceJoinCode, { params: { id } }));
+
+export const handOverCourse = (id: string, userId: string): Promise<Course> =>
+  stored(call(coursesApi.handOver, { params: { id }, body: { userId } }));
+
+export const deleteCourse = async (id: string): Promise<void> => {
+  await call(coursesApi.remove, { params: { id } });
+  dropCourse(id);
+};

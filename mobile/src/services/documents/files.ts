@@ -1,0 +1,21 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { csvNameOf, toCsv, type CsvRows } from './csv';
+
+export const readTextFile = async (uri: string): Promise<string> =>
+  new TextDecoder().decode(await new File(uri).bytes());
+
+/** Offers the file to other apps, such as Files or Mail. A browser downloads it. */
+export const saveCsv = async (title: string, rows: CsvRows): Promise<void> => {
+  const file = new File(Paths.cache, csvNameOf(title));
+  file.write(toCsv(rows));
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+};
+
+export const printHtml = (html: string): Promise<void> =>
+  printAsync({ html }).catch((error: { code?: string }) => {
+    // iOS reports a closed print dialog as a failure.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
