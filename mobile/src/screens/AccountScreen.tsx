@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { LeaveGroup } from '@/components/account/LeaveGroup';
-import { LinkCodeGroup } from '@/components/account/LinkCodeGroup';
 import { LocationRow } from '@/components/account/LocationRow';
 import { ProfileHeader } from '@/components/account/ProfileHeader';
-import { Screen, SettingsGroup, SettingsRow } from '@/components/ui';
+import { LinkCodePanel } from '@/components/family/LinkCodePanel';
+import { Card, Screen, Section, SettingsGroup, SettingsRow } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 
 export const AccountScreen = () => {
@@ -14,7 +14,7 @@ export const AccountScreen = () => {
   return (
     <Screen flush>
       <ProfileHeader user={user} />
-      <View className="gap-6 px-4 pt-6">
+      <View className="gap-4 p-4">
         <SettingsGroup title="Profile">
           <SettingsRow
             icon="person"
@@ -27,7 +27,13 @@ export const AccountScreen = () => {
             onPress={() => navigation.navigate('ChangePassword')}
           />
         </SettingsGroup>
-        {!!user.linkCode && <LinkCodeGroup user={user} />}
+        {!!user.linkCode && (
+          <Section title="For your parents">
+            <Card>
+              <LinkCodePanel pupilId={user.id} name={user.displayName} code={user.linkCode} />
+            </Card>
+          </Section>
+        )}
         <SettingsGroup title="Outdoors">
           <LocationRow role={user.role} />
         </SettingsGroup>

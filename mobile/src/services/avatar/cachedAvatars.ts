@@ -1,6 +1,7 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { replaceEqualDeep, type DataTag, type QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '@/services/api/queryClient';
+import { patchQuery } from '@/services/courses/patchQuery';
 
 /** How the contract's records name a person and that person's picture. */
 const FIELDS = [
@@ -23,10 +24,12 @@ const withAvatar = (value: unknown, userId: string, avatarUrl: string | null): u
 
 /** Shows a person's new picture in every cached record, so that a class need not refetch for it. */
 export const replaceCachedAvatar = (userId: string, avatarUrl: string | null): void => {
+  const change = (data: unknown): unknown =>
+    replaceEqualDeep(data, withAvatar(data, userId, avatarUrl));
   for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
-    const changed = replaceEqualDeep(state.data, withAvatar(state.data, userId, avatarUrl));
-    if (changed !== state.data) {
-      queryClient.setQueryData(queryKey, changed, { updatedAt: state.dataUpdatedAt });
+    // Touching a query that does not show this person would clear its error and its age.
+    if (state.fetchStatus === 'fetching' || change(state.data) !== state.data) {
+      patchQuery(queryKey as DataTag<QueryKey, unknown, Error>, change);
     }
   }
 };
