@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Banner, Button, SettingsGroup, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { credentialRows, slipsPage } from '@/services/courses/credentialSheets';
-import { printHtml, saveCsv } from '@/services/documents/files';
+import { credentialsCsv, slipsPage } from '@/services/courses/credentialSheets';
+import { printHtml, saveCsvFile } from '@/services/documents/files';
 import { serverUrlOf } from '@/store/sessionStore';
 import type { Credentials } from '@outdoor/contract/school-accounts';
 
@@ -15,7 +15,7 @@ const COLUMNS = [
 
 export const CredentialsList = ({ accounts }: { accounts: Credentials[] }) => {
   const print = useAction(() => printHtml(slipsPage(accounts, serverUrlOf('/app/'))));
-  const save = useAction(() => saveCsv('school accounts', credentialRows(accounts)));
+  const save = useAction(() => saveCsvFile('school-accounts.csv', credentialsCsv(accounts)));
   return (
     <>
       <Banner

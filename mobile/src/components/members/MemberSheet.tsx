@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ClearAvatarRow } from '@/components/avatar/ClearAvatarRow';
 import { LinkCodePanel } from '@/components/family/LinkCodePanel';
 import { RevokeButton } from '@/components/family/RevokeButton';
 import { confirm, SettingsGroup, SettingsRow, Sheet, toast } from '@/components/ui';
@@ -104,6 +105,7 @@ export const MemberSheet = ({ course, member, onClose }: MemberSheetProps) => {
           {ownerActsOnColleague && (
             <SettingsRow icon="swap-horizontal" label="Make owner" onPress={handOver.run} />
           )}
+          {role === 'pupil' && !!member.avatarUrl && <ClearAvatarRow member={member} />}
           <SettingsRow
             icon="person-remove-outline"
             label="Remove from course"

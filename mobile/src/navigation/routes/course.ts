@@ -6,7 +6,6 @@ declare global {
       SignIn: undefined;
       SignUp: undefined;
       Home: undefined;
-      Account: undefined;
       CourseDetail: { courseId: string; screen?: CourseTabName };
       CourseEditor: { courseId?: string } | undefined;
       SchoolAccounts: { courseId: string };

@@ -1,11 +1,9 @@
-import { csvNameOf, toCsv, type CsvRows } from './csv';
-
 export const readTextFile = async (uri: string): Promise<string> => (await fetch(uri)).text();
 
-export const saveCsv = async (title: string, rows: CsvRows): Promise<void> => {
+export const saveCsvFile = async (fileName: string, csv: string): Promise<void> => {
   const link = document.createElement('a');
-  link.download = csvNameOf(title);
-  link.href = URL.createObjectURL(new Blob([toCsv(rows)], { type: 'text/csv' }));
+  link.download = fileName;
+  link.href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
   link.click();
   URL.revokeObjectURL(link.href);
 };

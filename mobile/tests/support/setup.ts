@@ -1,0 +1,9 @@
+import { configure } from '@testing-library/react-native';
+
+// The first use of a screen compiles it, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(() => {
+  // Replies and events from a real server arrive when they will, outside any act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
