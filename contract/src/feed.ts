@@ -14,6 +14,9 @@ export const FEED_LIMITS = {
 
 export const VIDEO_TOO_LONG = 'Videos can be up to 3 minutes long. Choose a shorter one.';
 
+/** The error code for a video that is damaged, has no picture, or is in an unknown format. */
+export const VIDEO_UNREADABLE = 'video_unreadable';
+
 /** A camera that is told to stop at the limit overshoots it by a moment. */
 export const isVideoTooLong = (durationMs: number): boolean =>
   durationMs > FEED_LIMITS.videoMs + SECOND;

@@ -8,8 +8,8 @@ export const FILE_TOO_LARGE = 'Files can be up to 20 MB.';
 
 export const PDF_MIME = 'application/pdf';
 
-/** The page that shows a PDF. The file's own URL follows a `#`, so it reaches no log. */
-export const PDF_VIEWER_PATH = '/pdf-viewer/';
+/** The page that shows a file. The file's own URL follows a `#`. */
+export const FILE_VIEWER_PATH = '/file-viewer/';
 
 export const courseFileSchema = z.object({
   id,
@@ -33,8 +33,7 @@ export const filesApi = {
     method: 'POST',
     path: '/courses/:id/files',
     summary: 'As a teacher, add a PDF or a picture of up to 20 MB, sent as multipart `file`',
-    /** Phones mangle names in multipart headers, so the app sends the name here. */
-    query: z.object({ id: id.optional(), name: z.string().max(2000).optional() }),
+    query: z.object({ id: id.optional() }),
     reply: courseFileSchema,
   }),
   remove: endpoint({

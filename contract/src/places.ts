@@ -5,6 +5,8 @@ import { id, latitude, longitude } from './fields';
 
 export const PLACE_LIMITS = { name: 120, perSchool: 5000, fileCharacters: 200_000 } as const;
 
+export const PLACES_FILE_TOO_LONG = 'This file is over 200 KB. Split it, and add each part.';
+
 /** The licence of the bundled list asks for this wherever its names are offered. */
 export const PLACES_CREDIT = 'Place names from GeoNames (geonames.org), CC BY 4.0';
 
@@ -34,7 +36,7 @@ export const placesApi = {
       text: z
         .string('Choose a CSV file')
         .min(1, 'This file is empty')
-        .max(PLACE_LIMITS.fileCharacters, 'This file is too long. Split it, and add each part.'),
+        .max(PLACE_LIMITS.fileCharacters, PLACES_FILE_TOO_LONG),
     }),
     reply: z.object({ added: z.int(), alreadyKnown: z.int() }),
   }),

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+
+import { QueryState } from '@/components/common/QueryState';
+import { Button, IconButton, Screen, Skeleton, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useComments } from '@/hooks/useComments';
+import { useQueued } from '@/hooks/useQueued';
+import { useUser } from '@/hooks/useUser';
+import { call } from '@/services/api/client';
+import { OfflineError } from '@/services/api/errors';
+import { putComment } from '@/services/feed/cache';
+import { queuedComments } from '@/services/feed/reactions';
+import { formatCount } from '@/utils/format';
+import { commentsApi, type Comment, type Post } from '@outdoor/contract/feed';
+
+import { CommentComposer } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+import { RefusedComment } from './RefusedComment';
+
+interface CommentThreadProps {
+  post: Post;
+  /** Scrolls with the comments, above them. */
+  header?: ReactNode;
+}
+
+/** A post's comments, those that wait to be sent, and the field for a new one. */
+export const CommentThread = ({ post, header }: CommentThreadProps) => {
+  const user = useUser();
+  const comments = useComments(post.courseId, post.id);
+  const unsent = useQueued(queuedComments).filter(
+    ({ id, payload }) =>
+      payload.postId === post.id && !comments.data?.some(comment => comment.id === id)
+  );
+  const toggleHidden = useAction(async ({ id, hidden }: Comment) =>
+    putComment(await call(commentsApi.setHidden, { params: { id }, body: { hidden: !hidden } }))
+  );
+
+  const rowOf = (comment: Comment) => (
+    <CommentRow
+      key={comment.id}
+      comment={comment}
+      action={
+        user.role === 'teacher' && (
+          <IconButton
+            icon={comment.hidden ? 'eye-outline' : 'eye-off-outline'}
+            label={`${comment.hidden ? 'Unhide' : 'Hide'} comment by ${comment.authorName}`}
+            color="muted"
+            onPress={() => toggleHidden.run(comment)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen onRefresh={comments.refetch}>
+      {header}
+      <Text variant="overline" color="muted" role="heading">
+        {post.commentCount > 0 ? formatCount(post.commentCount, 'comment') : 'No comments yet'}
+      </Text>
+      {!comments.data && comments.error instanceof OfflineError ? (
+        post.commentCount > 0 && <Text color="muted">They load when you are back online.</Text>
+      ) : (
+        <QueryState query={comments} skeleton={<Skeleton className="h-10 rounded-xl" />}>
+          {items => items.map(rowOf)}
+        </QueryState>
+      )}
+      {comments.hasNextPage && (
+        <Button
+          title="Show later comments"
+          variant="plain"
+          busy={comments.isFetchingNextPage}
+          onPress={comments.fetchNextPage}
+        />
+      )}
+      {unsent.map(item =>
+        item.status === 'refused' ? (
+          <RefusedComment key={item.id} item={item} />
+        ) : (
+          <CommentRow
+            key={item.id}
+            comment={{
+              authorName: user.displayName,
+              authorAvatarUrl: user.avatarUrl,
+              text: item.payload.text,
+            }}
+          />
+        )
+      )}
+      <CommentComposer post={post} />
+    </Screen>
+  );
+};

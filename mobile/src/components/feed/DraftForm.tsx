@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { Banner, Button, Screen, Text, TextField } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import {
+  changeDraft,
+  discardDraft,
+  draftKey,
+  type Draft,
+  type DraftSlot,
+} from '@/services/feed/drafts';
+import { confirm } from '@/store/overlayStore';
+import { FEED_LIMITS, newPostSchema } from '@outdoor/contract/feed';
+import { countCharacters } from '@outdoor/contract/fields';
+
+import { DraftPreview } from './DraftPreview';
+import { MediaChooser } from './MediaChooser';
+import { PlaceField } from './PlaceField';
+
+const wordsSchema = newPostSchema.pick({ caption: true, placeName: true });
+
+interface DraftFormProps {
+  slot: DraftSlot;
+  draft: Draft;
+  /** Why the last attempt to post it failed. */
+  problem: string | null;
+  onPost: () => void;
+}
+
+/** Each change goes straight into the stored draft, so leaving the screen loses nothing. */
+export const DraftForm = ({ slot, draft, problem, onPost }: DraftFormProps) => {
+  const key = draftKey(slot);
+  const [tried, setTried] = useState(false);
+  const { error } = wordsSchema.safeParse(draft);
+  const errors = error && z.flattenError(error).fieldErrors;
+
+  const post = (): void => {
+    setTried(true);
+    if (draft.media && !error) onPost();
+  };
+  const discard = useAction(async () => {
+    if (!(await confirm({ title: 'Discard this draft?', action: 'Discard', destructive: true }))) {
+      return;
+    }
+    setTried(false);
+    await discardDraft(key);
+  });
+
+  return (
+    <Screen>
+      {draft.media ? (
+        <DraftPreview key={draft.media.name} media={draft.media} />
+      ) : (
+        <Text color="muted">
+          {slot.taskId
+            ? 'Take the photo for your task. It is posted to the Feed too.'
+            : 'Share what you see: a photo, or a video of up to 3 minutes.'}
+        </Text>
+      )}
+      <MediaChooser slot={slot} />
+      <TextField
+        label="Caption"
+        kind="multiline"
+        placeholder="What did you find?"
+        value={draft.caption}
+        onChangeText={caption => void changeDraft(key, { caption })}
+        hint={`${countCharacters(draft.caption)} of ${FEED_LIMITS.caption} characters`}
+        error={errors?.caption?.[0]}
+      />
+      <PlaceField slot={slot} draft={draft} error={errors?.placeName?.[0]} />
+      {tried && !draft.media && <Banner tone="danger" message="Add a photo or a video first." />}
+      {!!problem && <Banner tone="danger" message={problem} />}
+      <Button title="Post" icon="paper-plane" onPress={post} />
+      {(!!draft.media || !!draft.caption) && (
+        <Button title="Discard draft" variant="plain" onPress={discard.run} />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { QueryState } from '@/components/common/QueryState';
+import { Outbox } from '@/components/feed/Outbox';
+import { PostCard } from '@/components/feed/PostCard';
+import { Button, EmptyState } from '@/components/ui';
+import { usePosts } from '@/hooks/usePosts';
+import type { CourseTabProps } from '@/navigation/types';
+import { isRefusal } from '@/services/api/errors';
+import { HELP_CLEARANCE } from '@/theme/tokens';
+import type { Post } from '@outdoor/contract/feed';
+
+const COLUMN = 'w-full max-w-content self-center px-4 pt-4';
+
+/** A new post pushes the list down for a reader at its top, and moves nothing for one below. */
+const KEEP_PLACE = { autoscrollToTopThreshold: 200 };
+
+const renderPost = ({ item }: { item: Post }) => (
+  <View className={COLUMN}>
+    <PostCard post={item} />
+  </View>
+);
+
+export const FeedTab = ({ course }: CourseTabProps) => {
+  const navigation = useNavigation();
+  const posts = usePosts(course.id);
+  const [refreshing, setRefreshing] = useState(false);
+  const mayPost = course.myRole !== 'parent';
+
+  const refresh = (): void => {
+    setRefreshing(true);
+    void posts.refetch().finally(() => setRefreshing(false));
+  };
+  const loadOlder = (): void => {
+    if (posts.hasNextPage) void posts.fetchNextPage({ cancelRefetch: false });
+  };
+
+  const header = (
+    <View className={`${COLUMN} gap-4`}>
+      {mayPost && (
+        <View className="flex-row gap-3">
+          <Button
+            title="New post"
+            icon="camera"
+            className="flex-1"
+            onPress={() => navigation.navigate('Capture', { courseId: course.id })}
+          />
+        </View>
+      )}
+      <Outbox courseId={course.id} />
+    </View>
+  );
+  const empty = (
+    <QueryState query={posts}>
+      {() => (
+        <EmptyState
+          icon="images-outline"
+          title="No posts yet"
+          message={
+            mayPost
+              ? 'Post a photo or a video of what you find.'
+              : 'Photos and videos from the class appear here as they are posted.'
+          }
+        />
+      )}
+    </QueryState>
+  );
+  const footer = posts.hasNextPage ? (
+    <View className={COLUMN}>
+      <Button
+        title="Show older posts"
+        variant="plain"
+        busy={posts.isFetchingNextPage}
+        onPress={loadOlder}
+      />
+    </View>
+  ) : null;
+
+  return (
+    <View className="flex-1 bg-page">
+      <FlashList
+        data={isRefusal(posts.error) ? undefined : posts.data}
+        keyExtractor={post => post.id}
+        renderItem={renderPost}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        ListFooterComponent={footer}
+        contentContainerStyle={{ paddingBottom: HELP_CLEARANCE }}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        onEndReached={loadOlder}
+        onEndReachedThreshold={1}
+        refreshing={refreshing}
+        onRefresh={Platform.OS === 'web' ? undefined : refresh}
+      />
+    </View>
+  );
+};
