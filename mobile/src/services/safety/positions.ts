@@ -1,7 +1,8 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryKey } from '@tanstack/react-query';
 
 import { courseKey } from '@/hooks/useCourses';
 import { call } from '@/services/api/client';
+import { patchQuery } from '@/services/courses/patchQuery';
 import { currentUser } from '@/store/sessionStore';
 import type { Course } from '@outdoor/contract/courses';
 import {
@@ -12,9 +13,11 @@ import {
   type Positions,
 } from '@outdoor/contract/tracking';
 
-import { applyLive, fetchLive } from './liveQuery';
+const POSITIONS = 'positions';
 
-export const POSITIONS = 'positions';
+/** The queries that hold where someone is or was: a course's positions, and its trails. */
+export const holdsPositions = ({ queryKey }: { queryKey: QueryKey }): boolean =>
+  queryKey[2] === POSITIONS;
 
 /** A phone that is offline at the automatic end must see it by itself. */
 export const isOver = (course: Pick<Course, 'status' | 'autoEndAt'>, now: number): boolean =>
@@ -24,8 +27,7 @@ export const isOver = (course: Pick<Course, 'status' | 'autoEndAt'>, now: number
 export const positionsQuery = (id: string) =>
   queryOptions({
     queryKey: [...courseKey(id), POSITIONS],
-    queryFn: ({ queryKey }): Promise<Positions> =>
-      fetchLive(queryKey, () => call(trackingApi.positions, { params: { id } })),
+    queryFn: () => call(trackingApi.positions, { params: { id } }),
     // Each change below already keeps the records that it does not touch.
     structuralSharing: false,
     meta: { persist: currentUser()?.role === 'teacher' },
@@ -51,7 +53,7 @@ const withNewer = <Item extends { userId: string }>(
 };
 
 const change = (courseId: string, edit: (data: Positions) => Partial<Positions>): void =>
-  applyLive(positionsQuery(courseId).queryKey, data => ({ ...data, ...edit(data) }));
+  patchQuery(positionsQuery(courseId).queryKey, data => ({ ...data, ...edit(data) }));
 
 const contactsWith = ({ contacts }: Positions, contact: Contact): Contact[] =>
   withNewer(contacts, contact, ({ lastContactAt }) => lastContactAt);
@@ -71,7 +73,4 @@ export const noteGroupCentres = (courseId: string, groupCentres: GroupCentre[]):
   change(courseId, () => ({ groupCentres }));
 
 export const forgetPositionOf = (courseId: string, userId: string): void =>
-  change(courseId, ({ items, contacts }) => ({
-    items: items.filter(item => item.userId !== userId),
-    contacts: contacts.filter(contact => contact.userId !== userId),
-  }));
+  change(courseId, ({ items }) => ({ items: items.filter(item => item.userId !== userId) }));

@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { SectionList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/ui';
+import { HELP_CLEARANCE } from '@/theme/tokens';
+
+/** A whole class is drawn at once. Only a longer list waits for scrolling. */
+const FIRST_ROWS = 45;
+const COLUMN = 'w-full max-w-content self-center';
+
+interface CardListProps<Item> {
+  sections: { key: string; title: string; data: Item[] }[];
+  renderRow: (item: Item) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A scrolling page of titled cards of rows, for lists that may run to hundreds. */
+export const CardList = <Item extends { id: string }>(props: CardListProps<Item>) => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-page">
+      <SectionList
+        sections={props.sections.filter(({ data }) => data.length > 0)}
+        initialNumToRender={FIRST_ROWS}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={{ padding: 16, paddingBottom: bottom + HELP_CLEARANCE }}
+        ListHeaderComponent={<View className={COLUMN}>{props.header}</View>}
+        ListFooterComponent={<View className={COLUMN}>{props.footer}</View>}
+        renderSectionHeader={({ section }) => (
+          <View className={clsx(COLUMN, 'px-1 pb-2 pt-5')}>
+            <Text variant="overline" color="muted" role="heading">
+              {`${section.title} · ${section.data.length}`}
+            </Text>
+          </View>
+        )}
+        renderItem={({ item, index, section }) => (
+          <View
+            className={clsx(
+              COLUMN,
+              'border-x border-b border-line bg-card px-3.5',
+              index === 0 && 'rounded-t-2xl border-t',
+              index === section.data.length - 1 && 'rounded-b-2xl'
+            )}
+          >
+            {props.renderRow(item)}
+          </View>
+        )}
+      />
+    </View>
+  );
+};

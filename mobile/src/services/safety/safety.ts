@@ -1,0 +1,42 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { courseKey } from '@/hooks/useCourses';
+import { call } from '@/services/api/client';
+import { refreshMembers } from '@/services/courses/cache';
+import { patchQuery } from '@/services/courses/patchQuery';
+import { defineQueueKind } from '@/services/queue/queue';
+import { safetyApi, type RollCall, type Safety } from '@outdoor/contract/safety';
+import { toIso } from '@outdoor/contract/time';
+
+export type Mark = RollCall['marks'][number];
+
+export const safetyQuery = (id: string) =>
+  queryOptions({
+    queryKey: [...courseKey(id), 'safety'],
+    queryFn: () => call(safetyApi.get, { params: { id } }),
+    meta: { persist: true },
+  });
+
+export const storeSafety = (safety: Safety): void =>
+  patchQuery(safetyQuery(safety.courseId).queryKey, () => safety);
+
+export const rollCalls = defineQueueKind<{ courseId: string; takenAt: number; marks: Mark[] }>({
+  name: 'roll-call',
+  lane: 'small',
+  send: async ({ courseId, takenAt, marks }, { id, ownerId, signal }) => {
+    const body = { id, marks, takenAt: toIso(takenAt), sentAt: toIso(Date.now()) };
+    const request = { params: { id: courseId }, body };
+    storeSafety(await call(safetyApi.takeRollCall, request, { ownerId, signal }));
+    await refreshMembers(courseId);
+  },
+});
+
+/** Resolves once the marks are stored on this device. They are sent when there is signal. */
+export const takeRollCall = (courseId: string, marks: Mark[]): Promise<string> =>
+  rollCalls.add({ courseId, takenAt: Date.now(), marks });
+
+export const listPupil = (id: string, pupil: { id: string; displayName: string }): Promise<void> =>
+  call(safetyApi.listPupil, { params: { id }, body: pupil }).then(storeSafety);
+
+export const unlistPupil = (id: string, pupilId: string): Promise<void> =>
+  call(safetyApi.unlistPupil, { params: { id, pupilId } }).then(storeSafety);
