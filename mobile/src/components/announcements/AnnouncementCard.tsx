@@ -20,11 +20,7 @@ const Card = ({ announcement }: { announcement: Announcement }) => {
       )}
     >
       <View className="flex-row items-center gap-3">
-        <IconTile
-          icon={pinned ? 'pin' : 'megaphone'}
-          tone={urgent ? 'warning' : 'brand'}
-          size={36}
-        />
+        <IconTile icon="megaphone" tone={urgent ? 'warning' : 'brand'} size={36} />
         <View className="flex-1">
           <Text variant="small" bold>
             {authorName}

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
+import { formatSpan } from '@/utils/format';
 import type { Point } from '@outdoor/contract/geo';
 import type { HelpRequest } from '@outdoor/contract/help';
+import { ageMs, STALE_AFTER_MS } from '@outdoor/contract/signal';
 
 import { huddle } from './huddles';
 import { MapPin } from './MapPin';
@@ -19,21 +21,24 @@ export const hasPlace = (request: HelpRequest): request is PlacedRequest =>
 interface HelpPinsProps {
   requests: PlacedRequest[];
   zoom: number;
+  now: number;
   onPress: (request: HelpRequest) => void;
 }
 
 /** Red signs above all else. Each stays over its own spot; those that would overlap are stacked. */
-export const HelpPins = ({ requests, zoom, onPress }: HelpPinsProps) =>
+export const HelpPins = ({ requests, zoom, now, onPress }: HelpPinsProps) =>
   huddle(requests, request => request, zoom, WIDTH).flatMap(({ items }) =>
     [...items]
       .sort((a, b) => a.lat - b.lat)
       .map((request, floor) => {
         const status = request.status === 'open' ? 'Needs help' : 'Help is coming';
+        const age = request.fixAt ? ageMs(request.fixAt, now) : 0;
+        const old = age >= STALE_AFTER_MS ? formatSpan(age) : null;
         return (
           <MapPin
             key={request.id}
             at={request}
-            label={`${status}: ${request.displayName}`}
+            label={`${status}: ${request.displayName}${old ? `, here ${old} ago` : ''}`}
             anchor="bottom"
             drop={7}
             level={3 + items.length - floor}
@@ -54,7 +59,7 @@ export const HelpPins = ({ requests, zoom, onPress }: HelpPinsProps) =>
                     {request.displayName}
                   </Text>
                   <Text variant="caption" color="white" numberOfLines={1}>
-                    {status}
+                    {old ? `Help · here ${old} ago` : status}
                   </Text>
                 </View>
               </View>

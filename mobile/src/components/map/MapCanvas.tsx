@@ -13,6 +13,7 @@ import { gridLines, type Shape, type Shapes } from './shapes';
 import { useCamera, type Frame } from './useCamera';
 import type { Size, Viewpoint } from './viewport';
 
+const LEGEND_HEIGHT = 40;
 const CONTROL = 'border border-line bg-card';
 
 export interface MapCanvasProps {
@@ -29,7 +30,12 @@ export interface MapCanvasProps {
 export const MapCanvas = ({ size, map }: { size: Size; map: MapCanvasProps }) => {
   const { frame, shapes, covered = { top: 0, bottom: 0 }, embedded = false } = map;
   const colors = useColors();
-  const control = useCamera(frame, size, { ...covered, left: 0, right: 0 });
+  const control = useCamera(frame, size, {
+    top: covered.top,
+    bottom: covered.bottom + (embedded ? 0 : LEGEND_HEIGHT),
+    left: 0,
+    right: 0,
+  });
   const { view } = control;
   const [failed, setFailed] = useState(false);
 

@@ -16,6 +16,7 @@ import { HelpPins, type PlacedRequest } from './HelpPins';
 import { huddle, type Huddle } from './huddles';
 import type { MapCanvasProps } from './MapCanvas';
 import { MapView } from './MapView';
+import { OwnPin } from './OwnPin';
 import { peopleMarker } from './peopleMarker';
 import { PeoplePin } from './PeoplePin';
 import { PlacePin } from './PlacePin';
@@ -91,10 +92,18 @@ export const PeopleMap = ({
   );
 
   const renderPins = (view: Viewpoint, size: Size) => {
-    const others = placed.filter(person => person !== chosen);
+    // A red sign stands for whoever asked for help.
+    const unsigned = placed.filter(({ id }) => !requests.some(({ userId }) => userId === id));
+    const own = unsigned.find(({ isMe, role }) => isMe && role === 'teacher');
+    const others = unsigned.filter(person => person !== chosen && person !== own);
     return (
       <>
-        <HelpPins requests={requests} zoom={view.zoom} onPress={props.onPressHelp} />
+        <HelpPins
+          requests={requests}
+          zoom={view.zoom}
+          now={outing.now}
+          onPress={props.onPressHelp}
+        />
         {/* Android gives a tap to the marker that was added first, so the rest follow help. */}
         <Fragment
           key={requests
@@ -105,10 +114,14 @@ export const PeopleMap = ({
           {huddle(others, ({ position }) => position, view.zoom)
             .filter(({ centre }) => isInView(centre, view, size, BEYOND_EDGES))
             .map(gathered => pinOf(gathered, false))}
-          {chosen && pinOf({ items: [chosen], centre: chosen.position }, true)}
+          {chosen &&
+            chosen !== own &&
+            unsigned.includes(chosen) &&
+            pinOf({ items: [chosen], centre: chosen.position }, true)}
+          {own && <OwnPin person={own} />}
           {outing.groupCentres.map(centre => {
             const name = course.groups.find(({ id }) => id === centre.groupId)?.name ?? 'Group';
-            const title = `${name}, roughly`;
+            const title = `${name} (approx.)`;
             return <PlacePin key={centre.groupId} at={centre} title={title} icon="people" />;
           })}
           {meetingPoint && (

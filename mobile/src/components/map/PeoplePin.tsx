@@ -9,9 +9,9 @@ import { MapPin } from './MapPin';
 import type { PeopleMarker } from './peopleMarker';
 import { SIGNAL_LOOKS } from './signalLook';
 
-const FACE = { alone: 40, huddled: 30, chosen: 52 };
+const FACE = { alone: 40, huddled: 28, chosen: 52 };
 const FACE_BORDER = 2;
-const OVERLAP = 10;
+const OVERLAP = 6;
 /** Labels grow with the system's text size only so far as their neighbours leave room. */
 const TEXT_GROWTH = 1.2;
 
@@ -41,10 +41,17 @@ const Pin = ({ marker, onPress }: PeoplePinProps) => {
           <Avatar name={name} avatarUrl={avatarUrl} size={size} ringColor={color} />
         </View>
       ))}
+      {ids.length > 1 && (
+        <View className="absolute -top-1.5 right-0 z-10 h-5 min-w-5 items-center justify-center rounded-full border border-edge bg-card px-1">
+          <Text variant="caption" bold maxFontSizeMultiplier={1}>
+            {ids.length}
+          </Text>
+        </View>
+      )}
       {state !== 'live' && (
         <View
           className={clsx(
-            'absolute left-0 top-0 z-10 h-5 w-5 items-center justify-center rounded-full border border-white',
+            'absolute -top-1.5 left-0 z-10 h-5 w-5 items-center justify-center rounded-full border border-white',
             tone === 'warning' ? 'bg-warning-fill' : 'bg-stale-fill'
           )}
         >

@@ -3,7 +3,7 @@ import { between, type Point } from '@outdoor/contract/geo';
 import { project, type Pixel } from './viewport';
 
 /** The room that a marker and its label take, in points. */
-const MARKER_WIDTH = 80;
+const MARKER_WIDTH = 84;
 const MARKER_HEIGHT = 76;
 
 /** Those who stand too close together, at this zoom, to have a marker each. */

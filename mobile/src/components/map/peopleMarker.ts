@@ -39,7 +39,7 @@ const huddleTitle = (people: PlacedPerson[]): string => {
   if (people.some(({ isMe }) => isMe)) return `You + ${people.length - 1}`;
   const group = people[0]?.group;
   const together = group && people.every(person => person.group?.id === group.id);
-  return `${people.length} ${together ? `· ${group.name}` : 'people'}`;
+  return together ? group.name : `${people.length} people`;
 };
 
 export const peopleMarker = (

@@ -16,7 +16,7 @@ export const BoardLink = ({ course, outing }: { course: Course; outing: Outing }
   return (
     <Pressable
       role="button"
-      aria-label={['Safety board', summary.line, summary.alerts].filter(Boolean).join('. ')}
+      aria-label={`Safety board: ${[summary.lead, summary.gaps, summary.alerts].filter(Boolean).join(', ')}`}
       onPress={() => navigation.navigate('SafetyBoard', { courseId: course.id })}
       className="border-b border-line bg-card active:opacity-70"
     >

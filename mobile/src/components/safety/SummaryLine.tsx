@@ -10,16 +10,22 @@ const ICONS: Partial<Record<Tone, IconName>> = {
   danger: 'alert-circle',
 };
 
-export const SummaryLine = ({ summary: { line, alerts, tone } }: { summary: Summary }) => (
+/** A line never breaks between a count and its words. */
+const unbroken = (text: string): string => text.replace(/(\d) /g, '$1\u00a0');
+
+export const SummaryLine = ({ summary: { lead, gaps, alerts, tone } }: { summary: Summary }) => (
   <View className="flex-1 flex-row items-center gap-3">
     <IconTile icon={ICONS[tone] ?? 'shield-outline'} tone={tone} size={40} />
     <View className="flex-1">
-      <Text variant="small" bold>
-        {line}
+      <Text variant="small" color="muted">
+        <Text variant="small" bold>
+          {lead}
+        </Text>
+        {gaps && unbroken(`, ${gaps}`)}
       </Text>
       {!!alerts && (
         <Text variant="small" color={tone === 'danger' ? 'danger' : 'warning'}>
-          {alerts}
+          {unbroken(alerts)}
         </Text>
       )}
     </View>

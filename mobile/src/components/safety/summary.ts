@@ -12,8 +12,10 @@ const WARNINGS = ['outside_boundary', 'far_from_group', 'low_battery'] as const;
 const MOST_NAMES = 5;
 
 export interface Summary {
-  /** "29 of 31 sharing, 1 no signal, 1 not started" */
-  line: string;
+  /** "29 of 31 sharing" */
+  lead: string;
+  /** "1 no signal, 1 not started" */
+  gaps: string;
   /** What needs the teacher besides: "1 missing, 2 far from group". */
   alerts: string;
   tone: Tone;
@@ -22,30 +24,29 @@ export interface Summary {
 const counted = (parts: [count: number, words: string][]): string[] =>
   parts.filter(([count]) => count > 0).map(([count, words]) => `${count} ${words}`);
 
-/** The line counts the attending pupils who have a phone. */
+/** The lead and the gaps count the attending pupils who have a phone. */
 export const summaryOf = (entries: BoardEntry[], status: CourseStatus): Summary => {
   const count = (test: (entry: BoardEntry) => boolean): number => entries.filter(test).length;
   const pupils = entries.filter(entry => entry.isPupil && entry.attendance !== 'not_attending');
   const states = pupils.flatMap(({ person }) => (person ? [person.state] : []));
   const ready = pupils.filter(({ person, obstacles }) => person && obstacles.length === 0);
 
-  const parts = {
-    draft: [`${ready.length} of ${states.length} ready`],
-    active: [
-      `${states.filter(isSharing).length} of ${states.length} sharing`,
-      ...counted(
-        GAPS.map(gap => [states.filter(state => state === gap).length, SIGNAL_LOOKS[gap].brief])
-      ),
-    ],
-    ended: [`${formatCount(pupils.length, 'pupil')} took part`],
+  const leads = {
+    draft: `${ready.length} of ${states.length} ready`,
+    active: `${states.filter(isSharing).length} of ${states.length} sharing`,
+    ended: `${formatCount(pupils.length, 'pupil')} took part`,
   };
+  const gaps = counted(
+    GAPS.map(gap => [states.filter(state => state === gap).length, SIGNAL_LOOKS[gap].brief])
+  );
   const helpCount = count(({ help }) => help !== null);
   const missing = count(({ attendance }) => attendance === 'missing');
   const calm = status === 'ended' || pupils.length === 0 ? 'neutral' : 'success';
   const uneasy = entries.some(({ needsAttention }) => needsAttention);
 
   return {
-    line: entries.some(({ isPupil }) => isPupil) ? parts[status].join(', ') : 'No pupils yet',
+    lead: entries.some(({ isPupil }) => isPupil) ? leads[status] : 'No pupils yet',
+    gaps: status === 'active' ? gaps.join(', ') : '',
     alerts: counted([
       [helpCount, 'asking for help'],
       [missing, 'missing'],
