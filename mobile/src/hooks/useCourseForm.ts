@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { createCourse, updateCourse } from '@/services/courses/actions';
+import { courseCreator, updateCourse } from '@/services/courses/actions';
 import {
   changeOf,
   courseFormSchema,
@@ -12,7 +12,6 @@ import {
 } from '@/services/courses/courseForm';
 import { serverNow } from '@/store/connectionStore';
 import { toast } from '@/store/overlayStore';
-import { newId } from '@/utils/newId';
 import type { Course } from '@outdoor/contract/courses';
 
 import { useLeaveGuard } from './useLeaveGuard';
@@ -20,8 +19,7 @@ import { useSubmit } from './useSubmit';
 
 /** The editor's form. `save` gives the stored course, or nothing when the form shows why not. */
 export const useCourseForm = (course: Course | undefined) => {
-  // With one id for all attempts, saving again after a lost reply makes no second course.
-  const [draftId] = useState(newId);
+  const [create] = useState(courseCreator);
   const form = useForm({
     resolver: zodResolver(courseFormSchema),
     defaultValues: formValuesOf(course, serverNow()),
@@ -39,7 +37,7 @@ export const useCourseForm = (course: Course | undefined) => {
   const { submit, busy } = useSubmit(form, async values => {
     const saved = course
       ? await updateCourse(course.id, changeOf(values, defaultValues as CourseFormValues, course))
-      : await createCourse({ id: draftId, ...fieldsOf(values) });
+      : await create(fieldsOf(values));
     reset(formValuesOf(saved, serverNow()));
     return saved;
   });

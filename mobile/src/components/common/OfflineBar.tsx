@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,7 @@ export const OfflineBar = ({ children }: { children: ReactNode }) => {
           className="bg-offline-fill"
           style={{ paddingTop: insets.top }}
         >
+          <StatusBar style="light" />
           <View className="flex-row items-center justify-center gap-2 px-4 py-1.5">
             <Icon name="cloud-offline-outline" size={16} color="white" />
             <Text variant="small" color="white" bold className="shrink">

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Toast } from '@/components/ui/Toast';
@@ -7,18 +7,22 @@ import { useOverlayStore } from '@/store/overlayStore';
 
 import { ErrorBoundary } from './ErrorBoundary';
 
-const Sheets = ({ covered }: { covered: boolean }) => {
-  const sheets = useOverlayStore(state => state.sheets);
-  return [...sheets].map(([id, content], index) => (
-    <View key={id} aria-hidden={covered || index < sheets.size - 1} className="absolute inset-0">
-      <ErrorBoundary>{content}</ErrorBoundary>
+/** While covered, it is out of reach of screen readers and of a browser's Tab key. */
+const Layer = ({ covered, children }: { covered: boolean; children: ReactNode }) => {
+  const view = useRef<View>(null);
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') (view.current as unknown as HTMLElement).inert = covered;
+  }, [covered]);
+  return (
+    <View ref={view} aria-hidden={covered} collapsable={false} className="absolute inset-0">
+      {children}
     </View>
-  ));
+  );
 };
 
 /** Draws sheets, questions and toasts above the screens. */
 export const OverlayHost = ({ children }: { children: ReactNode }) => {
-  const hasSheet = useOverlayStore(state => state.sheets.size > 0);
+  const sheets = useOverlayStore(state => state.sheets);
   const asking = useOverlayStore(state => state.question !== null);
 
   useEffect(() => {
@@ -27,10 +31,12 @@ export const OverlayHost = ({ children }: { children: ReactNode }) => {
 
   return (
     <View className="flex-1">
-      <View aria-hidden={hasSheet || asking} collapsable={false} className="flex-1">
-        {children}
-      </View>
-      <Sheets covered={asking} />
+      <Layer covered={asking || sheets.size > 0}>{children}</Layer>
+      {[...sheets].map(([id, content], index) => (
+        <Layer key={id} covered={asking || index < sheets.size - 1}>
+          <ErrorBoundary>{content}</ErrorBoundary>
+        </Layer>
+      ))}
       <ConfirmDialog />
       <Toast />
     </View>

@@ -4,13 +4,16 @@ import { BackHandler, Platform, Pressable, View } from 'react-native';
 
 interface ScrimProps {
   onDismiss: () => void;
+  /** Something lies above it, and takes the keys. */
+  covered?: boolean;
   className: string;
   children: ReactNode;
 }
 
 /** Dims the screen. A tap on it, Android's back button or Escape dismisses what it holds. */
-export const Scrim = ({ onDismiss, className, children }: ScrimProps) => {
+export const Scrim = ({ onDismiss, covered, className, children }: ScrimProps) => {
   useEffect(() => {
+    if (covered) return;
     if (Platform.OS === 'web') {
       const onKey = ({ key }: KeyboardEvent) => key === 'Escape' && onDismiss();
       document.addEventListener('keyup', onKey);
@@ -21,7 +24,7 @@ export const Scrim = ({ onDismiss, className, children }: ScrimProps) => {
       return true;
     });
     return () => back.remove();
-  }, [onDismiss]);
+  }, [onDismiss, covered]);
 
   return (
     <View

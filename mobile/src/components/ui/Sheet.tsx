@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useId, useLayoutEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { setSheet, useOverlayStore } from '@/store/overlayStore';
@@ -40,13 +40,14 @@ export const Sheet = ({ visible, title, onClose, children }: SheetProps) => {
   const id = useId();
   const shown = useIsInFront() && visible;
   const { bottom } = useSafeAreaInsets();
+  const asking = useOverlayStore(state => state.question !== null);
   const clearance = useOverlayStore(state => (state.helpButtonShown ? HELP_CLEARANCE : 16));
 
   useLayoutEffect(() => {
     if (!shown) return;
     setSheet(
       id,
-      <Scrim onDismiss={onClose} className="justify-end">
+      <Scrim onDismiss={onClose} covered={asking} className="justify-end">
         <View
           role="dialog"
           aria-label={title}
@@ -67,7 +68,11 @@ export const Sheet = ({ visible, title, onClose, children }: SheetProps) => {
       </Scrim>
     );
   });
-  useLayoutEffect(() => (shown ? () => setSheet(id, null) : undefined), [id, shown]);
+  useLayoutEffect(() => {
+    if (!shown) return;
+    Keyboard.dismiss();
+    return () => setSheet(id, null);
+  }, [id, shown]);
 
   return null;
 };

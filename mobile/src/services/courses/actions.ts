@@ -1,4 +1,5 @@
 import { call } from '@/services/api/client';
+import { newId } from '@/utils/newId';
 import {
   coursesApi,
   type Course,
@@ -14,11 +15,20 @@ const stored = async (reply: Promise<Course>): Promise<Course> => {
   return course;
 };
 
-export const createCourse = (body: NewCourse): Promise<Course> =>
-  stored(call(coursesApi.create, { body }));
-
 export const updateCourse = (id: string, body: CourseChange): Promise<Course> =>
   stored(call(coursesApi.update, { params: { id }, body }));
+
+/** Makes one course however often it is tried, since a failed attempt may have been stored. */
+export const courseCreator = (): ((fields: NewCourse) => Promise<Course>) => {
+  const id = newId();
+  let attempts = 0;
+  return async fields => {
+    const isRetry = attempts++ > 0;
+    const course = await stored(call(coursesApi.create, { body: { ...fields, id } }));
+    // A known id gets the first result, without what was edited since.
+    return isRetry ? updateCourse(id, fields) : course;
+  };
+};
 
 export const joinCourse = (code: string): Promise<Course> =>
   stored(call(coursesApi.join, { body: { code } }));
