@@ -9,6 +9,7 @@ export const FEED_LIMITS = {
   comment: 300,
   placeName: 130,
   postsPerPage: 20,
+  commentsPerUserAndPost: 200,
   videoMs: 3 * MINUTE,
 } as const;
 
@@ -18,8 +19,7 @@ export const VIDEO_TOO_LONG = 'Videos can be up to 3 minutes long. Choose a shor
 export const VIDEO_UNREADABLE = 'video_unreadable';
 
 /** A camera that is told to stop at the limit overshoots it by a moment. */
-export const isVideoTooLong = (durationMs: number): boolean =>
-  durationMs > FEED_LIMITS.videoMs + SECOND;
+export const LONGEST_VIDEO_MS = FEED_LIMITS.videoMs + SECOND;
 
 export const postTypeSchema = z.enum(['photo', 'video', 'live']);
 export type PostType = z.infer<typeof postTypeSchema>;

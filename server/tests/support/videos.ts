@@ -26,16 +26,19 @@ export interface VideoOptions {
 
 let folder: string | undefined;
 
-/** A path in a folder that goes when the process does. */
+/** Test runners skip `exit` handlers, so a test file passes this to `afterAll`. */
+export const removeVideos = (): void => {
+  if (folder) rmSync(folder, { recursive: true, force: true });
+  folder = undefined;
+};
+process.once('exit', removeVideos);
+
 export const scratchPath = (extension: string): string => {
-  if (!folder) {
-    const made = (folder = mkdtempSync(join(tmpdir(), 'outdoor-videos-')));
-    process.once('exit', () => rmSync(made, { recursive: true, force: true }));
-  }
+  folder ??= mkdtempSync(join(tmpdir(), 'outdoor-videos-'));
   return join(folder, `${randomUUID()}.${extension}`);
 };
 
-const ffmpeg = (...args: string[]) => run('ffmpeg', ['-nostdin', '-v', 'error', ...args]);
+export const ffmpeg = (...args: string[]) => run('ffmpeg', ['-nostdin', '-v', 'error', ...args]);
 
 /** Writes the matrix directly, since the ffmpeg option for it differs between versions. */
 const rotate = async (path: string, degrees: number): Promise<void> => {

@@ -8,7 +8,7 @@ import { serverNow } from '@/store/connectionStore';
 import { currentUser } from '@/store/sessionStore';
 import { logger } from '@/utils/logger';
 import { newId } from '@/utils/newId';
-import { isVideoTooLong, VIDEO_TOO_LONG } from '@outdoor/contract/feed';
+import { LONGEST_VIDEO_MS, VIDEO_TOO_LONG } from '@outdoor/contract/feed';
 import { placesApi } from '@outdoor/contract/places';
 import { toIso } from '@outdoor/contract/time';
 
@@ -52,7 +52,7 @@ const checkLength = async ({ uri, durationMs }: PickedMedia): Promise<void> => {
     (await import('./video')
       .then(async ({ inspectVideo }) => (await inspectVideo(uri)).durationMs)
       .catch(failWith('This video could not be read. Choose another.')));
-  if (isVideoTooLong(length)) throw new CaptureError(VIDEO_TOO_LONG);
+  if (length > LONGEST_VIDEO_MS) throw new CaptureError(VIDEO_TOO_LONG);
 };
 
 /** Puts a photo or video into the draft, in place of the one that it had. */

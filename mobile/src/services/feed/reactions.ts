@@ -31,7 +31,9 @@ export const queuedComments = defineQueueKind<OutgoingComment>({
   lane: 'small',
   send: async ({ postId, text }, { id, ownerId, signal }) => {
     const request = { params: { id: postId }, body: { id, text } };
-    putComment(await call(commentsApi.create, request, { ownerId, signal }));
+    const comment = await call(commentsApi.create, request, { ownerId, signal });
+    // A repeat can bring back a comment that a teacher has hidden since.
+    if (!comment.hidden) putComment(comment);
   },
 });
 
