@@ -1,0 +1,3 @@
+import { system } from '../support/system';
+
+export const getBatteryLevelAsync = async () => system.battery;
