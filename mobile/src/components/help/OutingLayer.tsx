@@ -1,4 +1,62 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRingingRequests } from '@/hooks/useAlarm';
+import { onNotificationTap } from '@/services/notifications/device';
+import { openDestination } from '@/services/notifications/open';
+import { useOutingStore } from '@/services/tracking/outingStore';
+import { useOverlayStore } from '@/store/overlayStore';
+
+import { HelpAlarm } from './HelpAlarm';
+import { HelpButton } from './HelpButton';
+import { NoticeBanner } from './NoticeBanner';
+import { OutingStrips } from './OutingStrips';
+
+/** Above the tab bar. It keeps this place on screens with none, so that a thumb learns it. */
+const BUTTON_LIFT = 72;
+const BELOW_HEADER = 60;
+
+const Banners = () => (
+  <View
+    className="absolute inset-x-3"
+    style={{ top: useSafeAreaInsets().top + BELOW_HEADER, pointerEvents: 'box-none' }}
+  >
+    <NoticeBanner />
+  </View>
+);
 
 /** Wraps the signed-in screens with what must show on all of them during an outing. */
-export const OutingLayer = ({ children }: { children: ReactNode }) => <>{children}</>;
+export const OutingLayer = ({ children }: { children: ReactNode }) => {
+  const { bottom, right } = useSafeAreaInsets();
+  const active = useOutingStore(({ outings }) => outings.some(outing => outing.active));
+  const [ringing, ...waiting] = useRingingRequests();
+
+  useEffect(() => onNotificationTap(openDestination), []);
+  useEffect(() => {
+    useOverlayStore.setState({ helpButtonShown: active });
+    return () => useOverlayStore.setState({ helpButtonShown: false });
+  }, [active]);
+
+  return (
+    <View className="flex-1">
+      <View aria-hidden={!!ringing} collapsable={false} className="flex-1">
+        <OutingStrips>
+          <View className="flex-1">
+            {children}
+            <Banners />
+          </View>
+        </OutingStrips>
+        {active && (
+          <View
+            className="absolute"
+            style={{ bottom: bottom + BUTTON_LIFT, right: right + 16, pointerEvents: 'box-none' }}
+          >
+            <HelpButton />
+          </View>
+        )}
+      </View>
+      {ringing && <HelpAlarm key={ringing.id} request={ringing} waiting={waiting} />}
+    </View>
+  );
+};

@@ -5,7 +5,6 @@ declare global {
     interface RootParamList {
       SafetyBoard: { courseId: string };
       RollCall: { courseId: string };
-      HelpPanel: { requestId?: string };
     }
   }
 }

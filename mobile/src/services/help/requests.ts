@@ -9,7 +9,7 @@ const KEY = ['help-requests'] as const;
 export const knownRequests = (): HelpRequest[] => queryClient.getQueryData(KEY) ?? [];
 
 /** Replies and events can cross, so the higher revision wins. Closed ones stay for that reason. */
-const merge = (known: HelpRequest[], arrived: HelpRequest[]): HelpRequest[] => {
+export const mergeRequests = (known: HelpRequest[], arrived: HelpRequest[]): HelpRequest[] => {
   const byId = new Map(known.map(request => [request.id, request]));
   for (const request of arrived) {
     if (request.revision >= (byId.get(request.id)?.revision ?? -Infinity)) {
@@ -27,7 +27,7 @@ const withFullList = (list: HelpRequest[], knownWhenAsked: HelpRequest[]): HelpR
   const kept = knownRequests().filter(
     request => !closed.some(({ id }) => id === request.id) || !isUnresolved(request)
   );
-  return merge(kept, list);
+  return mergeRequests(kept, list);
 };
 
 /** The requests that this user may see, in all their courses. */
@@ -44,7 +44,7 @@ export const helpRequestsQuery = queryOptions({
 queryClient.setQueryDefaults(KEY, { meta: helpRequestsQuery.meta });
 
 export const noteRequest = (request: HelpRequest): void =>
-  void queryClient.setQueryData(KEY, merge(knownRequests(), [request]));
+  void queryClient.setQueryData(KEY, mergeRequests(knownRequests(), [request]));
 
 /** Call this before asking for a course's unresolved requests, and its result with the answer. */
 export const expectRequestsOf = (courseId: string): ((list: HelpRequest[]) => void) => {

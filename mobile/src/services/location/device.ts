@@ -27,7 +27,7 @@ export const readLocationAccess = async (): Promise<LocationAccess> => {
   const servicesOff = !servicesOn;
   if (servicesOff || !foreground.granted) {
     const canAsk = servicesOn && foreground.canAskAgain;
-    return { state: 'off', background: false, canAsk, servicesOff };
+    return { state: 'off', background: background.granted, canAsk, servicesOff };
   }
   // Only the foreground answer tells the accuracy.
   if (foreground.android?.accuracy === 'coarse' || foreground.ios?.accuracy === 'reduced') {

@@ -17,6 +17,14 @@ export interface LocationAccess {
   servicesOff: boolean;
 }
 
+export interface BackgroundRequest {
+  /** The words of Android's foreground notice. */
+  title: string;
+  body: string;
+  /** How often Android delivers a fix. iOS delivers about one a second. */
+  everyMs: number;
+}
+
 interface Reading {
   coords: { latitude: number; longitude: number; accuracy: number | null };
   timestamp: number;

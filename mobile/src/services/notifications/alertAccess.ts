@@ -12,10 +12,9 @@ export const useAlertStore = create<{ access: AlertAccess | null }>(() => ({ acc
 export const refreshAlertAccess = async (): Promise<AlertAccess> => {
   const access = await readAlertAccess().catch((error: unknown): AlertAccess => {
     logger.warn('The notification permission is unreadable', error);
-    return { allowed: false, canAsk: false };
+    return { shows: false, allowed: false, canAsk: false };
   });
-  const known = useAlertStore.getState().access;
-  if (known?.allowed !== access.allowed || known.canAsk !== access.canAsk) {
+  if (JSON.stringify(access) !== JSON.stringify(useAlertStore.getState().access)) {
     useAlertStore.setState({ access });
   }
   return access;

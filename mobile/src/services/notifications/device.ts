@@ -66,7 +66,7 @@ export const readAlertAccess = async (): Promise<AlertAccess> => {
   const silenced = alarm
     ? alarm.importance < AndroidImportance.DEFAULT || alarm.sound === null
     : ios?.allowsSound === false;
-  return { allowed: granted && !silenced, canAsk: !granted && canAskAgain };
+  return { shows: granted, allowed: granted && !silenced, canAsk: !granted && canAskAgain };
 };
 
 export const askForAlerts = async (): Promise<void> =>

@@ -10,6 +10,7 @@ const permission = (): NotificationPermission => globalThis.Notification?.permis
 
 /** An open page shows its own banners and plays its own sounds, with or without permission. */
 export const readAlertAccess = async (): Promise<AlertAccess> => ({
+  shows: true,
   allowed: true,
   canAsk: permission() === 'default',
 });

@@ -16,7 +16,9 @@ export interface LocalNotification {
 }
 
 export interface AlertAccess {
-  /** Notifications show, and the help alarm may make a sound. */
+  /** Notifications show, perhaps in silence. */
+  shows: boolean;
+  /** They show, and the help alarm may make a sound. */
   allowed: boolean;
   /** Whether the system would show its own question. If not, open Settings. */
   canAsk: boolean;

@@ -20,10 +20,18 @@ import {
 export interface QueueParts {
   storage: KeyValueStorage;
   now: () => number;
+  newId: () => string;
   signedInId: () => string | undefined;
   rightOfWay: RightOfWay;
   /** Keeps a second browser tab out of a lane that this one is sending. */
   exclusively: (name: string, job: () => Promise<void>) => Promise<void>;
+}
+
+export interface QueueKind<Payload> {
+  /** Resolves with the item's id once it is on disk, and rejects if it could not be stored. */
+  add: (payload: Payload, options?: Partial<AddOptions>) => Promise<string>;
+  /** The signed-in user's items of this kind, oldest first. */
+  items: (all?: QueuedItem[]) => QueuedItem<Payload>[];
 }
 
 interface Flight {
@@ -161,17 +169,21 @@ export const createSendQueue = (parts: QueueParts) => {
     void flush();
   };
 
-  const define = <Payload>(kind: KindDefinition<Payload>) => {
+  const define = <Payload>(kind: KindDefinition<Payload>): QueueKind<Payload> => {
     kinds.set(kind.name, kind);
-    /** Resolves once the item is stored, without waiting for the network. */
-    return async (payload: Payload, options: AddOptions): Promise<void> => {
-      const ownerId = signedInId();
-      if (!ownerId) throw new Error('Only a signed-in user can queue an item');
-      const order = Math.max(now(), (mine().at(-1)?.order ?? 0) + 1);
-      const item = { ...options, kind: kind.name, ownerId, order, payload };
-      await release(await disk.put(item, kind.lane === 'help'));
-      publish();
-      void flush([kind.lane]);
+    return {
+      add: async (payload, { id = parts.newId(), key, after } = {}) => {
+        const ownerId = signedInId();
+        if (!ownerId) throw new Error('Only a signed-in user can queue an item');
+        const order = Math.max(now(), (mine().at(-1)?.order ?? 0) + 1);
+        const item = { id, key, after, kind: kind.name, ownerId, order, payload };
+        await release(await disk.put(item, kind.lane === 'help'));
+        publish();
+        void flush([kind.lane]);
+        return id;
+      },
+      items: (all = view.getState().items) =>
+        all.filter((item): item is QueuedItem<Payload> => item.kind === kind.name),
     };
   };
 
@@ -187,4 +199,3 @@ export const createSendQueue = (parts: QueueParts) => {
 
   return { view, define, flush, reload, retry, discard, reset };
 };
-export type SendQueue = ReturnType<typeof createSendQueue>;

@@ -1,0 +1,81 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Sheet, Text } from '@/components/ui';
+import { useUnresolvedHelp } from '@/hooks/useHelpRequests';
+import { useOutingNotice } from '@/hooks/useOutingNotice';
+import { useOwnHelp } from '@/hooks/useOwnHelp';
+import { useUser } from '@/hooks/useUser';
+import { openDestination } from '@/services/notifications/open';
+import type { HelpRequest } from '@outdoor/contract/help';
+
+import { OwnHelpStatus } from './OwnHelpStatus';
+import { PhoneReadiness } from './PhoneReadiness';
+import { Strip } from './Strip';
+
+const summaryOf = ({ displayName, status, ackByName }: HelpRequest, others: number): string =>
+  (status === 'open'
+    ? `${displayName} needs help`
+    : `${ackByName ?? 'A teacher'} is going to ${displayName}`) +
+  (others > 0 ? `, and ${others} more` : '');
+
+/** What stays above every screen. While any of it shows, it takes the status bar's inset. */
+export const OutingStrips = ({ children }: { children: ReactNode }) => {
+  const user = useUser();
+  const [first, ...rest] = useUnresolvedHelp().filter(({ userId }) => userId !== user.id);
+  const ownHelp = useOwnHelp();
+  const notice = useOutingNotice();
+  const [explaining, setExplaining] = useState(false);
+
+  const insets = useSafeAreaInsets();
+  const shown = !!first || !!notice || ownHelp.length > 0;
+  const remaining = useMemo(() => (shown ? { ...insets, top: 0 } : insets), [shown, insets]);
+
+  return (
+    <>
+      {shown && (
+        <View className="bg-card" style={{ paddingTop: insets.top }}>
+          {notice && (
+            <Strip
+              tone={notice.tone}
+              icon={notice.icon}
+              text={notice.text}
+              onPress={() => setExplaining(true)}
+            />
+          )}
+          {first && (
+            <Strip
+              tone={first.status === 'open' ? 'danger' : 'warning'}
+              icon={first.status === 'open' ? 'hand-left' : 'walk'}
+              text={summaryOf(first, rest.length)}
+              onPress={() =>
+                openDestination({
+                  name: 'HelpPanel',
+                  params: { courseId: first.courseId, requestId: first.id },
+                })
+              }
+            />
+          )}
+          {ownHelp.map(({ courseId, help }) => (
+            <OwnHelpStatus
+              key={courseId}
+              courseId={courseId}
+              help={help}
+              named={ownHelp.length > 1}
+            />
+          ))}
+        </View>
+      )}
+      <Sheet
+        visible={explaining}
+        title="Your phone on the outing"
+        onClose={() => setExplaining(false)}
+      >
+        {notice && <Text>{notice.detail}</Text>}
+        <PhoneReadiness />
+      </Sheet>
+      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+};

@@ -1,0 +1,77 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { Avatar } from '@/components/common/Avatar';
+import { QueryState } from '@/components/common/QueryState';
+import { RequestDetails } from '@/components/help/RequestDetails';
+import { STATUS_LOOKS } from '@/components/help/statusLooks';
+import { EmptyState, Pill, Screen, SettingsGroup, SettingsRow } from '@/components/ui';
+import { courseKey } from '@/hooks/useCourses';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { helpRequestsQuery, mergeRequests } from '@/services/help/requests';
+import { formatDateTime } from '@/utils/format';
+import { byUrgency, helpApi, isUnresolved, type HelpRequest } from '@outdoor/contract/help';
+
+const RequestList = ({ title, requests }: { title: string; requests: HelpRequest[] }) => {
+  const navigation = useNavigation();
+  if (requests.length === 0) return null;
+  return (
+    <SettingsGroup title={title}>
+      {requests.map(({ id, displayName, avatarUrl, pressedAt, status }) => (
+        <SettingsRow
+          key={id}
+          leading={<Avatar name={displayName} avatarUrl={avatarUrl} />}
+          label={displayName}
+          description={formatDateTime(pressedAt)}
+          trailing={<Pill label={STATUS_LOOKS[status].label} tone={STATUS_LOOKS[status].tone} />}
+          onPress={() => navigation.dispatch(CommonActions.setParams({ requestId: id }))}
+        />
+      ))}
+    </SettingsGroup>
+  );
+};
+
+export const HelpPanelScreen = ({ route }: ScreenProps<'HelpPanel'>) => {
+  const { requestId, courseId } = route.params ?? {};
+  const navigation = useNavigation();
+  const current = useQuery(helpRequestsQuery);
+  const history = useQuery({
+    queryKey: [...courseKey(courseId ?? ''), 'help-history'],
+    queryFn: courseId ? () => call(helpApi.ofCourse, { params: { id: courseId } }) : skipToken,
+    staleTime: 0,
+  });
+
+  const closed = history.data?.items.filter(request => !isUnresolved(request)) ?? [];
+  const all = mergeRequests(closed, current.data ?? []).sort(byUrgency);
+  const shown = all.find(({ id }) => id === requestId) ?? all.find(isUnresolved);
+  const others = all.filter(request => request !== shown);
+
+  // Acknowledging reorders the list, and must not swap the request under the teacher's thumb.
+  const pinId = requestId ? undefined : shown?.id;
+  useEffect(() => {
+    if (pinId) navigation.dispatch(CommonActions.setParams({ requestId: pinId }));
+  }, [navigation, pinId]);
+
+  return (
+    <QueryState query={current}>
+      {() => (
+        <Screen key={shown?.id} onRefresh={current.refetch}>
+          {shown ? (
+            <RequestDetails request={shown} />
+          ) : (
+            <EmptyState
+              icon="shield-checkmark-outline"
+              tone="success"
+              title="Nobody needs help"
+              message="A call for help shows here as soon as it arrives."
+            />
+          )}
+          <RequestList title="Also unresolved" requests={others.filter(isUnresolved)} />
+          <RequestList title="Earlier" requests={others.filter(one => !isUnresolved(one))} />
+        </Screen>
+      )}
+    </QueryState>
+  );
+};

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
+
+import { clearBanners } from '@/services/notifications/banners';
+import { withdrawAllNotifications } from '@/services/notifications/device';
+import { onServerEvent, onSocketConnected } from '@/services/socket/events';
+import { currentUser, whileSignedIn } from '@/store/sessionStore';
+import { logger } from '@/utils/logger';
+import { newId } from '@/utils/newId';
+import { noticeEvents } from '@outdoor/contract/notices';
+
+import { presentNotice } from './present';
+import { pushReceiver, receiveNotices } from './receiver';
+
+const TOKEN_KEY = 'push-token';
+
+/** With no hosted push service to issue one, the token only names this installation. */
+const deviceToken = async (): Promise<string> => {
+  const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? `local:${newId()}`;
+  await AsyncStorage.setItem(TOKEN_KEY, token);
+  return token;
+};
+
+const register = (): void =>
+  void deviceToken()
+    .then(pushReceiver.register)
+    .catch(error => logger.warn('Missed notices were not fetched', error));
+
+export const startPush = (): void => {
+  pushReceiver.onReceive(presentNotice);
+  onServerEvent(noticeEvents.push, notice => {
+    const user = currentUser();
+    if (user) void receiveNotices([notice], user.id);
+  });
+  onSocketConnected(register);
+  // With notifications switched off, notices wait for the app to be opened.
+  AppState.addEventListener('change', state => state === 'active' && register());
+
+  whileSignedIn(() => () => {
+    clearBanners();
+    withdrawAllNotifications().catch(error => logger.warn('Notices were not withdrawn', error));
+  });
+};

@@ -1,0 +1,110 @@
+import type { DevicePosition } from '@/services/location/types';
+import type { Course } from '@outdoor/contract/courses';
+import { roundCoordinate } from '@outdoor/contract/geo';
+import { LATE_HELP_MS } from '@outdoor/contract/help';
+import { MINUTE, toIso } from '@outdoor/contract/time';
+import type { CheckInReply, Fix } from '@outdoor/contract/tracking';
+
+import type { Correction } from './steadyClock';
+
+/** Over three hours of walking. Beyond it, the oldest fixes go. */
+const BACKLOG_LIMIT = 600;
+/** How long a phone that was told to go on after the end does so with no further reply. */
+const AFTER_END_MS = 30 * MINUTE;
+
+/** Its `at` is on the steady clock. */
+export interface TakenFix extends DevicePosition {
+  battery?: number | null;
+}
+
+export type CourseFacts = Pick<Course, 'id' | 'title' | 'myRole' | 'myGroupId' | 'contactPhone'>;
+
+/** What the phone keeps about one outing, so that it can go on with no screen and no network. */
+export interface Outing {
+  course: CourseFacts;
+  ended: boolean;
+  /** Null until the server has said. Fixes are then kept, but do not leave the phone. */
+  share: boolean | null;
+  keepCheckingIn: boolean;
+  /** On the server's clock: when to stop if nothing more is heard. */
+  until: number;
+  lastFix: TakenFix | null;
+  /** Unsent fixes, newest first. */
+  backlog: TakenFix[];
+  lastContactAt: number;
+}
+
+/** Whether a call for help is unsent or unresolved in a course, and whose it is. */
+export type OpenHelp = 'own' | 'others' | null;
+
+export interface OutingStatus extends Pick<Outing, 'course' | 'lastContactAt'> {
+  /** The help button shows. */
+  active: boolean;
+  checkingIn: boolean;
+  sharing: boolean;
+  /** The phone must stay awake in a pocket: to share, to hear alerts or to get help through. */
+  needsBackground: boolean;
+}
+
+export const statusOf = (outing: Outing, help: OpenHelp, serverNow: number): OutingStatus => {
+  const { course, lastContactAt, until } = outing;
+  const inTime = serverNow < until;
+  const active = inTime && !outing.ended;
+  const checkingIn = help ? serverNow < until + LATE_HELP_MS : inTime && outing.keepCheckingIn;
+  const sharing = checkingIn && (help === 'own' || (active && outing.share !== false));
+  const needsBackground = sharing || (checkingIn && course.myRole === 'teacher');
+  return { course, lastContactAt, active, checkingIn, sharing, needsBackground };
+};
+
+/** The course may come from an old cache, so it can neither reopen an outing nor shorten it. */
+export const withCourse = (known: Outing | undefined, course: Course, now: number): Outing => {
+  const { id, title, myRole, myGroupId, contactPhone } = course;
+  const autoEndAt = Date.parse(course.autoEndAt);
+  return {
+    share: null,
+    keepCheckingIn: true,
+    lastFix: null,
+    backlog: [],
+    lastContactAt: now,
+    ...known,
+    course: { id, title, myRole, myGroupId, contactPhone },
+    ended: known?.ended || course.status === 'ended',
+    until: known?.ended ? known.until : Math.max(known?.until ?? 0, autoEndAt),
+  };
+};
+
+export const withFix = (outing: Outing, fix: TakenFix): Outing => ({
+  ...outing,
+  lastFix: fix,
+  backlog: [fix, ...outing.backlog].slice(0, BACKLOG_LIMIT),
+});
+
+export const withReply = (outing: Outing, reply: CheckInReply, now: number): Outing => {
+  const ended = outing.ended || reply.status === 'ended';
+  return {
+    ...outing,
+    ended,
+    share: reply.shareLocation,
+    keepCheckingIn: reply.keepCheckingIn,
+    until: ended ? Date.parse(reply.serverTime) + AFTER_END_MS : Date.parse(reply.autoEndAt),
+    lastContactAt: now,
+    ...(reply.shareLocation ? {} : { lastFix: null, backlog: [] }),
+  };
+};
+
+export const correctFix = (fix: TakenFix, { upTo, byMs }: Correction): TakenFix =>
+  fix.at <= upTo ? { ...fix, at: fix.at + byMs } : fix;
+
+export const withCorrection = (outing: Outing, correction: Correction): Outing => ({
+  ...outing,
+  lastFix: outing.lastFix && correctFix(outing.lastFix, correction),
+  backlog: outing.backlog.map(fix => correctFix(fix, correction)),
+});
+
+export const toWireFix = ({ lat, lng, accuracyM, battery, at }: TakenFix): Fix => ({
+  lat: roundCoordinate(lat),
+  lng: roundCoordinate(lng),
+  accuracyM: Math.round(accuracyM),
+  battery: typeof battery === 'number' ? Math.round(battery * 100) / 100 : undefined,
+  at: toIso(at),
+});
