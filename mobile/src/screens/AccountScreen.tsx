@@ -36,8 +36,16 @@ export const AccountScreen = () => {
         )}
         <SettingsGroup title="Outdoors">
           <LocationRow role={user.role} />
+          {user.role === 'teacher' && (
+            <SettingsRow
+              icon="map"
+              label="School places"
+              description="Your own names for the places in posts."
+              onPress={() => navigation.navigate('SchoolPlaces')}
+            />
+          )}
         </SettingsGroup>
-        <LeaveGroup />
+        <LeaveGroup userId={user.id} />
       </View>
     </Screen>
   );

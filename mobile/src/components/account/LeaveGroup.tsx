@@ -37,12 +37,12 @@ const DELETE_QUESTION: Question = {
   destructive: true,
 };
 
-export const LeaveGroup = () => {
+export const LeaveGroup = ({ userId }: { userId: string }) => {
   const leave = useAction(async () => {
     if (await confirm(signOutQuestion())) await signOut();
   });
   const erase = useAction(async () => {
-    if (await confirm(DELETE_QUESTION)) await deleteAccount();
+    if (await confirm(DELETE_QUESTION)) await deleteAccount(userId);
   });
 
   return (

@@ -23,22 +23,21 @@ export const AvatarChangeStatus = ({ change }: { change: QueuedItem<AvatarChange
       />
     );
   }
-  // Offline, the queue tries every few seconds. That must not make the notice flicker.
-  if (status === 'waiting' || (offline && progress === 0)) {
+  // After a failure, the queue tries every few seconds. That must not make the notice flicker.
+  if (progress === 0 && (offline || message)) {
     const what = payload.picture ? 'Your new photo will be sent' : 'Your photo will be removed';
     return (
       <Banner
         tone="warning"
         icon="time"
         title="Waiting to send"
-        message={
-          offline ? `${what} when you are back online.` : (message ?? `${what} in a moment.`)
-        }
+        message={!offline && message ? message : `${what} when you are back online.`}
         action={{ title: 'Undo change', onPress: discard.run }}
       />
     );
   }
-  const label = payload.picture ? 'Sending your photo' : 'Removing your photo';
+  const work = payload.picture ? 'Sending your photo' : 'Removing your photo';
+  const label = status === 'sending' ? work : 'Next in line';
   return (
     <View className="flex-row items-center gap-3 rounded-xl bg-brand-soft py-2 pl-3">
       <View className="flex-1 gap-1.5">

@@ -85,7 +85,9 @@ export const CropStage = ({ photo, crop, stage: { width, height } }: CropStagePr
       >
         <Animated.View
           style={[
-            { width: photo.width * fit, height: photo.height * fit, backgroundColor: white },
+            { width: photo.width * fit, height: photo.height * fit },
+            // The server puts white behind what is transparent.
+            photo.format === 'png' && { backgroundColor: white },
             placement,
           ]}
         >

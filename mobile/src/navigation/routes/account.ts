@@ -1,3 +1,5 @@
+import { logger } from '@/utils/logger';
+
 import type { ScreenRoute } from '../types';
 
 declare global {
@@ -11,18 +13,24 @@ declare global {
   }
 }
 
+const loadCropScreen = async () => (await import('@/screens/AvatarCropScreen')).AvatarCropScreen;
+
 export const accountRoutes: ScreenRoute[] = [
   {
     name: 'Account',
     path: 'account',
     title: 'Account',
-    load: async () => (await import('@/screens/AccountScreen')).AccountScreen,
+    load: async () => {
+      // A browser that then loses its connection can still crop a photo, and send it later.
+      loadCropScreen().catch(error => logger.warn('The crop screen was not fetched', error));
+      return (await import('@/screens/AccountScreen')).AccountScreen;
+    },
   },
   {
     name: 'AvatarCrop',
     path: 'account/photo',
     title: 'Move and zoom',
-    load: async () => (await import('@/screens/AvatarCropScreen')).AvatarCropScreen,
+    load: loadCropScreen,
     // A drag to the right moves the photo, and must not leave the screen.
     options: { gestureEnabled: false },
   },
