@@ -1,0 +1,49 @@
+import { toIso } from '@outdoor/contract/time';
+
+export const HEADER_FILE = 'init.mp4';
+export const segmentFile = (number: number): string => `${number}.m4s`;
+
+export interface ListedSegment {
+  number: number;
+  startMs: number;
+  durationMs: number;
+}
+
+export interface Playlist {
+  startedAt: number;
+  segments: ListedSegment[];
+  longestSegmentMs: number;
+  /** Null once the stream has ended. */
+  holdBackMs: number | null;
+}
+
+const seconds = (ms: number): string => (ms / 1000).toFixed(3);
+
+/**
+ * `query` signs each file for one viewer. Dates run on from `startedAt` with the stream's own
+ * time, so that a player that sees only the last few segments can still tell where it is.
+ */
+export const renderPlaylist = (playlist: Playlist, query: string): string => {
+  const { startedAt, segments, longestSegmentMs, holdBackMs } = playlist;
+  const running = holdBackMs !== null;
+  return [
+    '#EXTM3U',
+    '#EXT-X-VERSION:7',
+    `#EXT-X-TARGETDURATION:${Math.max(1, Math.round(longestSegmentMs / 1000))}`,
+    `#EXT-X-MEDIA-SEQUENCE:${segments[0]?.number ?? 0}`,
+    '#EXT-X-INDEPENDENT-SEGMENTS',
+    ...(running
+      ? [
+          '#EXT-X-SERVER-CONTROL:CAN-BLOCK-RELOAD=YES',
+          `#EXT-X-START:TIME-OFFSET=-${seconds(holdBackMs)},PRECISE=YES`,
+        ]
+      : []),
+    `#EXT-X-MAP:URI="${HEADER_FILE}?${query}"`,
+    `#EXT-X-PROGRAM-DATE-TIME:${toIso(startedAt + (segments[0]?.startMs ?? 0))}`,
+    ...segments.map(
+      ({ number, durationMs }) => `#EXTINF:${seconds(durationMs)},\n${segmentFile(number)}?${query}`
+    ),
+    ...(running ? [] : ['#EXT-X-ENDLIST']),
+    '',
+  ].join('\n');
+};
