@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { permission, system } from '../support/system';
 
 export const setAudioModeAsync = async (mode: object) => void system.audioModes.push(mode);
@@ -16,3 +18,20 @@ export const createAudioPlayer = () => {
 
 export const getRecordingPermissionsAsync = jest.fn(async () => permission(true, true));
 export const requestRecordingPermissionsAsync = jest.fn(async () => permission(true, true));
+
+interface SoundBuffer {
+  data: ArrayBuffer;
+  sampleRate: number;
+  channels: number;
+}
+
+/** `deliver` is set while a stream is open. */
+export const microphone = { deliver: null as ((buffer: SoundBuffer) => void) | null };
+
+export const useAudioStream = ({ onBuffer }: { onBuffer: (buffer: SoundBuffer) => void }) => {
+  const [stream] = useState(() => ({
+    start: async () => void (microphone.deliver = onBuffer),
+    stop: () => void (microphone.deliver = null),
+  }));
+  return { stream };
+};

@@ -1,3 +1,26 @@
 import type { ScreenRoute } from '../types';
 
-export const liveRoutes: ScreenRoute[] = [];
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      GoLive: { courseId: string };
+      /** With `fromMs`, it plays the replay from there on the full screen. */
+      WatchLive: { courseId: string; sessionId: string; fromMs?: number };
+    }
+  }
+}
+
+export const liveRoutes: ScreenRoute[] = [
+  {
+    name: 'GoLive',
+    path: 'go-live/:courseId',
+    title: 'Go Live',
+    load: async () => (await import('@/screens/GoLiveScreen')).GoLiveScreen,
+  },
+  {
+    name: 'WatchLive',
+    path: 'live/:courseId/:sessionId',
+    title: 'Live stream',
+    load: async () => (await import('@/screens/WatchLiveScreen')).WatchLiveScreen,
+  },
+];

@@ -22,7 +22,7 @@ const destinationOf = ({ kind, courseId, subjectId }: Notice): Destination => {
     case 'ending_soon':
       return { name: 'SafetyBoard', params: { courseId } };
     case 'live':
-      return { name: 'CourseDetail', params: { courseId, screen: 'Feed' } };
+      return { name: 'WatchLive', params: { courseId, sessionId: subjectId } };
   }
 };
 

@@ -1,0 +1,67 @@
+import Hls, { Events, type HlsConfig } from 'hls.js';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { SECOND } from '@outdoor/contract/time';
+
+import { MOST_LAG_MS, type PlaybackStatus, type StreamVideoProps } from './playback';
+
+const liveConfig = (holdBackMs: number): Partial<HlsConfig> => ({
+  liveSyncDuration: holdBackMs / SECOND,
+  liveMaxLatencyDuration: (holdBackMs + MOST_LAG_MS) / SECOND,
+  liveSyncOnStallIncrease: 0,
+  maxLiveSyncPlaybackRate: 1.1,
+});
+
+/** expo-video leaves HLS to the browser, and few browsers follow a live edge by themselves. */
+export const StreamVideo = (props: StreamVideoProps) => {
+  const { paused, seek, onStatus, onPosition } = props;
+  const [{ url, live }] = useState(props);
+  const video = useRef<HTMLVideoElement>(null);
+  const player = useRef<Hls>(null);
+  const report = useEffectEvent((status: PlaybackStatus) => onStatus(status));
+
+  useEffect(() => {
+    if (!video.current) return;
+    // The segments need no conversion, so a worker would only delay the first frame.
+    const hls = (player.current = new Hls({
+      enableWorker: false,
+      backBufferLength: 30,
+      ...(live && liveConfig(live.holdBackMs)),
+    }));
+    hls.on(Events.ERROR, (_event, { fatal }) => fatal && report('failed'));
+    hls.loadSource(url);
+    hls.attachMedia(video.current);
+    return () => hls.destroy();
+  }, [url, live]);
+
+  useEffect(() => {
+    if (paused) return video.current?.pause();
+    video.current
+      ?.play()
+      .catch(({ name }: Error) => name === 'NotAllowedError' && report('blocked'));
+  }, [paused]);
+
+  useEffect(() => {
+    if (seek && video.current) video.current.currentTime = seek.toMs / SECOND;
+  }, [seek]);
+
+  const reportPosition = (): void => {
+    if (!live) return onPosition((video.current?.currentTime ?? 0) * SECOND);
+    onPosition((player.current?.playingDate?.getTime() ?? Infinity) - live.startedAt);
+  };
+
+  return (
+    <video
+      ref={video}
+      aria-label={live ? 'Live picture' : 'Replay picture'}
+      playsInline
+      onWaiting={() => onStatus('waiting')}
+      onCanPlay={() => onStatus('playing')}
+      onPlaying={() => onStatus('playing')}
+      onEnded={() => onStatus('finished')}
+      onError={() => onStatus('failed')}
+      onTimeUpdate={reportPosition}
+      style={{ position: 'absolute', width: '100%', height: '100%' }}
+    />
+  );
+};

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { CommentThread } from '@/components/feed/CommentThread';
+import { LikeButton } from '@/components/feed/LikeButton';
+import { Button, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { usePost } from '@/hooks/usePosts';
+import { useUser } from '@/hooks/useUser';
+import { call } from '@/services/api/client';
+import { storeLiveSession } from '@/services/live/cache';
+import { confirm } from '@/store/overlayStore';
+import { formatTime } from '@/utils/format';
+import { liveApi, type LiveSession } from '@outdoor/contract/live';
+
+/** Under the player: the host, likes, comments and, for a teacher, the way to stop the stream. */
+export const WatchDetails = ({ session }: { session: LiveSession }) => {
+  const { id, courseId, hostName } = session;
+  const user = useUser();
+  const { data: post, error } = usePost(courseId, id);
+  const stop = useAction(async () => {
+    const agreed = await confirm({
+      title: `Stop ${hostName}'s stream?`,
+      message: 'It ends for everyone at once.',
+      action: 'Stop now',
+      destructive: true,
+    });
+    if (agreed) storeLiveSession(await call(liveApi.stop, { params: { id }, body: {} }));
+  });
+  const mayStop =
+    session.status === 'live' && (user.role === 'teacher' || user.id === session.hostId);
+  const shown = session.hidden && error ? undefined : post;
+
+  return (
+    <>
+      <View className="border-b border-line bg-card">
+        <View className="w-full max-w-content flex-row items-center gap-3 self-center px-4 py-2">
+          <Avatar name={hostName} avatarUrl={session.hostAvatarUrl} />
+          <View className="flex-1">
+            <Text bold numberOfLines={1}>
+              {hostName}
+            </Text>
+            <Text variant="caption" color="muted">
+              Started at {formatTime(session.startedAt)}
+            </Text>
+          </View>
+          {shown && <LikeButton post={shown} />}
+          {mayStop && (
+            <Button
+              title="Stop"
+              label="Stop this stream"
+              variant="dangerOutline"
+              size="small"
+              onPress={stop.run}
+            />
+          )}
+        </View>
+      </View>
+      {shown && <CommentThread post={shown} />}
+    </>
+  );
+};

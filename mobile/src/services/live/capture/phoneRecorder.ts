@@ -1,0 +1,87 @@
+import type { CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
+
+import { logger } from '@/utils/logger';
+import { sleep } from '@/utils/sleep';
+import { SECOND } from '@outdoor/contract/time';
+
+import { withoutPadding } from './padding';
+import type { CaptureSettings, CaptureSink } from './types';
+
+export interface PhoneCamera {
+  /** Applies the settings if they are new, and resolves once the camera can record. */
+  prepare(settings: CaptureSettings): Promise<Pick<CameraView, 'recordAsync'> | null>;
+  /** Replaces a camera that has stopped answering. */
+  restart(): void;
+}
+
+/** No event marks a clip's last frame. It is taken to be this long before the file is closed. */
+const CLOSING_MS = 50;
+/** On iOS, a recording that the camera cannot start never settles. */
+const PATIENCE_MS = 4 * SECOND;
+const RETRY_MS = SECOND / 4;
+const MOST_FAILURES = 5;
+
+/** Pictures of children must not pile up in the cache. */
+const takeFile = async (uri: string): Promise<Uint8Array<ArrayBuffer>> => {
+  const file = new File(uri);
+  return file.bytes().finally(() => file.delete());
+};
+
+const posterOf = async (uri: string): Promise<ArrayBuffer> => {
+  // expo-video could make one too, but any player of its resets the microphone's audio session.
+  const { createVideoThumbnail } = await import('react-native-compressor');
+  const { path } = await createVideoThumbnail(uri);
+  return (await takeFile(path.startsWith('file://') ? path : `file://${path}`)).buffer;
+};
+
+/** Records clips back to back until `signal` fires. Settings change only between two clips. */
+export const recordClips = async (
+  camera: PhoneCamera,
+  currentSettings: () => CaptureSettings,
+  sink: CaptureSink,
+  signal: AbortSignal
+): Promise<void> => {
+  let needsPoster = true;
+
+  const deliver = async (uri: string): Promise<void> => {
+    const endedAt = performance.now() - CLOSING_MS;
+    if (needsPoster && !signal.aborted) {
+      needsPoster = false;
+      await posterOf(uri).then(sink.poster, error => logger.warn('No poster', error));
+    }
+    const bytes = await takeFile(uri);
+    if (!signal.aborted) sink.clip(withoutPadding(bytes), endedAt);
+  };
+
+  const record = async (view: Pick<CameraView, 'recordAsync'>, clipMs: number) => {
+    // Without a codec, iOS records HEVC and ignores the bitrate.
+    const clip = await view.recordAsync({ maxDuration: clipMs / SECOND, codec: 'avc1' });
+    if (!clip) throw new Error('The camera gave no file');
+    // The next clip starts while this one is read.
+    deliver(clip.uri).catch(error => logger.warn('Clip not read', error));
+    return true;
+  };
+
+  for (let failures = 0; !signal.aborted;) {
+    const settings = currentSettings();
+    const view = await camera.prepare(settings);
+    if (signal.aborted) return;
+    if (!settings.quality) {
+      await sleep(RETRY_MS, signal);
+      continue;
+    }
+    const watchdog = new AbortController();
+    const recorded = await Promise.race([
+      view && record(view, settings.clipMs).catch(() => false),
+      sleep(settings.clipMs + PATIENCE_MS, watchdog.signal),
+    ]);
+    watchdog.abort();
+    failures = recorded ? 0 : failures + 1;
+    if (recorded || signal.aborted) continue;
+    if (failures >= MOST_FAILURES) return sink.failed();
+    // A clip that was cut off for a flip fails if it had no frame yet; that needs no new camera.
+    if (failures > 1 || recorded === undefined) camera.restart();
+    await sleep(RETRY_MS, signal);
+  }
+};
