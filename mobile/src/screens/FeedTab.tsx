@@ -6,6 +6,8 @@ import { Platform, View } from 'react-native';
 import { QueryState } from '@/components/common/QueryState';
 import { Outbox } from '@/components/feed/Outbox';
 import { PostCard } from '@/components/feed/PostCard';
+import { GoLiveButton } from '@/components/live/GoLiveButton';
+import { LiveNow } from '@/components/live/LiveNow';
 import { Button, EmptyState } from '@/components/ui';
 import { usePosts } from '@/hooks/usePosts';
 import type { CourseTabProps } from '@/navigation/types';
@@ -40,6 +42,7 @@ export const FeedTab = ({ course }: CourseTabProps) => {
 
   const header = (
     <View className={`${COLUMN} gap-4`}>
+      <LiveNow courseId={course.id} />
       {mayPost && (
         <View className="flex-row gap-3">
           <Button
@@ -48,6 +51,7 @@ export const FeedTab = ({ course }: CourseTabProps) => {
             className="flex-1"
             onPress={() => navigation.navigate('Capture', { courseId: course.id })}
           />
+          <GoLiveButton course={course} />
         </View>
       )}
       <Outbox courseId={course.id} />

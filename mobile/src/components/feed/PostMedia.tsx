@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ReplayPlayer } from '@/components/live/ReplayPlayer';
 import { serverUrlOf } from '@/store/sessionStore';
 import { mediaSource } from '@/utils/mediaSource';
 import type { Post } from '@outdoor/contract/feed';
@@ -27,6 +28,7 @@ export const PostMedia = ({ post }: { post: Post }) => {
         style={[StyleSheet.absoluteFill, !isPhoto && { opacity: 0 }]}
       />
       {post.type === 'video' && <VideoPlayer uri={serverUrlOf(post.mediaUrl)} autoPlay />}
+      {post.type === 'live' && <ReplayPlayer post={post} />}
     </View>
   );
 };
