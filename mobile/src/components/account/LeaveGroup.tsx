@@ -1,6 +1,7 @@
 import { SettingsGroup, SettingsRow } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { deleteAccount } from '@/services/account';
+import { helpSender } from '@/services/help/actions';
 import { sendQueue } from '@/services/queue/queue';
 import { signOut } from '@/services/session';
 import { confirm, type Question } from '@/store/overlayStore';
@@ -8,7 +9,7 @@ import { formatCount } from '@/utils/format';
 
 const signOutQuestion = (): Question => {
   const anyway = { action: 'Sign out anyway', cancel: 'Stay signed in', destructive: true };
-  if (sendQueue.view.getState().items.some(({ kind }) => kind === 'help')) {
+  if (helpSender.presses.items().length > 0) {
     return {
       ...anyway,
       title: 'Your help request has not been sent',
