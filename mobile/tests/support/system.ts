@@ -1,5 +1,6 @@
 /** The operating system's side of location, notifications and sound. It outlives the app's process. */
 const fresh = () => ({
+  appState: 'active' as 'active' | 'background',
   location: 'always' as 'always' | 'whileOpen' | 'denied' | 'unasked',
   precise: true,
   locationServices: true,
@@ -37,4 +38,12 @@ export const permission = (granted: boolean, canAskAgain: boolean) => ({
 export const placePhone = ({ lat, lng }: { lat: number; lng: number }, accuracy = 8) => {
   system.fix = { coords: { latitude: lat, longitude: lng, accuracy }, timestamp: Date.now() };
   system.watchers.forEach(watcher => watcher(system.fix));
+};
+
+/** These belong to the app's process, and go with it. */
+export const appStateListeners = new Set<(state: string) => void>();
+
+export const setAppState = (state: typeof system.appState) => {
+  system.appState = state;
+  appStateListeners.forEach(listener => listener(state));
 };

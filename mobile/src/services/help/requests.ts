@@ -2,18 +2,23 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { call } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
+import { serverNow } from '@/store/connectionStore';
 import { helpApi, isUnresolved, type HelpRequest } from '@outdoor/contract/help';
+import { DAY } from '@outdoor/contract/time';
 
 const KEY = ['help-requests'] as const;
 
+/** A closed request keeps no child's position on this device. */
+const NO_POSITION = { lat: null, lng: null, accuracyM: null, fixAt: null };
+
 export const knownRequests = (): HelpRequest[] => queryClient.getQueryData(KEY) ?? [];
 
-/** Replies and events can cross, so the higher revision wins. Closed ones stay for that reason. */
+/** Replies and events can cross, so the higher revision wins. Closed ones stay a day for that. */
 export const mergeRequests = (known: HelpRequest[], arrived: HelpRequest[]): HelpRequest[] => {
   const byId = new Map(known.map(request => [request.id, request]));
   for (const request of arrived) {
     if (request.revision >= (byId.get(request.id)?.revision ?? -Infinity)) {
-      byId.set(request.id, request);
+      byId.set(request.id, isUnresolved(request) ? request : { ...request, ...NO_POSITION });
     }
   }
   return [...byId.values()];
@@ -24,8 +29,10 @@ const withFullList = (list: HelpRequest[], knownWhenAsked: HelpRequest[]): HelpR
   const closed = knownWhenAsked.filter(
     request => isUnresolved(request) && !list.some(({ id }) => id === request.id)
   );
-  const kept = knownRequests().filter(
-    request => !closed.some(({ id }) => id === request.id) || !isUnresolved(request)
+  const kept = knownRequests().filter(request =>
+    request.resolvedAt
+      ? serverNow() - Date.parse(request.resolvedAt) < DAY
+      : !closed.some(({ id }) => id === request.id)
   );
   return mergeRequests(kept, list);
 };
@@ -51,6 +58,8 @@ export const expectRequestsOf = (courseId: string): ((list: HelpRequest[]) => vo
   const knownWhenAsked = knownRequests().filter(request => request.courseId === courseId);
   return list => void queryClient.setQueryData(KEY, withFullList(list, knownWhenAsked));
 };
+
+export const refetchRequests = (): void => void queryClient.invalidateQueries({ queryKey: KEY });
 
 export const forgetRequestsOf = (courseId: string): void =>
   void queryClient.setQueryData(

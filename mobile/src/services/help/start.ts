@@ -5,8 +5,9 @@ import { onServerEvent } from '@/services/socket/events';
 import { currentUser } from '@/store/sessionStore';
 import { courseEvents } from '@outdoor/contract/courses';
 import { helpEvents, type HelpRequest } from '@outdoor/contract/help';
+import { parentEvents } from '@outdoor/contract/parents';
 
-import { forgetRequestsOf, knownRequests, noteRequest } from './requests';
+import { forgetRequestsOf, knownRequests, noteRequest, refetchRequests } from './requests';
 
 /** An alarm that stops by itself, or a call that vanishes, must say why. */
 const announceClosing = ({ id, courseId, userId, displayName, status }: HelpRequest): void => {
@@ -31,6 +32,9 @@ export const startHelp = (): void => {
     noteRequest(request);
   });
   onServerEvent(courseEvents.gone, ({ courseId }) => forgetRequestsOf(courseId));
+  // Both change whose requests and positions this user may see.
+  onServerEvent(courseEvents.status, refetchRequests);
+  onServerEvent(parentEvents.changed, refetchRequests);
   startQueue();
   startPush();
 };

@@ -51,7 +51,7 @@ export const statusOf = (outing: Outing, help: OpenHelp, serverNow: number): Out
   const inTime = serverNow < until;
   const active = inTime && !outing.ended;
   const checkingIn = help ? serverNow < until + LATE_HELP_MS : inTime && outing.keepCheckingIn;
-  const sharing = checkingIn && (help === 'own' || (active && outing.share !== false));
+  const sharing = checkingIn && (help === 'own' || (inTime && outing.share !== false));
   const needsBackground = sharing || (checkingIn && course.myRole === 'teacher');
   return { course, lastContactAt, active, checkingIn, sharing, needsBackground };
 };
@@ -60,15 +60,16 @@ export const statusOf = (outing: Outing, help: OpenHelp, serverNow: number): Out
 export const withCourse = (known: Outing | undefined, course: Course, now: number): Outing => {
   const { id, title, myRole, myGroupId, contactPhone } = course;
   const autoEndAt = Date.parse(course.autoEndAt);
+  const justEnded = course.status === 'ended' && !known?.ended;
   return {
-    share: null,
     keepCheckingIn: true,
     lastFix: null,
     backlog: [],
     lastContactAt: now,
     ...known,
     course: { id, title, myRole, myGroupId, contactPhone },
-    ended: known?.ended || course.status === 'ended',
+    ended: known?.ended || justEnded,
+    share: justEnded ? false : (known?.share ?? null),
     until: known?.ended ? known.until : Math.max(known?.until ?? 0, autoEndAt),
   };
 };
