@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { QueryState } from '@/components/common/QueryState';
+import { PupilStreamingSwitch } from '@/components/live/PupilStreamingSwitch';
 import { AddPeople } from '@/components/members/AddPeople';
 import { DeleteCourseRow } from '@/components/members/DeleteCourseRow';
 import { MemberSheet } from '@/components/members/MemberSheet';
@@ -32,6 +33,7 @@ export const MembersTab = ({ course }: CourseTabProps) => {
           />
         )}
       </QueryState>
+      {isTeacher && <PupilStreamingSwitch courseId={course.id} />}
       {isOwner && <DeleteCourseRow course={course} />}
       {open && (
         <MemberSheet
