@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { BoardData } from '@/components/safety/BoardData';
 import { BoardHeader } from '@/components/safety/BoardHeader';
@@ -7,12 +9,14 @@ import { EntrySheet } from '@/components/safety/EntrySheet';
 import { ListPupilForm } from '@/components/safety/ListPupilForm';
 import { entryFacts } from '@/components/safety/personFacts';
 import { PersonRow } from '@/components/safety/PersonRow';
+import { Button } from '@/components/ui';
 import { useBoard } from '@/hooks/useBoard';
 import { usePeople } from '@/hooks/usePeople';
 import type { ScreenProps } from '@/navigation/types';
 import type { Course } from '@outdoor/contract/courses';
 
 const SafetyBoard = ({ course }: { course: Course }) => {
+  const navigation = useNavigation();
   const outing = usePeople(course);
   const board = useBoard(course, outing);
   const [openId, setOpenId] = useState<string | null>(null);
@@ -24,7 +28,19 @@ const SafetyBoard = ({ course }: { course: Course }) => {
     <>
       <CardList
         header={<BoardHeader course={course} outing={outing} board={board} />}
-        footer={outing.status !== 'ended' && <ListPupilForm courseId={course.id} />}
+        footer={
+          <View className="gap-3 pt-4">
+            {outing.status !== 'ended' && <ListPupilForm courseId={course.id} />}
+            {outing.status !== 'draft' && (
+              <Button
+                title="All help requests"
+                icon="alert-circle-outline"
+                variant="outline"
+                onPress={() => navigation.navigate('HelpPanel', { courseId: course.id })}
+              />
+            )}
+          </View>
+        }
         sections={[
           {
             key: 'pressing',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { PhoneReadiness } from '@/components/help/PhoneReadiness';
 import { Banner, Button, Card } from '@/components/ui';
 import type { Board } from '@/hooks/useBoard';
 import type { Outing } from '@/hooks/usePeople';
@@ -55,6 +56,7 @@ export const BoardHeader = ({ course, outing, board }: BoardHeaderProps) => {
           message={`${listNames(silent.map(({ name }) => name))}. If they are together, the place probably has no coverage.`}
         />
       )}
+      {outing.status === 'draft' && <PhoneReadiness />}
     </View>
   );
 };

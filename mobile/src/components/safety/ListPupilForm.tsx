@@ -19,7 +19,7 @@ export const ListPupilForm = ({ courseId }: { courseId: string }) => {
         title="List a pupil with no phone"
         icon="person-add-outline"
         variant="outline"
-        className="mt-4"
+
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title="Pupil with no phone" onClose={() => setOpen(false)}>
