@@ -33,7 +33,7 @@ export const CourseTabs = ({ course }: { course: Course }) => {
           options={{
             tabBarAccessibilityLabel: name,
             // "Announcements" needs more than a fifth of a small phone.
-            tabBarItemStyle: { flexGrow: Math.max(7, name.length) },
+            tabBarItemStyle: { flexGrow: Math.max(9, name.length + 2) },
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={24} color={focused ? 'brand' : 'muted'} />
             ),

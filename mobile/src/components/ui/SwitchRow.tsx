@@ -5,6 +5,13 @@ import { useColors } from '@/theme/useColors';
 
 import { RowContent, type RowContentProps } from './RowContent';
 
+declare module 'react-native' {
+  interface SwitchProps {
+    /** Browsers only, where the default is green. */
+    activeThumbColor?: string;
+  }
+}
+
 interface SwitchRowProps extends Omit<RowContentProps, 'destructive'> {
   value: boolean;
   onChange: (value: boolean) => void;
@@ -41,6 +48,7 @@ export const SwitchRow = ({
         disabled={disabled}
         onValueChange={toggle}
         trackColor={{ false: colors.edge, true: colors.brand }}
+        activeThumbColor={colors.white}
         thumbColor={Platform.OS === 'android' ? colors.white : undefined}
       />
     </View>
