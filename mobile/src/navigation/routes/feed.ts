@@ -42,12 +42,12 @@ export const feedRoutes: ScreenRoute[] = [
 export const feedTabs: CourseTab[] = [
   {
     name: 'Feed',
-    icon: 'images',
+    icon: 'images-outline',
     load: async () => (await import('@/screens/FeedTab')).FeedTab,
   },
   {
     name: 'Files',
-    icon: 'folder',
+    icon: 'folder-outline',
     load: async () => (await import('@/screens/FilesTab')).FilesTab,
   },
 ];
