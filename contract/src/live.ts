@@ -37,6 +37,12 @@ export const endReasonSchema = z.enum([
 ]);
 export type EndReason = z.infer<typeof endReasonSchema>;
 
+/** A stream has failed if something went wrong before anyone could watch it. */
+export const statusAtEnd = (status: LiveStatus, reason: EndReason): LiveStatus =>
+  status === 'starting' && (reason === 'lost_contact' || reason === 'capture_failed')
+    ? 'failed'
+    : 'ended';
+
 /** From `atMs` into the stream, the picture is upright once turned this far clockwise. */
 export const turnSchema = z.object({ atMs: z.int(), degrees: z.literal([0, 90, 180, 270]) });
 export type Turn = z.infer<typeof turnSchema>;

@@ -1,5 +1,9 @@
 import { toIso } from '@outdoor/contract/time';
 
+/** A player that joins at the first segment stalls before the second is there. */
+export const PLAYABLE_SEGMENTS = 2;
+
+export const PLAYLIST_FILE = 'index.m3u8';
 export const HEADER_FILE = 'init.mp4';
 export const segmentFile = (number: number): string => `${number}.m4s`;
 

@@ -25,9 +25,8 @@ export const OffAir = ({ courseId, stage, onStart }: OffAirProps) => {
   const navigation = useNavigation();
   const session = stage.name === 'started' ? stage.session : null;
   const reason = session?.endReason ?? 'stopped';
-  const calledOff = reason === 'stopped' || reason === 'stopped_by_teacher';
 
-  if (stage.name === 'failed' || (session?.status === 'failed' && !calledOff)) {
+  if (stage.name === 'failed' || session?.status === 'failed') {
     const cause = stage.name === 'failed' ? stage.cause : undefined;
     return (
       <Screen className="justify-center">
@@ -45,7 +44,7 @@ export const OffAir = ({ courseId, stage, onStart }: OffAirProps) => {
 
   if (session) {
     const toFeed = StackActions.popTo('CourseDetail', { courseId, screen: 'Feed' });
-    const hasReplay = session.status === 'ended' && session.endedAt !== null;
+    const hasReplay = session.endedAt !== null && session.durationMs > 0;
     const replay = session.hidden
       ? 'Only teachers can see the replay, until one of them shows it.'
       : `The replay (${formatDuration(session.durationMs)}) is on the Feed.`;

@@ -1,4 +1,4 @@
-import Hls, { Events, type HlsConfig } from 'hls.js';
+import type { Hls, HlsConfig } from 'hls.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { SECOND } from '@outdoor/contract/time';
@@ -18,32 +18,43 @@ export const StreamVideo = (props: StreamVideoProps) => {
   const [{ url, live }] = useState(props);
   const video = useRef<HTMLVideoElement>(null);
   const player = useRef<Hls>(null);
+  const [attached, setAttached] = useState(false);
   const report = useEffectEvent((status: PlaybackStatus) => onStatus(status));
 
   useEffect(() => {
-    if (!video.current) return;
-    // The segments need no conversion, so a worker would only delay the first frame.
-    const hls = (player.current = new Hls({
-      enableWorker: false,
-      backBufferLength: 30,
-      ...(live && liveConfig(live.holdBackMs)),
-    }));
-    hls.on(Events.ERROR, (_event, { fatal }) => fatal && report('failed'));
-    hls.loadSource(url);
-    hls.attachMedia(video.current);
-    return () => hls.destroy();
+    let removed = false;
+    const attach = async (): Promise<void> => {
+      // Loaded here, or the bundler would put it in every visitor's first download.
+      const { default: Player, Events } = await import('hls.js');
+      if (removed || !video.current) return;
+      const hls = (player.current = new Player({
+        // The segments need no conversion, so a worker would only delay the first frame.
+        enableWorker: false,
+        backBufferLength: 30,
+        ...(live && liveConfig(live.holdBackMs)),
+      }));
+      hls.on(Events.ERROR, (_event, { fatal }) => fatal && report('failed'));
+      hls.loadSource(url);
+      hls.attachMedia(video.current);
+      setAttached(true);
+    };
+    attach().catch(() => report('failed'));
+    return () => {
+      removed = true;
+      player.current?.destroy();
+    };
   }, [url, live]);
 
   useEffect(() => {
-    if (paused) return video.current?.pause();
+    if (paused || !attached) return video.current?.pause();
     video.current
       ?.play()
       .catch(({ name }: Error) => name === 'NotAllowedError' && report('blocked'));
-  }, [paused]);
+  }, [paused, attached]);
 
   useEffect(() => {
-    if (seek && video.current) video.current.currentTime = seek.toMs / SECOND;
-  }, [seek]);
+    if (seek && attached && video.current) video.current.currentTime = seek.toMs / SECOND;
+  }, [seek, attached]);
 
   const reportPosition = (): void => {
     if (!live) return onPosition((video.current?.currentTime ?? 0) * SECOND);

@@ -32,7 +32,8 @@ export const Watch = ({ session, fromMs, onTrouble }: WatchProps) => {
   const helpButtonShown = useOverlayStore(overlays => overlays.helpButtonShown);
   const [replayFromMs, setReplayFromMs] = useState(fromMs);
   const [fullScreen, setFullScreen] = useFullScreen(fromMs !== undefined);
-  const hasReplay = session.status === 'ended' && (isTeacher || !session.hidden);
+  const hasReplay =
+    session.status === 'ended' && session.durationMs > 0 && (isTeacher || !session.hidden);
   const replaying = hasReplay && replayFromMs !== undefined;
 
   const toggleFullScreen = (): void =>

@@ -6,7 +6,7 @@ import { readBattery } from '@/services/location/device';
 import { confirm } from '@/store/overlayStore';
 import { logger } from '@/utils/logger';
 import { newId } from '@/utils/newId';
-import { liveApi } from '@outdoor/contract/live';
+import { isRunning, liveApi } from '@outdoor/contract/live';
 
 import { deniedDevice } from './capture/access';
 import type { CaptureDevice, CaptureSink, Facing } from './capture/types';
@@ -91,6 +91,7 @@ export class Broadcast {
 
   private async transmit(id: string): Promise<void> {
     const session = await call(liveApi.start, { body: { id, courseId: this.courseId } });
+    if (!isRunning(session)) return this.show({ name: 'failed' });
     const transmission: Transmission = new Transmission(session, state => {
       // A stream that has ended may still hear from the server after the next one began.
       if (this.transmission !== transmission || (this.attempt ?? id) !== id) return;

@@ -9,6 +9,7 @@ import {
   LIVE_LIMITS,
   liveApi,
   liveEvents,
+  statusAtEnd,
   type EndReason,
   type LiveSession,
 } from '@outdoor/contract/live';
@@ -48,6 +49,7 @@ export class Transmission {
   private contactAt = Date.now();
   private paused = false;
   private muted = false;
+  private quality: PictureQuality | null = null;
   private stopping?: Promise<void>;
 
   constructor(
@@ -63,6 +65,8 @@ export class Transmission {
       const run = this.soundTrack.place(samples, sampleRate, this.timeOf());
       if (this.muted) run.samples.fill(0);
       if (!this.paused) this.uplink.addSound(run);
+      // The camera and the viewers learn of a step in quality now, and not at the next beat.
+      if (this.uplink.ladder.quality !== this.quality) this.tick();
     },
     soundRestarted: () => this.soundTrack.restart(),
     poster: bytes => this.uplink.addPoster(bytes),
@@ -154,7 +158,7 @@ export class Transmission {
   }
 
   private endHere(endReason: EndReason): void {
-    const status = this.session.status === 'live' ? 'ended' : 'failed';
+    const status = statusAtEnd(this.session.status, endReason);
     this.settle({ ...this.session, status, endReason });
   }
 
@@ -169,7 +173,8 @@ export class Transmission {
   }
 
   private publish(): void {
-    const { session, link, clipMs } = this;
-    this.onChange({ session, link, clipMs, quality: this.uplink.ladder.quality });
+    this.quality = this.uplink.ladder.quality;
+    const { session, link, clipMs, quality } = this;
+    this.onChange({ session, link, clipMs, quality });
   }
 }
