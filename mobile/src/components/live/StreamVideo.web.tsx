@@ -1,4 +1,4 @@
-import type { Hls, HlsConfig } from 'hls.js';
+import type { default as HlsPlayer, HlsConfig } from 'hls.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { SECOND } from '@outdoor/contract/time';
@@ -17,7 +17,7 @@ export const StreamVideo = (props: StreamVideoProps) => {
   const { paused, seek, onStatus, onPosition } = props;
   const [{ url, live }] = useState(props);
   const video = useRef<HTMLVideoElement>(null);
-  const player = useRef<Hls>(null);
+  const player = useRef<HlsPlayer>(null);
   const [attached, setAttached] = useState(false);
   const report = useEffectEvent((status: PlaybackStatus) => onStatus(status));
 
