@@ -4,7 +4,7 @@ import {
   notificationAsync,
   NotificationFeedbackType,
 } from 'expo-haptics';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -22,6 +22,8 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const FRAME_MS = 40;
 const PULSE_MS = 400;
 const HINT_MS = 3000;
+/** A browser's click follows the release of a finger or key within this time. */
+const CLICK_DELAY_MS = 500;
 /** A frightened thumb wanders. */
 const DRIFT = 80;
 
@@ -42,6 +44,7 @@ export const HelpButton = () => {
   const colors = useColors();
   const [phase, setPhase] = useState<'idle' | 'holding' | 'sent' | 'tooShort'>('idle');
   const [progress, setProgress] = useState(0);
+  const touchedAt = useRef(-Infinity);
 
   const complete = useEffectEvent(() => {
     setPhase('sent');
@@ -87,11 +90,17 @@ export const HelpButton = () => {
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={askThenSend}
         pressRetentionOffset={DRIFT}
-        onPressIn={() => setPhase('holding')}
-        onPressOut={() => setPhase(now => (now === 'holding' ? 'tooShort' : 'idle'))}
+        onPressIn={() => {
+          touchedAt.current = Infinity;
+          setPhase('holding');
+        }}
+        onPressOut={() => {
+          touchedAt.current = performance.now();
+          setPhase(now => (now === 'holding' ? 'tooShort' : 'idle'));
+        }}
         // A press that no finger or key began comes from assistive technology.
-        onPress={() => phase === 'idle' && askThenSend()}
-        // With a handler here, a long touch opens no browser menu and ends in no press.
+        onPress={() => performance.now() - touchedAt.current > CLICK_DELAY_MS && askThenSend()}
+        // With a handler here, a long touch opens no browser menu.
         onLongPress={() => undefined}
         className="select-none items-center justify-center rounded-full border-2 border-white bg-danger-fill shadow-lg"
         style={{ width: SIZE, height: SIZE }}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { useUnresolvedHelp } from '@/hooks/useHelpRequests';
 import { useOutingNotice } from '@/hooks/useOutingNotice';
 import { useOwnHelp } from '@/hooks/useOwnHelp';
 import { useUser } from '@/hooks/useUser';
+import { navigationRef } from '@/navigation/navigationRef';
 import { openDestination } from '@/services/notifications/open';
 import type { HelpRequest } from '@outdoor/contract/help';
 
@@ -14,16 +15,25 @@ import { OwnHelpStatus } from './OwnHelpStatus';
 import { PhoneReadiness } from './PhoneReadiness';
 import { Strip } from './Strip';
 
-const summaryOf = ({ displayName, status, ackByName }: HelpRequest, others: number): string =>
-  (status === 'open'
-    ? `${displayName} needs help`
-    : `${ackByName ?? 'A teacher'} is going to ${displayName}`) +
-  (others > 0 ? `, and ${others} more` : '');
+const summaryOf = (request: HelpRequest, others: number, userId: string): string => {
+  const { displayName, status, ackBy, ackByName } = request;
+  const helper = ackBy === userId ? 'You are' : `${ackByName ?? 'A teacher'} is`;
+  const first =
+    status === 'open' ? `${displayName} needs help` : `${helper} going to ${displayName}`;
+  return others > 0 ? `${first} · ${others} more` : first;
+};
+
+const useIsPanelOpen = (): boolean =>
+  useSyncExternalStore(
+    changed => navigationRef.addListener('state', changed),
+    () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'HelpPanel'
+  );
 
 /** What stays above every screen. While any of it shows, it takes the status bar's inset. */
 export const OutingStrips = ({ children }: { children: ReactNode }) => {
   const user = useUser();
-  const [first, ...rest] = useUnresolvedHelp().filter(({ userId }) => userId !== user.id);
+  const calls = useUnresolvedHelp().filter(({ userId }) => userId !== user.id);
+  const [first, ...rest] = useIsPanelOpen() ? [] : calls;
   const ownHelp = useOwnHelp();
   const notice = useOutingNotice();
   const [explaining, setExplaining] = useState(false);
@@ -48,7 +58,7 @@ export const OutingStrips = ({ children }: { children: ReactNode }) => {
             <Strip
               tone={first.status === 'open' ? 'danger' : 'warning'}
               icon={first.status === 'open' ? 'hand-left' : 'walk'}
-              text={summaryOf(first, rest.length)}
+              text={summaryOf(first, rest.length, user.id)}
               onPress={() =>
                 openDestination({
                   name: 'HelpPanel',
