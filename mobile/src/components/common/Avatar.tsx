@@ -1,5 +1,5 @@
 import { Image, type ImageSource } from 'expo-image';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { initialsOf } from '@/utils/formatName';
@@ -22,11 +22,11 @@ const colorOf = (name: string): string | undefined => {
   return GROUP_COLORS[hash % GROUP_COLORS.length];
 };
 
-/** The small square still looks sharp when stretched this far, and is a tenth of the download. */
-const SMALL_UP_TO_PIXELS = AVATAR_SIZES.small * 1.4;
+/** The small square is sharp at two pixels a point, and a tenth of the download. */
+const SMALL_UP_TO = AVATAR_SIZES.small / 2;
 
 const sourceFor = (avatarUrl: string, size: number): ImageSource =>
-  mediaSource(size * PixelRatio.get() > SMALL_UP_TO_PIXELS ? avatarUrl : smallAvatarUrl(avatarUrl));
+  mediaSource(size > SMALL_UP_TO ? avatarUrl : smallAvatarUrl(avatarUrl));
 
 /** The initials lie under the photo, so they show while it loads and if it cannot. */
 export const Avatar = ({ name, avatarUrl, localUri, size = 40, ringColor }: AvatarProps) => (
