@@ -36,7 +36,7 @@ export const parentsApi = {
   ofCourse: endpoint({
     method: 'GET',
     path: '/courses/:id/parent-links',
-    summary: 'As a teacher, list the links to the pupils of a course',
+    summary: "List the links to a course's pupils: all for a teacher, otherwise your family's",
     reply: listOf(parentLinkSchema),
   }),
   confirm: endpoint({

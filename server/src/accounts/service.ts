@@ -1,0 +1,69 @@
+import type { ProfileChange, User } from '@outdoor/contract/accounts';
+
+import type { Core } from '../core';
+import type { Actor } from '../infra/actor';
+import { flag } from '../infra/database/columns';
+import type { UserRow } from '../infra/database/tables/core';
+import { conflict, invalid, unauthorized } from '../infra/errors';
+import { hashPassword, passwordMatches } from './passwords';
+import { findUser, ownedCourseTitles, updateUser } from './queries';
+import { userView } from './views';
+
+/** What a signed-in user does with their own account. */
+export class AccountService {
+  constructor(private readonly core: Core) {}
+
+  async read(actor: Actor): Promise<User> {
+    return userView(await this.load(actor), this.core.avatarUrlOf);
+  }
+
+  async update(actor: Actor, change: ProfileChange): Promise<User> {
+    const user = await this.load(actor);
+    return this.core.changeProfile(actor.userId, {
+      displayName: change.displayName ?? user.displayName,
+      schoolName: change.schoolName === '' ? null : change.schoolName,
+      beaconNotify: flag(change.beaconNotify),
+    });
+  }
+
+  async changePassword(
+    actor: Actor,
+    current: string,
+    next: string,
+    address: string
+  ): Promise<void> {
+    const { db, sessions, throttle } = this.core;
+    const user = await this.load(actor);
+    const caller = { account: user.login, address };
+    const matches = (): Promise<boolean> => passwordMatches(user.passwordHash, current);
+    if (!(await throttle.guess('password', caller, matches))) {
+      throw invalid('currentPassword', 'This is not your current password.');
+    }
+    await updateUser(db, user.id, { passwordHash: await hashPassword(next) });
+    await sessions.endAllOf(user.id, actor.sessionId);
+  }
+
+  /** Foreign keys erase or anonymise what the user left; `deletingUser` covers what they cannot. */
+  async delete({ userId }: Actor): Promise<void> {
+    const { db, hooks, rosterChanges, sessions } = this.core;
+    const [title, ...others] = await ownedCourseTitles(db, userId);
+    if (title !== undefined) {
+      const more = others.length > 0 ? ` and ${others.length} more` : '';
+      throw conflict('owns_courses', `First hand over or delete your courses: "${title}"${more}.`);
+    }
+    await sessions.endAllOf(userId);
+    await rosterChanges.forUser(userId, () =>
+      db.transaction().execute(async trx => {
+        await hooks.deletingUser.run(trx, userId);
+        await trx.deleteFrom('users').where('id', '=', userId).execute();
+      })
+    );
+    await hooks.deleted.run();
+  }
+
+  private async load(actor: Actor): Promise<UserRow> {
+    const user = await findUser(this.core.db, 'id', actor.userId);
+    if (!user) throw unauthorized();
+    return user;
+  }
+}

@@ -1,0 +1,146 @@
+import { createHash, createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
+
+import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
+
+import { DAY, HOUR, MINUTE, SECOND } from '@outdoor/contract/time';
+
+import type { Actor, Authenticate } from '../infra/actor';
+import type { Clock } from '../infra/clock';
+import type { Db } from '../infra/database/tables';
+import { unauthorized } from '../infra/errors';
+import { Hook } from '../infra/hook';
+
+const ACCESS_TOKEN_MS = HOUR;
+/** Counted from the last refresh, and longer than a summer holiday. */
+const SESSION_MS = 180 * DAY;
+const CACHED_SESSIONS = 50_000;
+
+interface Claims {
+  sessionId: string;
+  expiresAt: number;
+}
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+const digest = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+/**
+ * One session for each sign-in. Its refresh token is not rotated: a phone that loses a reply, or
+ * refreshes from the app and its background task at once, must stay signed in.
+ */
+export class Sessions {
+  readonly revoked = new Hook<[sessionId: string]>();
+
+  private readonly key: KeyObject;
+  private readonly claims = new LRUCache<string, Claims>({ max: CACHED_SESSIONS });
+  // The time limit is for sessions that another process deletes.
+  private readonly actors = new LRUCache<string, Actor>({ max: CACHED_SESSIONS, ttl: MINUTE });
+
+  constructor(
+    private readonly db: Db,
+    private readonly clock: Clock,
+    secret: string
+  ) {
+    this.key = createSecretKey(secret, 'utf8');
+  }
+
+  async begin(userId: string): Promise<Tokens> {
+    const id = randomUUID();
+    const refreshToken = randomBytes(32).toString('base64url');
+    const createdAt = this.clock.now();
+    await this.db
+      .insertInto('sessions')
+      .values({
+        id,
+        userId,
+        refreshTokenHash: digest(refreshToken),
+        createdAt,
+        expiresAt: createdAt + SESSION_MS,
+      })
+      .execute();
+    return { accessToken: await this.issue(id), refreshToken };
+  }
+
+  async refresh(refreshToken: string): Promise<Tokens & { userId: string }> {
+    const now = this.clock.now();
+    const session = await this.db
+      .updateTable('sessions')
+      .set({ expiresAt: now + SESSION_MS })
+      .where('refreshTokenHash', '=', digest(refreshToken))
+      .where('expiresAt', '>', now)
+      .returning(['id', 'userId'])
+      .executeTakeFirst();
+    if (!session) throw unauthorized();
+    return { accessToken: await this.issue(session.id), refreshToken, userId: session.userId };
+  }
+
+  readonly authenticate: Authenticate = async token => {
+    if (typeof token !== 'string') throw unauthorized();
+    const { sessionId, expiresAt } = this.claims.get(token) ?? (await this.verify(token));
+    if (expiresAt <= this.clock.now()) throw unauthorized();
+    return this.actors.get(sessionId) ?? this.loadActor(sessionId);
+  };
+
+  end(refreshToken: string): Promise<void> {
+    return this.revoke(this.sessions().where('refreshTokenHash', '=', digest(refreshToken)));
+  }
+
+  endAllOf(userId: string, exceptSessionId = ''): Promise<void> {
+    return this.revoke(
+      this.sessions().where('userId', '=', userId).where('id', '!=', exceptSessionId)
+    );
+  }
+
+  endExpired(now: number): Promise<void> {
+    return this.revoke(this.sessions().where('expiresAt', '<=', now));
+  }
+
+  private sessions() {
+    return this.db.deleteFrom('sessions').returning('id');
+  }
+
+  private async revoke(deletion: ReturnType<Sessions['sessions']>): Promise<void> {
+    for (const { id } of await deletion.execute()) {
+      this.actors.delete(id);
+      await this.revoked.run(id);
+    }
+  }
+
+  private async issue(sessionId: string): Promise<string> {
+    const expiresAt = this.clock.now() + ACCESS_TOKEN_MS;
+    const token = await new SignJWT({ sub: sessionId, jti: randomBytes(6).toString('base64url') })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setExpirationTime(new Date(expiresAt))
+      .sign(this.key);
+    this.claims.set(token, { sessionId, expiresAt });
+    return token;
+  }
+
+  private async verify(token: string): Promise<Claims> {
+    const options = { algorithms: ['HS256'], currentDate: new Date(this.clock.now()) };
+    const { payload } = await jwtVerify<{ sub: string; exp: number }>(
+      token,
+      this.key,
+      options
+    ).catch(() => Promise.reject(unauthorized()));
+    const claims = { sessionId: payload.sub, expiresAt: payload.exp * SECOND };
+    this.claims.set(token, claims);
+    return claims;
+  }
+
+  private async loadActor(sessionId: string): Promise<Actor> {
+    const actor = await this.db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['sessions.id as sessionId', 'userId', 'role'])
+      .where('sessions.id', '=', sessionId)
+      .executeTakeFirst();
+    if (!actor) throw unauthorized();
+    this.actors.set(sessionId, actor);
+    return actor;
+  }
+}

@@ -1,0 +1,3 @@
+import type { Core } from '../core';
+
+export const installBeacons = (_core: Core): void => {};

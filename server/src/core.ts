@@ -1,0 +1,88 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { PushSender } from '@outdoor/contract/notices';
+
+import { Access } from './access/access';
+import { Rosters } from './access/rosters';
+import { profileChanger, type ChangeProfile } from './accounts/profiles';
+import { Sessions } from './accounts/sessions';
+import type { AvatarUrlOf } from './accounts/views';
+import { RosterChanges } from './courses/roster-changes';
+import type { Clock } from './infra/clock';
+import type { Db } from './infra/database/tables';
+import { Hook } from './infra/hook';
+import { createHttpApp } from './infra/http';
+import { socketPush } from './infra/push';
+import { Realtime } from './infra/realtime';
+import { createRouter, type Router } from './infra/router';
+import { Scheduler } from './infra/scheduler';
+import { keptSecret } from './infra/secrets';
+import type { Settings } from './infra/settings';
+import type { Storage } from './infra/storage';
+import { Throttle } from './infra/throttle';
+import { createAvatarUrls } from './media/avatar-urls';
+import { Notices } from './notices/service';
+
+/** What the server takes from outside, so that tests can move the clock and record pushes. */
+export interface Environment {
+  settings: Settings;
+  db: Db;
+  clock: Clock;
+  storage: Storage;
+  createPush?: (realtime: Realtime) => PushSender;
+}
+
+/** What every subject is built on. */
+export interface Core extends Router, Omit<Environment, 'createPush'> {
+  app: FastifyInstance;
+  access: Access;
+  rosters: Rosters;
+  rosterChanges: RosterChanges;
+  sessions: Sessions;
+  realtime: Realtime;
+  notices: Notices;
+  scheduler: Scheduler;
+  throttle: Throttle;
+  avatarUrlOf: AvatarUrlOf;
+  changeProfile: ChangeProfile;
+  hooks: {
+    /** These two run in the deleting transaction, before the row goes. Throwing refuses it. */
+    deletingUser: Hook<[trx: Db, userId: string]>;
+    deletingCourse: Hook<[trx: Db, courseId: string]>;
+    /** A user or a course is gone, and the reply has not been sent yet. */
+    deleted: Hook<[]>;
+  };
+}
+
+export const createCore = async ({
+  createPush = socketPush,
+  ...given
+}: Environment): Promise<Core> => {
+  const { clock, db, settings } = given;
+  const app = await createHttpApp(settings);
+  const sessions = new Sessions(db, clock, await keptSecret(db, 'access-tokens'));
+  const realtime = new Realtime(app.server, sessions.authenticate);
+  sessions.revoked.add(sessionId => realtime.disconnectSession(sessionId));
+
+  const rosters = new Rosters(db);
+  const access = new Access(db, rosters);
+  const avatarUrlOf = await createAvatarUrls(db, clock);
+  const rosterChanges = new RosterChanges({ access, rosters, realtime, avatarUrlOf });
+
+  return {
+    ...given,
+    ...createRouter(app, sessions.authenticate),
+    app,
+    access,
+    rosters,
+    rosterChanges,
+    sessions,
+    realtime,
+    avatarUrlOf,
+    notices: new Notices({ access, clock, db, log: app.log, push: createPush(realtime) }),
+    scheduler: new Scheduler(clock, app.log),
+    throttle: new Throttle(settings.rateLimits),
+    changeProfile: profileChanger({ db, realtime, rosterChanges, avatarUrlOf }),
+    hooks: { deletingUser: new Hook(), deletingCourse: new Hook(), deleted: new Hook() },
+  };
+};

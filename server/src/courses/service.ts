@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Course, CourseChange, GroupInput, NewCourse } from '@outdoor/contract/courses';
+import { roundCoordinate } from '@outdoor/contract/geo';
+
+import type { Core } from '../core';
+import type { Actor } from '../infra/actor';
+import { flag } from '../infra/database/columns';
+import { newestFirst, type Page } from '../infra/database/paging';
+import type { CourseRow } from '../infra/database/tables/core';
+import { conflict, invalid, noAccess } from '../infra/errors';
+import { insertMember } from '../members/queries';
+import { newJoinCode, replaceGroups, updateCourse } from './queries';
+import { defaultSchedule, reschedule } from './schedule';
+import { autoEndOf, courseView } from './views';
+
+const columnsOf = ({ meetingPoint, ...change }: CourseChange): Partial<CourseRow> => ({
+  title: change.title,
+  description: change.description,
+  activityType: change.activityType,
+  joiningOpen: flag(change.joiningOpen),
+  contactPhone: change.contactPhone === '' ? null : change.contactPhone,
+  boundaryRadiusM: change.boundaryRadiusM,
+  meetingLat: meetingPoint && roundCoordinate(meetingPoint.lat),
+  meetingLng: meetingPoint && roundCoordinate(meetingPoint.lng),
+  meetingLabel: meetingPoint && meetingPoint.label,
+});
+
+const requireDistinctNames = (groups: GroupInput[] = []): void => {
+  const names = groups.map(group => group.name.toLowerCase());
+  const repeat = names.findIndex((name, index) => names.indexOf(name) < index);
+  if (repeat >= 0) throw invalid(`groups.${repeat}.name`, 'Another group has this name.');
+};
+
+export class CourseService {
+  constructor(private readonly core: Core) {}
+
+  async get(actor: Actor, courseId: string): Promise<Course> {
+    return courseView(await this.core.access.require(actor, courseId, 'view'));
+  }
+
+  async list(actor: Actor, cursor: string | undefined): Promise<Page<Course>> {
+    const { access, db } = this.core;
+    const mine = db
+      .selectFrom('courses')
+      .select(['id', 'createdAt'])
+      .where('id', 'in', access.coursesOf(actor.userId));
+    const active = cursor
+      ? []
+      : await mine.where('status', '=', 'active').orderBy('createdAt', 'desc').execute();
+    const rest = await newestFirst(mine.where('status', '!=', 'active'), 'courses', cursor);
+
+    const grants = await Promise.all(
+      [...active, ...rest.items].map(({ id }) => access.find(actor, id, 'view'))
+    );
+    return { ...rest, items: grants.flatMap(grant => (grant ? [courseView(grant)] : [])) };
+  }
+
+  async create(actor: Actor, { id = randomUUID(), ...details }: NewCourse): Promise<Course> {
+    const { clock, db, rosterChanges, rosters } = this.core;
+    if (actor.role !== 'teacher') throw noAccess();
+    if (await rosters.get(id)) return this.get(actor, id);
+    requireDistinctNames(details.groups);
+    const createdAt = clock.now();
+    const schedule = reschedule(defaultSchedule(createdAt), details);
+
+    await rosterChanges.forCourse(id, () =>
+      db.transaction().execute(async trx => {
+        await trx
+          .insertInto('courses')
+          .values({
+            ...columnsOf(details),
+            ...schedule,
+            id,
+            ownerId: actor.userId,
+            title: details.title,
+            description: details.description ?? '',
+            activityType: details.activityType ?? 'free',
+            joiningOpen: flag(details.joiningOpen) ?? 1,
+            status: 'draft',
+            joinCode: await newJoinCode(trx),
+            createdAt,
+          })
+          .execute();
+        await insertMember(trx, { courseId: id, userId: actor.userId, joinedAt: createdAt });
+        await replaceGroups(trx, id, [], details.groups ?? []);
+      })
+    );
+    return this.get(actor, id);
+  }
+
+  async update(actor: Actor, id: string, change: CourseChange): Promise<Course> {
+    const { access, clock, db, rosterChanges } = this.core;
+    const { roster } = await access.require(actor, id, 'teach');
+    requireDistinctNames(change.groups);
+    const schedule = reschedule(roster.course, change);
+    if (roster.course.status === 'active' && autoEndOf(schedule) <= clock.now()) {
+      throw invalid('endAt', 'This time would end the running outing at once. Choose a later one.');
+    }
+
+    await rosterChanges.forCourse(id, () =>
+      db.transaction().execute(async trx => {
+        await updateCourse(trx, id, { ...columnsOf(change), ...schedule });
+        if (change.groups) await replaceGroups(trx, id, roster.groups, change.groups);
+      })
+    );
+    return this.get(actor, id);
+  }
+
+  async replaceJoinCode(actor: Actor, id: string): Promise<Course> {
+    const { access, db, rosterChanges } = this.core;
+    await access.require(actor, id, 'teach');
+    const joinCode = await newJoinCode(db);
+    await rosterChanges.forCourse(id, () => updateCourse(db, id, { joinCode }));
+    return this.get(actor, id);
+  }
+
+  async handOver(actor: Actor, id: string, ownerId: string): Promise<Course> {
+    const { access, db, rosterChanges } = this.core;
+    const { roster } = await access.require(actor, id, 'own');
+    if (roster.people.get(ownerId)?.role !== 'teacher') {
+      throw invalid('userId', 'Only a teacher of this course can own it.');
+    }
+    await rosterChanges.forCourse(id, () => updateCourse(db, id, { ownerId }));
+    return this.get(actor, id);
+  }
+
+  async remove(actor: Actor, id: string): Promise<void> {
+    const { access, db, hooks, rosterChanges } = this.core;
+    const { roster } = await access.require(actor, id, 'own');
+    if (roster.course.status === 'active') {
+      throw conflict('outing_active', 'End the outing before deleting its course.');
+    }
+    await rosterChanges.forCourse(id, () =>
+      db.transaction().execute(async trx => {
+        await hooks.deletingCourse.run(trx, id);
+        await trx.deleteFrom('courses').where('id', '=', id).execute();
+      })
+    );
+    await hooks.deleted.run();
+  }
+}

@@ -1,0 +1,40 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, Migrator, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+import { MIGRATIONS } from './migrations';
+import type { Db, Tables } from './tables';
+
+const connect = (file: string): SqliteDatabase => {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  // Every commit reaches the disk before its reply is sent.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  // Purged positions must not stay readable in the file's free pages.
+  sqlite.pragma('secure_delete = ON');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: source => sqlite.prepare(source),
+  });
+  return { close: () => sqlite.close(), prepare: source => statements.memo(source) };
+};
+
+/**
+ * Opens a SQLite file, or `:memory:`, and brings it up to date. There is one connection: inside a
+ * transaction, use only that transaction, or the query will wait for it for ever.
+ */
+export const openDatabase = async (file: string): Promise<Db> => {
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: connect(file) }) });
+  // Kysely does not wrap SQLite migrations in a transaction, and a cut one must leave no trace.
+  await sql`begin immediate`.execute(db);
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await db.destroy();
+    throw error;
+  }
+  await sql`commit`.execute(db);
+  return db;
+};

@@ -1,0 +1,1 @@
+export type ActivitiesTables = Record<never, never>;

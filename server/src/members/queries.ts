@@ -1,0 +1,49 @@
+import type { MemberChange } from '@outdoor/contract/members';
+
+import type { Db } from '../infra/database/tables';
+
+export interface MemberKey {
+  courseId: string;
+  userId: string;
+}
+
+export const insertMember = async (
+  db: Db,
+  member: MemberKey & { joinedAt: number; groupId?: string }
+): Promise<void> => {
+  await db
+    .insertInto('memberships')
+    .values({ ...member, attendance: 'expected' })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+};
+
+export const updateMember = async (db: Db, key: MemberKey, change: MemberChange): Promise<void> => {
+  await db
+    .updateTable('memberships')
+    .set(change)
+    .where(eb => eb.and(key))
+    .execute();
+};
+
+export const removeMember = (db: Db, key: MemberKey): Promise<void> =>
+  db.transaction().execute(async trx => {
+    await trx
+      .deleteFrom('memberships')
+      .where(eb => eb.and(key))
+      .execute();
+    await trx
+      .insertInto('removals')
+      .values(key)
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  });
+
+export const wasRemoved = async (db: Db, key: MemberKey): Promise<boolean> =>
+  (
+    await db
+      .selectFrom('removals')
+      .select('userId')
+      .where(eb => eb.and(key))
+      .execute()
+  ).length > 0;

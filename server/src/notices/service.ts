@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Notice, NoticeKind, PushSender } from '@outdoor/contract/notices';
+import { HOUR, SECOND, toIso } from '@outdoor/contract/time';
+
+import type { Access } from '../access/access';
+import type { Actor } from '../infra/actor';
+import type { Clock } from '../infra/clock';
+import type { Db } from '../infra/database/tables';
+import type { NoticeRow } from '../infra/database/tables/core';
+import { Hook } from '../infra/hook';
+import { recordReceipts, unconfirmedBySession } from './queries';
+
+const RETRY_MS = 15 * SECOND;
+/** After this, a notice waits for the device to check in or reconnect. */
+const RETRY_FOR_MS = HOUR;
+const NOTICES_PER_REPLY = 20;
+
+export type NewNotice = Omit<Notice, 'id' | 'createdAt'> & {
+  /** Whom the text names, if anyone. */
+  aboutUserId?: string | null;
+  /** When it is no longer worth showing. Null keeps it until it is withdrawn. */
+  expiresAt: number | null;
+};
+
+interface Needs {
+  access: Access;
+  clock: Clock;
+  db: Db;
+  log: FastifyBaseLogger;
+  push: PushSender;
+}
+
+const noticeView = (row: Omit<NoticeRow, 'userId'>): Notice => ({
+  id: row.id,
+  kind: row.kind,
+  courseId: row.courseId,
+  subjectId: row.subjectId,
+  title: row.title,
+  body: row.body,
+  priority: row.priority,
+  createdAt: toIso(row.createdAt),
+});
+
+const helpFirst = (a: NoticeRow, b: NoticeRow): number =>
+  Number(b.priority === 'high') - Number(a.priority === 'high') || a.createdAt - b.createdAt;
+
+/** Makes pushes durable: each is stored, sent, and sent again until a device confirms it. */
+export class Notices {
+  /** The first of a user's devices confirmed this notice. */
+  readonly received = new Hook<[notice: NoticeRow]>();
+
+  constructor(private readonly needs: Needs) {}
+
+  /** Stores a notice in the caller's transaction. Call the result once that has committed. */
+  async store(trx: Db, userIds: string[], notice: NewNotice): Promise<() => void> {
+    const createdAt = this.needs.clock.now();
+    const row = {
+      aboutUserId: null,
+      ...notice,
+      id: randomUUID(),
+      createdAt,
+      receivedAt: null,
+      nextTryAt: createdAt + RETRY_MS,
+    };
+    // In pieces, to stay under the databases' limits on parameters.
+    for (let from = 0; from < userIds.length; from += 1000) {
+      const rows = userIds.slice(from, from + 1000).map(userId => ({ ...row, userId }));
+      await trx.insertInto('notices').values(rows).execute();
+    }
+    return () => this.push(userIds, noticeView(row));
+  }
+
+  async send(userIds: string[], notice: NewNotice): Promise<void> {
+    const deliver = await this.needs.db
+      .transaction()
+      .execute(trx => this.store(trx, userIds, notice));
+    deliver();
+  }
+
+  async withdraw(trx: Db, subjectId: string, kinds: NoticeKind[]): Promise<void> {
+    await trx
+      .deleteFrom('notices')
+      .where('subjectId', '=', subjectId)
+      .where('kind', 'in', kinds)
+      .execute();
+  }
+
+  /** By session id. */
+  async unconfirmed(sessionIds: string[]): Promise<Map<string, Notice[]>> {
+    const rows = await unconfirmedBySession(this.needs.db, sessionIds, this.needs.clock.now());
+    const bySession = new Map<string, Notice[]>();
+    for (const row of rows.sort(helpFirst)) {
+      const notices = bySession.get(row.sessionId) ?? [];
+      if (notices.length < NOTICES_PER_REPLY && (await this.stillAllowed(row))) {
+        bySession.set(row.sessionId, [...notices, noticeView(row)]);
+      }
+    }
+    return bySession;
+  }
+
+  async confirm(actor: Actor, ids: string[]): Promise<void> {
+    const { clock, db } = this.needs;
+    for (const notice of await recordReceipts(db, actor, ids, clock.now())) {
+      await this.received.run(notice);
+    }
+  }
+
+  async retryDue(now: number): Promise<void> {
+    const { db } = this.needs;
+    await db.deleteFrom('notices').where('expiresAt', '<=', now).execute();
+    const due = await db
+      .updateTable('notices')
+      .set(eb => ({
+        nextTryAt: eb
+          .case()
+          .when('createdAt', '>', now - RETRY_FOR_MS)
+          .then(now + RETRY_MS)
+          .end(),
+      }))
+      .where('nextTryAt', '<=', now)
+      .returningAll()
+      .execute();
+    for (const row of due) {
+      if (await this.stillAllowed(row)) this.push([row.userId], noticeView(row));
+    }
+  }
+
+  private async stillAllowed(row: NoticeRow): Promise<boolean> {
+    return (await this.needs.access.find(row, row.courseId, 'view')) !== undefined;
+  }
+
+  private push(userIds: string[], { priority, ...payload }: Notice): void {
+    if (userIds.length === 0) return;
+    this.needs.push
+      .send(userIds, payload, priority)
+      .catch((error: unknown) => this.needs.log.warn({ err: error }, 'A push will be retried'));
+  }
+}

@@ -1,0 +1,56 @@
+import { installAccounts } from './accounts/routes';
+import { staffCodeOf } from './accounts/staff-code';
+import { installActivities } from './activities/routes';
+import { installBeacons } from './beacons/routes';
+import { createCore, type Core, type Environment } from './core';
+import { installCourses } from './courses/routes';
+import { installFeed } from './feed/routes';
+import { installServerInfo } from './infra/server-info';
+import { serveWebApp } from './infra/web-app';
+import { installLive } from './live/routes';
+import { installMedia } from './media/routes';
+import { installMembers } from './members/routes';
+import { installNotices } from './notices/routes';
+import { installParents } from './parents/routes';
+
+export interface RunningServer {
+  url: string;
+  staffCode: string;
+  core: Core;
+  /** Leaves the database open: it belongs to the caller. */
+  close(): Promise<void>;
+}
+
+const installSubjects = async (core: Core, staffCode: string): Promise<void> => {
+  const parentLinks = installParents(core);
+  installServerInfo(core);
+  installAccounts(core, parentLinks, staffCode);
+  installCourses(core);
+  installMembers(core, parentLinks);
+  installNotices(core);
+
+  const media = await installMedia(core);
+  const feed = await installFeed(core, media);
+  await installLive(core, media, feed);
+  installActivities(core, feed);
+  installBeacons(core);
+};
+
+export const startServer = async (
+  environment: Environment,
+  webRoot?: string
+): Promise<RunningServer> => {
+  const core = await createCore(environment);
+  const { app, db, realtime, scheduler, settings } = core;
+  const staffCode = await staffCodeOf(db, settings);
+  await installSubjects(core, staffCode);
+  if (webRoot) await serveWebApp(app, webRoot);
+  app.addHook('preClose', async () => {
+    realtime.close();
+    await scheduler.stop();
+  });
+
+  const url = await app.listen({ port: settings.port, host: settings.host });
+  scheduler.start();
+  return { url, staffCode, core, close: () => app.close() };
+};
