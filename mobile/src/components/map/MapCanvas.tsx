@@ -13,7 +13,9 @@ import { gridLines, type Shape, type Shapes } from './shapes';
 import { useCamera, type Frame } from './useCamera';
 import type { Size, Viewpoint } from './viewport';
 
-const LEGEND_HEIGHT = 40;
+/** What a marker needs around its point, with the legend below it. A small map has only pins. */
+const MARKER_ROOM = { top: 40, right: 40, bottom: 80, left: 40 };
+const PIN_ROOM = { top: 52, right: 40, bottom: 10, left: 40 };
 const CONTROL = 'border border-line bg-card';
 
 export interface MapCanvasProps {
@@ -30,11 +32,11 @@ export interface MapCanvasProps {
 export const MapCanvas = ({ size, map }: { size: Size; map: MapCanvasProps }) => {
   const { frame, shapes, covered = { top: 0, bottom: 0 }, embedded = false } = map;
   const colors = useColors();
+  const room = embedded ? PIN_ROOM : MARKER_ROOM;
   const control = useCamera(frame, size, {
-    top: covered.top,
-    bottom: covered.bottom + (embedded ? 0 : LEGEND_HEIGHT),
-    left: 0,
-    right: 0,
+    ...room,
+    top: room.top + covered.top,
+    bottom: room.bottom + covered.bottom,
   });
   const { view } = control;
   const [failed, setFailed] = useState(false);

@@ -21,7 +21,7 @@ export const MapLegend = ({ view, tiles, bottom }: MapLegendProps) => {
   const creditUrl = tiles?.creditUrl;
   return (
     <View
-      className="absolute left-3 right-24 items-start gap-1"
+      className="absolute left-3 right-[88px] items-start gap-1"
       style={{ bottom: bottom + 10, pointerEvents: 'box-none' }}
     >
       <View
@@ -52,9 +52,9 @@ export const MapLegend = ({ view, tiles, bottom }: MapLegendProps) => {
           hitSlop={14}
           disabled={!creditUrl}
           onPress={() => creditUrl && void Linking.openURL(creditUrl)}
-          className="rounded bg-card/80 px-1.5 active:opacity-60"
+          className="rounded bg-card/80 px-1 active:opacity-60"
         >
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={{ fontSize: 10 }}>
             {tiles.credit}
           </Text>
         </Pressable>

@@ -10,9 +10,6 @@ import { EVERYONE, overviewOf } from './framing';
 import { hasPlace } from './HelpPins';
 import { PeopleMap } from './PeopleMap';
 
-/** The red sign stands this much taller than other markers. */
-const COVERED = { top: 28, bottom: 0 };
-
 interface OutingMapProps {
   course: Course;
   /** Keeps this request and the viewer in view, also after the outing's end. */
@@ -27,6 +24,8 @@ export const OutingMap = ({ course, helpRequest }: OutingMapProps) => {
   const [focus, setFocus] = useState<MapFocus>(EVERYONE);
   const showAll = (): void => setFocus({ kind: 'all' });
 
+  // In so small a map a whole class would bury the request. Teachers show who is nearest.
+  const people = outing.people.filter(({ role }) => !helpRequest || role === 'teacher');
   const overview =
     helpRequest && hasPlace(helpRequest)
       ? [helpRequest, ...(outing.here ? [outing.here] : [])]
@@ -37,10 +36,10 @@ export const OutingMap = ({ course, helpRequest }: OutingMapProps) => {
       key={helpRequest?.id}
       embedded
       course={course}
-      outing={outing}
+      outing={{ ...outing, people }}
       requests={requests}
       overview={overview}
-      covered={COVERED}
+
       focus={focus}
       onFocus={setFocus}
       onPressGround={showAll}

@@ -17,8 +17,7 @@ import {
 const STREET_ZOOM = 17;
 const WHOLE_WORLD: Viewpoint = { centre: { lat: 25, lng: 0 }, zoom: MIN_ZOOM };
 /** A fit leaves more room than a marker needs, so that each step does not move the map. */
-const FIT_MARGIN = 64;
-const KEEP_MARGIN = 40;
+const SLACK = 24;
 
 /** What the map should keep in view. */
 export interface Frame {
@@ -41,11 +40,11 @@ interface CameraControl {
   follow: () => void;
 }
 
-const widen = ({ top, right, bottom, left }: Insets, margin: number): Insets => ({
-  top: top + margin,
-  right: right + margin,
-  bottom: bottom + margin,
-  left: left + margin,
+const withSlack = ({ top, right, bottom, left }: Insets): Insets => ({
+  top: top + SLACK,
+  right: right + SLACK,
+  bottom: bottom + SLACK,
+  left: left + SLACK,
 });
 
 const isSame = (a: Viewpoint, b: Viewpoint): boolean =>
@@ -56,7 +55,7 @@ const UNFRAMED = Symbol('unframed');
 /** Follows a frame as its points move, until the user takes over. */
 export const useCamera = (frame: Frame, size: Size, insets: Insets): CameraControl => {
   const { key, points, closestZoom = STREET_ZOOM } = frame;
-  const fit = fitPoints(points, size, widen(insets, FIT_MARGIN), closestZoom);
+  const fit = fitPoints(points, size, withSlack(insets), closestZoom);
   const [state, setState] = useState({
     key: fit ? key : (UNFRAMED as unknown),
     camera: fit ?? WHOLE_WORLD,
@@ -67,7 +66,7 @@ export const useCamera = (frame: Frame, size: Size, insets: Insets): CameraContr
   const hasDrifted = (to: Viewpoint): boolean =>
     !isSame(to, state.camera) &&
     (to.zoom > state.camera.zoom + 1 ||
-      !points.every(point => isInView(point, state.camera, size, widen(insets, KEEP_MARGIN))));
+      !points.every(point => isInView(point, state.camera, size, insets)));
   if (fit && (state.key !== key || (!state.steered && hasDrifted(fit)))) {
     setState({ key, camera: fit, view: fit, steered: false });
   }

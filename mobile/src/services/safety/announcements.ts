@@ -16,6 +16,8 @@ export const announcementsQuery = (id: string) =>
       call(announcementsApi.list, { params: { id }, query: { cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
+    // One may have come during an outage, while no screen was showing the list.
+    refetchOnMount: 'always',
     meta: { persist: true },
   });
 

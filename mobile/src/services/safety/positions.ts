@@ -30,6 +30,8 @@ export const positionsQuery = (id: string) =>
     queryFn: () => call(trackingApi.positions, { params: { id } }),
     // Each change below already keeps the records that it does not touch.
     structuralSharing: false,
+    // An event makes the data look fresh, though others may have been missed before it.
+    refetchOnMount: 'always',
     meta: { persist: currentUser()?.role === 'teacher' },
   });
 
