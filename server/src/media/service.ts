@@ -1,0 +1,217 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+
+import type { FastifyRequest } from 'fastify';
+
+import { DAY, HOUR } from '@outdoor/contract/time';
+
+import { explainFullDisk, storageFull } from './errors';
+import type { MediaLinks } from './links';
+import type { Upload, Uploads } from './upload';
+import type { Authenticate } from '../infra/actor';
+import type { Clock } from '../infra/clock';
+import type { Db } from '../infra/database/tables';
+import type { MediaRecord } from '../infra/database/tables/media';
+import { HttpError, noAccess } from '../infra/errors';
+import { bearerToken } from '../infra/router';
+import type { Storage } from '../infra/storage';
+
+export type { MediaRecord };
+
+export type AccessRule = (viewerId: string, record: MediaRecord) => Promise<boolean>;
+
+type NewMedia = Pick<MediaRecord, 'ownerId' | 'type' | 'fileName'> &
+  Partial<Pick<MediaRecord, 'width' | 'height' | 'durationMs' | 'uploadId'>>;
+
+/** Bytes, or the path of a local file. */
+type Content = Uint8Array | string;
+
+interface Attachment {
+  rule: string;
+  /** The record goes when this course does. */
+  courseId: string | null;
+  subjectId: string;
+}
+
+interface MediaParts {
+  db: Db;
+  clock: Clock;
+  storage: Storage;
+  authenticate: Authenticate;
+  links: MediaLinks;
+  uploads: Uploads;
+}
+
+const UNATTACHED_LIFETIME_MS = DAY;
+const FILLING_MS = HOUR;
+const FOLDERS_PER_SWEEP = 500;
+
+const sizeOf = async (content: Content): Promise<number> =>
+  typeof content === 'string' ? (await stat(content)).size : content.length;
+
+/** Private files for every subject: who owns them, who may read them, and when they go. */
+export class Media {
+  readonly storage: Storage;
+  private readonly db: Db;
+  private readonly rules = new Map<string, AccessRule>();
+
+  constructor(private readonly parts: MediaParts) {
+    this.storage = parts.storage;
+    this.db = parts.db;
+  }
+
+  /** A subject says once who may read what it attaches. The rule is asked on every read. */
+  allow(rule: string, mayRead: AccessRule): void {
+    this.rules.set(rule, mayRead);
+  }
+
+  url(id: string, name: string, viewerId: string): string {
+    return this.parts.links.url(id, name, viewerId);
+  }
+
+  signedQuery(id: string, viewerId: string): string {
+    return this.parts.links.signedQuery(id, viewerId);
+  }
+
+  /** Finds who is asking, by bearer token or signature, and whether they may read this now. */
+  async authorise(
+    request: FastifyRequest,
+    id: string
+  ): Promise<{ viewerId: string; record: MediaRecord }> {
+    const token = bearerToken(request);
+    const viewerId = token
+      ? (await this.parts.authenticate(token)).userId
+      : await this.parts.links.viewerOf(id, request.query);
+    const record = await this.records().where('id', '=', id).executeTakeFirst();
+    if (!record) throw noAccess();
+    const mayRead =
+      record.rule === null
+        ? record.ownerId === viewerId
+        : await this.rules.get(record.rule)?.(viewerId, record);
+    if (!mayRead) throw noAccess();
+    return { viewerId, record };
+  }
+
+  receive<Result>(
+    request: FastifyRequest,
+    { maxBytes }: { maxBytes: number },
+    handle: (upload: Upload) => Promise<Result>
+  ): Promise<Result> {
+    return this.parts.uploads.receive(request, maxBytes, handle);
+  }
+
+  async findUpload(ownerId: string, uploadId?: string | null): Promise<MediaRecord | undefined> {
+    if (!uploadId) return undefined;
+    return this.records()
+      .where('ownerId', '=', ownerId)
+      .where('uploadId', '=', uploadId)
+      .executeTakeFirst();
+  }
+
+  /** Stores the files, then the record. Of two with one `uploadId`, both get the first. */
+  async create(details: NewMedia, files: Record<string, Content>): Promise<MediaRecord> {
+    const id = randomUUID();
+    const createdAt = this.parts.clock.now();
+    await this.db
+      .insertInto('mediaFolders')
+      .values({ id, mediaId: null, keepUntil: createdAt + FILLING_MS })
+      .execute();
+    try {
+      const writes = Object.entries(files).map(([name, content]) => this.put(id, name, content));
+      // Cleaning up while another write is under way could miss its file.
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
+      const sizeBytes = await sizeOf(files[details.fileName] ?? new Uint8Array());
+      return await this.db.transaction().execute(async trx => {
+        const record = await trx
+          .insertInto('media')
+          .values({ ...details, id, sizeBytes, createdAt })
+          .returningAll()
+          .executeTakeFirstOrThrow();
+        await trx
+          .updateTable('mediaFolders')
+          .set({ mediaId: id, keepUntil: 0 })
+          .where('id', '=', id)
+          .execute();
+        return record;
+      });
+    } catch (error) {
+      // If this fails too, the sweep does it later.
+      await this.removeFolder(id).catch(() => undefined);
+      const first = await this.findUpload(details.ownerId, details.uploadId);
+      if (first) return first;
+      throw error;
+    }
+  }
+
+  /** Gives an upload its access rule, within the transaction that stores what it belongs to. */
+  async attach(
+    trx: Db,
+    { ownerId, id }: { ownerId: string; id: string | null },
+    attachment: Attachment
+  ): Promise<MediaRecord> {
+    const record = await trx
+      .updateTable('media')
+      .set(attachment)
+      .where('id', '=', id ?? '')
+      .where('ownerId', '=', ownerId)
+      .where('rule', 'is', null)
+      .returningAll()
+      .executeTakeFirst();
+    if (record) return record;
+    const message = 'That is not an unused upload of yours. Upload the file again.';
+    throw new HttpError(400, 'media_missing', message, 'mediaUrl');
+  }
+
+  async addFile(id: string, name: string, content: Content): Promise<void> {
+    await this.put(id, name, content);
+    // The record may have been deleted, and its folder swept, during the write.
+    const record = await this.records().where('id', '=', id).executeTakeFirst();
+    if (!record) await this.removeFolder(id);
+  }
+
+  /** Not for use inside a transaction. There, delete the row, and the sweep takes the files. */
+  async remove(id: string): Promise<void> {
+    await this.db.deleteFrom('media').where('id', '=', id).execute();
+    // Nobody can read the files any more, and the sweep tries again.
+    await this.removeFolder(id).catch(() => undefined);
+  }
+
+  /** Deletes uploads that were never used, and the files of every record that is gone. */
+  async sweep(now: number): Promise<void> {
+    await this.db
+      .deleteFrom('media')
+      .where('rule', 'is', null)
+      .where('createdAt', '<', now - UNATTACHED_LIFETIME_MS)
+      .execute();
+    const abandoned = await this.db
+      .selectFrom('mediaFolders')
+      .select('id')
+      .where('mediaId', 'is', null)
+      .where('keepUntil', '<=', now)
+      .limit(FOLDERS_PER_SWEEP)
+      .execute();
+    for (const { id } of abandoned) await this.removeFolder(id);
+  }
+
+  private records() {
+    return this.db.selectFrom('media').selectAll();
+  }
+
+  private async put(id: string, name: string, content: Content): Promise<void> {
+    if (!(await this.storage.hasRoomFor(await sizeOf(content)))) throw storageFull();
+    const body = typeof content === 'string' ? createReadStream(content) : content;
+    try {
+      await this.storage.put(`${id}/${name}`, body);
+    } catch (error) {
+      if (!(body instanceof Uint8Array)) body.on('error', () => undefined).destroy();
+      throw explainFullDisk(error);
+    }
+  }
+
+  private async removeFolder(id: string): Promise<void> {
+    await this.storage.removeFolder(id);
+    await this.db.deleteFrom('mediaFolders').where('id', '=', id).execute();
+  }
+}
