@@ -1,10 +1,12 @@
 import { installAccounts } from './accounts/routes';
 import { staffCodeOf } from './accounts/staff-code';
 import { installActivities } from './activities/routes';
+import { installAnnouncements } from './announcements/routes';
 import { installBeacons } from './beacons/routes';
 import { createCore, type Core, type Environment } from './core';
 import { installCourses } from './courses/routes';
 import { installFeed } from './feed/routes';
+import { installHelp } from './help/routes';
 import { installServerInfo } from './infra/server-info';
 import { serveWebApp } from './infra/web-app';
 import { installLive } from './live/routes';
@@ -12,6 +14,8 @@ import { installMedia } from './media/routes';
 import { installMembers } from './members/routes';
 import { installNotices } from './notices/routes';
 import { installParents } from './parents/routes';
+import { installSafety } from './safety/routes';
+import { installTracking } from './tracking/routes';
 
 export interface RunningServer {
   url: string;
@@ -28,6 +32,8 @@ const installSubjects = async (core: Core, staffCode: string): Promise<void> => 
   installCourses(core);
   installMembers(core, parentLinks);
   installNotices(core);
+  installTracking(core, installHelp(core), installAnnouncements(core));
+  installSafety(core);
 
   const media = await installMedia(core);
   const feed = await installFeed(core, media);

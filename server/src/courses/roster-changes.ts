@@ -91,3 +91,6 @@ export class RosterChanges {
     }
   }
 }
+
+export const justEnded = (before: Roster | undefined, after: Roster | undefined): after is Roster =>
+  before?.course.status === 'active' && after?.course.status === 'ended';

@@ -8,8 +8,10 @@ import { HOUR, SECOND, toIso } from '@outdoor/contract/time';
 import type { Access } from '../access/access';
 import type { Actor } from '../infra/actor';
 import type { Clock } from '../infra/clock';
+import { insertable } from '../infra/database/insertable';
 import type { Db } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
+import { groupBy } from '../infra/group-by';
 import { Hook } from '../infra/hook';
 import { recordReceipts, unconfirmedBySession } from './queries';
 
@@ -65,9 +67,7 @@ export class Notices {
       receivedAt: null,
       nextTryAt: createdAt + RETRY_MS,
     };
-    // In pieces, to stay under the databases' limits on parameters.
-    for (let from = 0; from < userIds.length; from += 1000) {
-      const rows = userIds.slice(from, from + 1000).map(userId => ({ ...row, userId }));
+    for (const rows of insertable(userIds.map(userId => ({ ...row, userId })))) {
       await trx.insertInto('notices').values(rows).execute();
     }
     return () => this.push(userIds, noticeView(row));
@@ -86,6 +86,29 @@ export class Notices {
       .where('subjectId', '=', subjectId)
       .where('kind', 'in', kinds)
       .execute();
+  }
+
+  /** Sets an end for a course's notices that had none. */
+  async expire(courseId: string, kind: NoticeKind, expiresAt: number): Promise<void> {
+    await this.needs.db
+      .updateTable('notices')
+      .set({ expiresAt })
+      .where(eb => eb.and({ courseId, kind }))
+      .where('expiresAt', 'is', null)
+      .execute();
+  }
+
+  /** By subject id, the users whom a notice has not reached on any device. */
+  async unreceived(subjectIds: string[]): Promise<Map<string, string[]>> {
+    if (subjectIds.length === 0) return new Map();
+    const rows = await this.needs.db
+      .selectFrom('notices')
+      .select(['subjectId', 'userId'])
+      .where('subjectId', 'in', subjectIds)
+      .where('receivedAt', 'is', null)
+      .execute();
+    const bySubject = [...groupBy(rows, row => row.subjectId)];
+    return new Map(bySubject.map(([id, group]) => [id, group.map(row => row.userId)]));
   }
 
   /** By session id. */

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import type { UpdateObject } from 'kysely';
+
+import type { Db, Tables } from '../infra/database/tables';
+import type { HelpRequestRow, HelpStep } from '../infra/database/tables/outing';
+
+export interface NamedRequest extends HelpRequestRow {
+  displayName: string | null;
+  avatarId: string | null;
+  ackByName: string | null;
+}
+
+export const selectRequests = (db: Db) =>
+  db
+    .selectFrom('helpRequests')
+    .leftJoin('users as requester', 'requester.id', 'helpRequests.userId')
+    .leftJoin('users as teacher', 'teacher.id', 'helpRequests.ackBy')
+    .selectAll('helpRequests')
+    .select(['requester.displayName', 'requester.avatarId', 'teacher.displayName as ackByName']);
+
+export const selectUnresolved = (db: Db) =>
+  selectRequests(db).where('resolvedAt', 'is', null).orderBy('pressedAt');
+
+export const readRequest = (db: Db, id: string): Promise<NamedRequest> =>
+  selectRequests(db).where('helpRequests.id', '=', id).executeTakeFirstOrThrow();
+
+/** A request has the id of its first press, so this also finds one by its own id. */
+export const findByPress = (db: Db, pressId: string): Promise<NamedRequest | undefined> =>
+  selectRequests(db)
+    .innerJoin('helpSteps', 'helpSteps.requestId', 'helpRequests.id')
+    .where('helpSteps.id', '=', pressId)
+    .executeTakeFirst();
+
+/** Every change counts up the revision. Add a condition, then execute. */
+export const reviseRequest = (db: Db, id: string, change: UpdateObject<Tables, 'helpRequests'>) =>
+  db
+    .updateTable('helpRequests')
+    .set(change)
+    .set(eb => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', id)
+    .returning('id');
+
+export const addStep = async (
+  db: Db,
+  requestId: string,
+  step: HelpStep,
+  at: number,
+  actorId: string | null = null,
+  id: string = randomUUID()
+): Promise<void> => {
+  await db.insertInto('helpSteps').values({ id, requestId, step, actorId, at }).execute();
+};

@@ -1,0 +1,152 @@
+import {
+  HELP_REMINDER_MS,
+  HELP_TRANSITIONS,
+  helpEvents,
+  LATE_HELP_MS,
+  type HelpAction,
+  type HelpPress,
+  type HelpRequest,
+  type HelpStatus,
+} from '@outdoor/contract/help';
+
+import type { Grant } from '../access/access';
+import { isTeacher, looksAfter } from '../access/visibility';
+import type { Core } from '../core';
+import type { Actor } from '../infra/actor';
+import { newestFirst, type Page } from '../infra/database/paging';
+import type { CourseRow } from '../infra/database/tables/core';
+import type { HelpRequestRow } from '../infra/database/tables/outing';
+import { conflict, idInUse, noAccess } from '../infra/errors';
+import type { HelpAlerts } from './alerts';
+import { storePress } from './presses';
+import {
+  addStep,
+  findByPress,
+  readRequest,
+  reviseRequest,
+  selectRequests,
+  selectUnresolved,
+  type NamedRequest,
+} from './queries';
+import { helpView } from './views';
+
+const WHY_NOT: Record<HelpStatus, string> = {
+  open: 'Acknowledge this request first.',
+  acknowledged: 'A teacher is already on the way.',
+  resolved: 'This request has been resolved.',
+  cancelled: 'This request was cancelled.',
+};
+
+export const takesHelp = ({ status, endedAt }: CourseRow, now: number): boolean =>
+  status === 'active' || (endedAt !== null && now <= endedAt + LATE_HELP_MS);
+
+export class HelpService {
+  constructor(
+    private readonly core: Core,
+    private readonly alerts: HelpAlerts
+  ) {}
+
+  async raise(actor: Actor, courseId: string, press: HelpPress): Promise<HelpRequest> {
+    const { access, clock, db } = this.core;
+    const grant = await access.require(actor, courseId, 'takePart');
+    const now = clock.now();
+
+    const { request, deliver } = await db.transaction().execute(async trx => {
+      const known = await findByPress(trx, press.id);
+      if (known && (known.userId !== actor.userId || known.courseId !== courseId)) throw idInUse();
+      if (known) return { request: known };
+      if (!takesHelp(grant.roster.course, now)) {
+        throw conflict('not_active', 'This outing is not running. Find an adult.');
+      }
+      const stored = await readRequest(trx, await storePress(trx, grant, press, now));
+      return { request: stored, deliver: await this.alerts.store(trx, grant.roster, stored) };
+    });
+    if (deliver) {
+      await this.alerts.publish(request, helpEvents.new);
+      deliver();
+    }
+    return helpView(grant, request, this.core.avatarUrlOf);
+  }
+
+  async ofCourse(actor: Actor, courseId: string, cursor?: string): Promise<Page<HelpRequest>> {
+    const { access, db } = this.core;
+    const grant = await access.require(actor, courseId, 'view');
+    const { viewer } = grant;
+    const all = selectRequests(db).where('courseId', '=', courseId);
+    const visible = isTeacher(viewer)
+      ? all
+      : all.where('userId', 'in', [viewer.userId, ...viewer.childIds]);
+
+    const unresolved = cursor
+      ? []
+      : await visible.where('resolvedAt', 'is', null).orderBy('pressedAt').execute();
+    const closed = await newestFirst(
+      visible.where('resolvedAt', 'is not', null),
+      'helpRequests',
+      cursor
+    );
+    const open = (request: NamedRequest): number => Number(request.status === 'open');
+    unresolved.sort((a, b) => open(b) - open(a));
+    return { ...closed, items: this.visibleTo(grant, [...unresolved, ...closed.items]) };
+  }
+
+  async unresolved(actor: Actor): Promise<HelpRequest[]> {
+    const { access, db } = this.core;
+    const requests = await selectUnresolved(db)
+      .where('courseId', 'in', access.coursesOf(actor.userId))
+      .execute();
+    const views = requests.map(async request => {
+      const grant = await access.find(actor, request.courseId, 'view');
+      return grant ? this.visibleTo(grant, [request]) : [];
+    });
+    return (await Promise.all(views)).flat();
+  }
+
+  visibleTo(grant: Grant, requests: NamedRequest[]): HelpRequest[] {
+    return requests
+      .filter(request => looksAfter(grant.viewer, request.userId))
+      .map(request => helpView(grant, request, this.core.avatarUrlOf));
+  }
+
+  /** Repeating an action returns the request as it is: the first teacher to answer stays named. */
+  async act(
+    actor: Actor,
+    id: string,
+    action: HelpAction,
+    note?: string | null
+  ): Promise<HelpRequest> {
+    const { access, clock, db } = this.core;
+    const found = await findByPress(db, id);
+    const grant = await access.require(
+      actor,
+      found?.courseId,
+      action === 'cancel' ? 'takePart' : 'teach'
+    );
+    const isOwn = found?.userId === actor.userId;
+    // Acknowledging your own request would silence the other teachers' alarms.
+    if (!found || (action === 'cancel' && !isOwn) || (action === 'acknowledge' && isOwn)) {
+      throw noAccess();
+    }
+
+    const { from, to } = HELP_TRANSITIONS[action];
+    const now = clock.now();
+    const columns: Partial<HelpRequestRow> =
+      action === 'acknowledge'
+        ? { ackBy: actor.userId, ackAt: now, nextAlertAt: now + HELP_REMINDER_MS }
+        : { resolvedAt: now, nextAlertAt: null, note: note || null };
+
+    const { request, changed } = await db.transaction().execute(async trx => {
+      const claimed = await reviseRequest(trx, found.id, { ...columns, status: to })
+        .where('status', '=', from)
+        .executeTakeFirst();
+      if (claimed) {
+        await addStep(trx, found.id, to, now, actor.userId);
+        await this.alerts.withdraw(trx, found.id);
+      }
+      return { request: await readRequest(trx, found.id), changed: claimed !== undefined };
+    });
+    if (request.status !== to) throw conflict(`help_${request.status}`, WHY_NOT[request.status]);
+    if (changed) await this.alerts.publish(request);
+    return helpView(grant, request, this.core.avatarUrlOf);
+  }
+}

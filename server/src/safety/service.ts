@@ -1,0 +1,109 @@
+import { LIMITS } from '@outdoor/contract/limits';
+import { safetyEvents, type RollCall, type Safety } from '@outdoor/contract/safety';
+
+import { teacherIds } from '../access/visibility';
+import type { Core } from '../core';
+import type { Actor } from '../infra/actor';
+import { correctTime } from '../infra/clock';
+import { insertable } from '../infra/database/insertable';
+import { conflict, invalid } from '../infra/errors';
+import { updateMember } from '../members/queries';
+import { lastRollCall, listedPupilsOf, readSafety } from './queries';
+
+export class SafetyService {
+  constructor(private readonly core: Core) {}
+
+  async read(actor: Actor, courseId: string): Promise<Safety> {
+    await this.core.access.require(actor, courseId, 'teach');
+    return readSafety(this.core.db, courseId);
+  }
+
+  async takeRollCall(actor: Actor, courseId: string, rollCall: RollCall): Promise<Safety> {
+    const { access, clock, db, rosterChanges } = this.core;
+    const { roster } = await access.require(actor, courseId, 'teach');
+    const listed = new Map((await listedPupilsOf(db, courseId)).map(pupil => [pupil.id, pupil]));
+    // A roll call can wait in a queue, so a pupil who has left since is passed over.
+    const marks = [...new Map(rollCall.marks.map(mark => [mark.pupilId, mark])).values()].filter(
+      ({ pupilId }) => listed.has(pupilId) || roster.people.get(pupilId)?.role === 'pupil'
+    );
+    if (marks.length === 0) throw invalid('marks', 'None of these pupils is in the course.');
+    const now = clock.now();
+    const takenAt = rollCall.takenAt
+      ? Math.max(0, correctTime(rollCall.takenAt, rollCall.sentAt, now))
+      : now;
+
+    await rosterChanges.forCourse(courseId, () =>
+      db.transaction().execute(async trx => {
+        const isLatest = takenAt >= ((await lastRollCall(trx, courseId))?.takenAt ?? 0);
+        const isNew = await trx
+          .insertInto('rollCalls')
+          .values({ id: rollCall.id, courseId, takenBy: actor.userId, takenAt })
+          .onConflict(duplicate => duplicate.doNothing())
+          .returning('id')
+          .executeTakeFirst();
+        if (!isNew) return;
+
+        const rows = marks.map(({ pupilId, attendance }) => ({
+          rollCallId: rollCall.id,
+          userId: listed.has(pupilId) ? null : pupilId,
+          listedName: listed.get(pupilId)?.displayName ?? null,
+          attendance,
+        }));
+        for (const some of insertable(rows))
+          await trx.insertInto('rollCallMarks').values(some).execute();
+
+        for (const { pupilId, attendance } of marks) {
+          // A roll call that a later one has overtaken only marks pupils whom nobody else has.
+          const current = (listed.get(pupilId) ?? roster.people.get(pupilId))?.attendance;
+          if (!isLatest && current !== 'expected') continue;
+          if (listed.has(pupilId)) {
+            await trx
+              .updateTable('listedPupils')
+              .set({ attendance })
+              .where('id', '=', pupilId)
+              .execute();
+          } else {
+            await updateMember(trx, { courseId, userId: pupilId }, { attendance });
+          }
+        }
+      })
+    );
+    return this.publish(courseId);
+  }
+
+  async listPupil(
+    actor: Actor,
+    courseId: string,
+    id: string,
+    displayName: string
+  ): Promise<Safety> {
+    const { access, db } = this.core;
+    await access.require(actor, courseId, 'teach');
+    if ((await listedPupilsOf(db, courseId)).length >= LIMITS.membersPerCourse) {
+      throw conflict('course_full', `A course lists at most ${LIMITS.membersPerCourse} pupils.`);
+    }
+    await db
+      .insertInto('listedPupils')
+      .values({ id, courseId, displayName, attendance: 'expected' })
+      .onConflict(duplicate => duplicate.doNothing())
+      .execute();
+    return this.publish(courseId);
+  }
+
+  async unlistPupil(actor: Actor, courseId: string, id: string): Promise<Safety> {
+    await this.core.access.require(actor, courseId, 'teach');
+    await this.core.db
+      .deleteFrom('listedPupils')
+      .where(eb => eb.and({ id, courseId }))
+      .execute();
+    return this.publish(courseId);
+  }
+
+  async publish(courseId: string): Promise<Safety> {
+    const { db, realtime, rosters } = this.core;
+    const safety = await readSafety(db, courseId);
+    const roster = await rosters.get(courseId);
+    if (roster) realtime.publish(safetyEvents.update, teacherIds(roster), safety);
+    return safety;
+  }
+}

@@ -1,0 +1,103 @@
+import { between, distanceM, wrapLongitude, type Point } from '@outdoor/contract/geo';
+import { MINUTE, SECOND } from '@outdoor/contract/time';
+
+import type { TimedFix } from '../tracking/fix-rules';
+
+/** True raises a warning, false clears it, and undefined leaves things as they are. */
+export type Verdict = boolean | undefined;
+
+/** One person's recent fixes, oldest first. */
+export type Track = TimedFix[];
+
+/** Where something is, and how far from there it could really be. */
+export interface Anchor extends Point {
+  accuracyM: number;
+}
+
+const RECENT_FIXES = 4;
+const FIXES_TO_RAISE = 3;
+const FIXES_TO_CLEAR = 2;
+/** A warning clears only this far inside its limit, so that walking along the edge is one warning. */
+const CLEAR_AT = 0.8;
+/** Fixes closer in time than this are likely to share one error, so they count once. */
+const DISTINCT_FIX_MS = 10 * SECOND;
+const USABLE_FOR_MS = 2 * MINUTE;
+const SAME_PLACE_M = 40;
+
+const median = (values: number[]): number => {
+  const sorted = values.toSorted((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return ((sorted[Math.floor(middle)] ?? NaN) + (sorted[Math.ceil(middle)] ?? NaN)) / 2;
+};
+
+const speedBetween = (from: TimedFix, to: TimedFix): number =>
+  distanceM(from, to) / Math.max(DISTINCT_FIX_MS, to.at - from.at);
+
+/** Between two fixes, on the line that joins them. Past the last, its doubt grows with its speed. */
+const placeAt = (track: Track, at: number): Anchor | undefined => {
+  const next = track.findIndex(fix => fix.at > at);
+  const index = (next < 0 ? track.length : next) - 1;
+  const [earlier, before, after] = [track[index - 1], track[index], track[index + 1]];
+  if (!before || at - before.at > USABLE_FOR_MS) return undefined;
+  if (after) {
+    const point = between(before, after, (at - before.at) / (after.at - before.at));
+    return { ...point, accuracyM: Math.max(before.accuracyM, after.accuracyM) };
+  }
+  const drift = earlier ? speedBetween(earlier, before) * (at - before.at) : 0;
+  return { ...before, accuracyM: before.accuracyM + drift };
+};
+
+/** The median of the others, which one bad fix or a second wanderer does not move. */
+export const groupAt = (others: Track[], at: number): Anchor | undefined => {
+  const places = others.flatMap(track => placeAt(track, at) ?? []);
+  const origin = places[0]?.lng;
+  if (origin === undefined) return undefined;
+  return {
+    lat: median(places.map(place => place.lat)),
+    lng: origin + median(places.map(place => wrapLongitude(place.lng - origin))),
+    accuracyM: median(places.map(place => place.accuracyM)),
+  };
+};
+
+const lastDistinct = (track: Track): Track =>
+  track.reduceRight<Track>((kept, fix) => {
+    const isDistinct = (kept[0]?.at ?? Infinity) - fix.at >= DISTINCT_FIX_MS;
+    return isDistinct && kept.length < RECENT_FIXES ? [fix, ...kept] : kept;
+  }, []);
+
+/** Stray fixes scatter in every direction; a pupil who has really left stays on one side. */
+const agree = (sightings: { fix: TimedFix; anchor: Anchor; distance: number }[]): boolean =>
+  sightings.every((sighting, index) => {
+    const last = sightings[index - 1];
+    if (!last) return true;
+    const stride = distanceM(last.fix, sighting.fix);
+    const parting =
+      Math.abs(sighting.distance - last.distance) + distanceM(last.anchor, sighting.anchor);
+    return stride <= parting + SAME_PLACE_M + sighting.fix.accuracyM + last.fix.accuracyM;
+  });
+
+/** Whether someone is beyond `limitM` of an anchor that may itself be moving. */
+export const hasStrayed = (
+  track: Track,
+  anchorAt: (at: number) => Anchor | undefined,
+  limitM: number
+): Verdict => {
+  const sightings = lastDistinct(track).flatMap(fix => {
+    const anchor = anchorAt(fix.at);
+    if (!anchor) return [];
+    const doubt = Math.hypot(fix.accuracyM, anchor.accuracyM);
+    return { fix, anchor, doubt, distance: distanceM(fix, anchor) };
+  });
+
+  const newest = sightings.slice(-FIXES_TO_CLEAR);
+  const isWithin = ({ distance, doubt }: (typeof sightings)[number]): boolean =>
+    distance < limitM * CLEAR_AT && doubt < limitM;
+  if (newest.length === FIXES_TO_CLEAR && newest.every(isWithin)) return false;
+
+  const beyond = sightings.filter(({ distance, doubt }) => distance - doubt > limitM);
+  if (beyond.length < FIXES_TO_RAISE) return undefined;
+  // One of four may be a stray fix of its own.
+  const choices =
+    beyond.length > FIXES_TO_RAISE ? beyond.map((_, out) => beyond.toSpliced(out, 1)) : [beyond];
+  return choices.some(agree) || undefined;
+};

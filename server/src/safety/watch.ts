@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
+import { WARNING_LABELS, type WarningKind } from '@outdoor/contract/safety';
+import { HOUR, MINUTE, SECOND } from '@outdoor/contract/time';
+import { trackingEvents } from '@outdoor/contract/tracking';
+
+import type { Roster } from '../access/rosters';
+import { peopleIn, teacherIds } from '../access/visibility';
+import type { Core } from '../core';
+import { insertable } from '../infra/database/insertable';
+import { groupBy } from '../infra/group-by';
+import type { NewNotice } from '../notices/service';
+import { groupCentresFor } from '../tracking/group-centres';
+import { positionsIn, selectFixesSince } from '../tracking/queries';
+import { activeWarnings } from './queries';
+import type { SafetyService } from './service';
+import { reviewWarnings, type Cause } from './warning-rules';
+
+const WATCH_EVERY_MS = 10 * SECOND;
+/** Enough for four fixes from a phone that stands still in a pocket. */
+const TRACK_MS = 5 * MINUTE;
+
+const noticeOf = (roster: Roster, kind: WarningKind, causes: Cause[], now: number): NewNotice => {
+  const only = causes.length === 1 && causes[0] ? roster.people.get(causes[0].userId) : undefined;
+  return {
+    kind: 'warning',
+    courseId: roster.course.id,
+    subjectId: roster.course.id,
+    aboutUserId: only?.userId ?? null,
+    title: `${WARNING_LABELS[kind]}: ${only?.displayName ?? `${causes.length} pupils`}`,
+    body: `${roster.course.title}. Open the safety board.`,
+    priority: 'urgent',
+    expiresAt: now + HOUR,
+  };
+};
+
+/** Looks over every running outing: warnings for its teachers, and group centres for its parents. */
+export class Watch {
+  constructor(
+    private readonly core: Core,
+    private readonly safety: SafetyService
+  ) {}
+
+  async watchDue(now: number): Promise<void> {
+    const due = await this.core.db
+      .updateTable('courses')
+      .set({ nextWatchAt: now + WATCH_EVERY_MS })
+      .where('status', '=', 'active')
+      .where('nextWatchAt', '<=', now)
+      .returning('id')
+      .execute();
+    for (const { id } of due) {
+      await this.watch(id, now);
+      // Lets waiting requests in between courses.
+      await setImmediate();
+    }
+  }
+
+  /** Nothing is watched after the end, so no warning is left standing. */
+  async clearAll(courseId: string): Promise<void> {
+    const { clock, db, notices } = this.core;
+    await db
+      .updateTable('warnings')
+      .set({ clearedAt: clock.now() })
+      .where('courseId', '=', courseId)
+      .where('clearedAt', 'is', null)
+      .execute();
+    await notices.withdraw(db, courseId, ['warning']);
+    await this.safety.publish(courseId);
+  }
+
+  private async watch(courseId: string, now: number): Promise<void> {
+    const { db, notices, realtime, rosters } = this.core;
+    const rows = await positionsIn(db, courseId);
+    const fixes = await selectFixesSince(db, courseId, now - TRACK_MS).execute();
+    const active = await activeWarnings(db, courseId);
+    const roster = await rosters.get(courseId);
+    if (roster?.course.status !== 'active') return;
+
+    realtime.publishEach(
+      trackingEvents.groupCentres,
+      peopleIn(roster, person => person.role === 'parent'),
+      viewer => ({ courseId, items: groupCentresFor({ roster, viewer }, rows, now) })
+    );
+
+    const positions = new Map(rows.map(row => [row.userId, row]));
+    const tracks = groupBy(fixes, fix => fix.userId);
+    const { raised, cleared } = reviewWarnings({ roster, positions, tracks, now }, active);
+    if (raised.length + cleared.length === 0) return;
+
+    const deliveries = await db.transaction().execute(async trx => {
+      for (const { id } of cleared) {
+        await trx.updateTable('warnings').set({ clearedAt: now }).where('id', '=', id).execute();
+      }
+      for (const causes of insertable(raised)) {
+        const warnings = causes.map(cause => ({
+          ...cause,
+          id: randomUUID(),
+          courseId,
+          raisedAt: now,
+        }));
+        await trx.insertInto('warnings').values(warnings).execute();
+      }
+      const stored = [];
+      for (const [kind, causes] of groupBy(raised, cause => cause.kind)) {
+        stored.push(
+          await notices.store(trx, teacherIds(roster), noticeOf(roster, kind, causes, now))
+        );
+      }
+      return stored;
+    });
+    await this.safety.publish(courseId);
+    for (const deliver of deliveries) deliver();
+  }
+}

@@ -1,0 +1,57 @@
+import type { CheckIn } from '@outdoor/contract/tracking';
+
+import type { Grant } from '../access/access';
+import { isTracked } from '../access/visibility';
+import { flag } from '../infra/database/columns';
+import type { FixRow, PositionRow } from '../infra/database/tables/outing';
+import { advance, timeFixes, type TimedFix } from './fix-rules';
+import { fixOf } from './queries';
+
+export interface Progress {
+  position: PositionRow;
+  moved: boolean;
+  history: FixRow[];
+  /** What may move this member's help request, which does not depend on being tracked. */
+  forHelp: TimedFix[];
+}
+
+export const isSharing = ({ roster, viewer }: Grant): boolean =>
+  roster.course.status === 'active' && isTracked(viewer);
+
+/** What one check-in makes of a member's row. */
+export const nextPosition = (
+  grant: Grant,
+  before: PositionRow | undefined,
+  checkIn: CheckIn,
+  now: number
+): Progress => {
+  const { course } = grant.roster;
+  const key = { courseId: course.id, userId: grant.viewer.userId };
+  const sinceStart = timeFixes(checkIn, now).filter(
+    fix => fix.at >= (course.startedAt ?? Infinity)
+  );
+  const tracked = isSharing(grant) ? sinceStart : [];
+  const shown = fixOf(before);
+  const marker = advance(shown, tracked);
+  const moved = marker !== shown;
+  const lastState = moved && before?.locationState === 'off' ? undefined : before?.locationState;
+
+  return {
+    moved,
+    position: {
+      ...key,
+      lastContactAt: now,
+      locationState: checkIn.locationState ?? lastState ?? 'on',
+      alertsAllowed: flag(checkIn.alertsAllowed) ?? before?.alertsAllowed ?? null,
+      battery: marker?.battery ?? before?.battery ?? null,
+      heardEnd: Number(course.status === 'ended'),
+      lat: marker?.lat ?? null,
+      lng: marker?.lng ?? null,
+      accuracyM: marker?.accuracyM ?? null,
+      at: marker?.at ?? null,
+      deviceAt: marker?.deviceAt ?? null,
+    },
+    history: tracked.map(({ battery: _battery, ...fix }) => ({ ...key, ...fix })),
+    forHelp: isSharing(grant) ? (marker && moved ? [marker] : []) : sinceStart,
+  };
+};

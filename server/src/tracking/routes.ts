@@ -1,0 +1,22 @@
+import { trackingApi } from '@outdoor/contract/tracking';
+
+import type { Announcements } from '../announcements/service';
+import type { Core } from '../core';
+import type { Help } from '../help/routes';
+import { CheckIns } from './check-ins';
+import { TrackingService } from './service';
+
+export const installTracking = (core: Core, help: Help, announcements: Announcements): void => {
+  const { rosterChanges, route, scheduler } = core;
+  const checkIns = new CheckIns(core, help, announcements);
+  const tracking = new TrackingService(core);
+
+  route(trackingApi.checkIn, ({ actor, params, body }) => checkIns.receive(actor, params.id, body));
+  route(trackingApi.positions, ({ actor, params }) => tracking.positions(actor, params.id));
+  route(trackingApi.trail, async ({ actor, params }) => ({
+    items: await tracking.trail(actor, params.id, params.userId),
+  }));
+
+  rosterChanges.changed.add((before, after) => tracking.forgetDeparted(before, after));
+  scheduler.add('purge fixes', now => tracking.purgeDue(now));
+};

@@ -1,0 +1,26 @@
+import { toIso } from '@outdoor/contract/time';
+import type { Contact, Position } from '@outdoor/contract/tracking';
+
+import type { PositionRow } from '../infra/database/tables/outing';
+import { fixOf } from './queries';
+
+export const contactView = (row: PositionRow): Contact => ({
+  courseId: row.courseId,
+  userId: row.userId,
+  lastContactAt: toIso(row.lastContactAt),
+  locationState: row.locationState,
+  alertsAllowed: row.alertsAllowed === null ? null : Boolean(row.alertsAllowed),
+  battery: row.battery,
+});
+
+export const positionView = (row: PositionRow): Position | undefined => {
+  const fix = fixOf(row);
+  if (!fix) return undefined;
+  return {
+    ...contactView(row),
+    lat: fix.lat,
+    lng: fix.lng,
+    accuracyM: fix.accuracyM,
+    at: toIso(fix.at),
+  };
+};
