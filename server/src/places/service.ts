@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import { isNullIsland, type Point } from '@outdoor/contract/geo';
+import { PLACE_LIMITS, type Place } from '@outdoor/contract/places';
+
+import { placeNameAt } from './names';
+import { readPlaces } from './table';
+import type { Access } from '../access/access';
+import type { Actor } from '../infra/actor';
+import type { Db } from '../infra/database/tables';
+import { conflict, noAccess } from '../infra/errors';
+
+const ROWS_PER_INSERT = 500;
+
+const requireTeacher = (actor: Actor): void => {
+  if (actor.role !== 'teacher') throw noAccess();
+};
+
+/** Place tags, and the school's own list, which all its teachers keep together. */
+export class Places {
+  constructor(
+    private readonly db: Db,
+    private readonly access: Access
+  ) {}
+
+  async nameAt(actor: Actor, courseId: string, point: Point): Promise<string | null> {
+    const { roster } = await this.access.require(actor, courseId, 'takePart');
+    return isNullIsland(point) ? null : placeNameAt(this.db, roster.course, point);
+  }
+
+  async list(actor: Actor): Promise<Place[]> {
+    requireTeacher(actor);
+    return this.db.selectFrom('places').selectAll().orderBy('name').execute();
+  }
+
+  /** Adds all the places of a file, or none. */
+  async add(actor: Actor, text: string): Promise<{ added: number; alreadyKnown: number }> {
+    requireTeacher(actor);
+    const places = readPlaces(text).map(place => ({ ...place, id: randomUUID() }));
+    return this.db.transaction().execute(async trx => {
+      let added = 0;
+      for (let start = 0; start < places.length; start += ROWS_PER_INSERT) {
+        const result = await trx
+          .insertInto('places')
+          .values(places.slice(start, start + ROWS_PER_INSERT))
+          .onConflict(clash => clash.doNothing())
+          .executeTakeFirst();
+        added += Number(result.numInsertedOrUpdatedRows);
+      }
+      const { total } = await trx
+        .selectFrom('places')
+        .select(({ fn }) => fn.countAll<number>().as('total'))
+        .executeTakeFirstOrThrow();
+      if (total > PLACE_LIMITS.perSchool) {
+        const message = `A school can have at most ${PLACE_LIMITS.perSchool} places of its own.`;
+        throw conflict('too_many_places', message, 'text');
+      }
+      return { added, alreadyKnown: places.length - added };
+    });
+  }
+
+  async remove(actor: Actor, id: string): Promise<void> {
+    requireTeacher(actor);
+    await this.db.deleteFrom('places').where('id', '=', id).execute();
+  }
+}
