@@ -59,4 +59,4 @@ export const GRADIENT = ['#11769e', '#126ecc', '#4b60e7'] as const;
 export const FONTS = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' };
 
 /** The room that scrolling content leaves at its end for the floating help button. */
-export const HELP_CLEARANCE = 112;
+export const HELP_CLEARANCE = 156;
