@@ -3,6 +3,8 @@ import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
 import { LIVE_LIMITS, type Turn } from '@outdoor/contract/live';
 import { boxesIn } from '@outdoor/contract/live-boxes';
 
+import { HttpError } from '../infra/errors';
+
 export interface Frame {
   data: Uint8Array;
   isKey: boolean;
@@ -27,7 +29,11 @@ export interface Clip {
 }
 
 /** An upload that cannot go into the stream. The stream itself carries on. */
-export class UnusableUpload extends Error {}
+export class UnusableUpload extends HttpError {
+  constructor(problem: string) {
+    super(400, 'unusable_upload', problem);
+  }
+}
 
 const NOT_WHOLE = 'The clip is not a whole MP4 or MOV file';
 const LENGTH_BYTES = 4;

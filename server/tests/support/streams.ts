@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { liveApi, type LiveSession } from '@outdoor/contract/live';
+import { liveApi } from '@outdoor/contract/live';
 import { boxesIn } from '@outdoor/contract/live-boxes';
 import { compressSample, SAMPLES_PER_MS, SOUND_RATE } from '@outdoor/contract/live-sound';
 
+import type { Person } from './people';
 import { ffmpeg, makeVideo, scratchPath, type VideoOptions } from './videos';
 
 const PADDING_BYTES = 400_000;
@@ -68,13 +69,12 @@ export const decodeStream = async (playlist: string) => {
 };
 
 /** Speaks the ingest protocol for a host. Each call resolves to the HTTP reply. */
-export const ingestAt = (url: string, accessToken: string) => {
+export const ingestAt = (host: Person, ingestUrl: string | null) => {
   const put = (part: string, body: string | Uint8Array | Int8Array) =>
-    fetch(`${url}/${part}`, {
+    host.fetch(`${ingestUrl}/${part}`, {
       method: 'PUT',
       body: body as string,
       headers: {
-        authorization: `Bearer ${accessToken}`,
         'content-type': typeof body === 'string' ? 'application/json' : 'application/octet-stream',
       },
     });
@@ -90,23 +90,15 @@ export const ingestAt = (url: string, accessToken: string) => {
   };
 };
 
-interface Host {
-  session: { accessToken: string };
-  call: (
-    route: typeof liveApi.start,
-    request: { body: { courseId: string } }
-  ) => Promise<LiveSession>;
-}
-
 /** Starts a stream and sends it two 2-second clips, which makes it live. `send` adds another. */
 export const startStream = async (
-  school: { url: string; advanceClock: (ms: number) => Promise<unknown> },
-  host: Host,
+  school: { advanceClock: (ms: number) => Promise<unknown> },
+  host: Person,
   courseId: string,
   clip: Uint8Array
 ) => {
   const { id, ingestUrl } = await host.call(liveApi.start, { body: { courseId } });
-  const ingest = ingestAt(school.url + ingestUrl, host.session.accessToken);
+  const ingest = ingestAt(host, ingestUrl);
   let sentMs = 0;
   const send = async () => {
     await school.advanceClock(2000);
