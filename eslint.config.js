@@ -63,7 +63,7 @@ export default defineConfig([
     'The app uses only the contract.'
   ),
   {
-    files: ['scripts/**', 'bench/**', 'server/src/cli/**', 'mobile/src/utils/logger.ts'],
+    files: ['scripts/**', 'bench/**', 'server/src/{cli,demo}/**', 'mobile/src/utils/logger.ts'],
     rules: { 'no-console': 'off' },
   },
 ]);

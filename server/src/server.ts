@@ -15,6 +15,7 @@ import { installMembers } from './members/routes';
 import { installNotices } from './notices/routes';
 import { installParents } from './parents/routes';
 import { installSafety } from './safety/routes';
+import { installSchoolAccounts } from './school-accounts/routes';
 import { installTracking } from './tracking/routes';
 
 export interface RunningServer {
@@ -31,6 +32,7 @@ const installSubjects = async (core: Core, staffCode: string): Promise<void> => 
   installAccounts(core, parentLinks, staffCode);
   installCourses(core);
   installMembers(core, parentLinks);
+  installSchoolAccounts(core);
   installNotices(core);
   installTracking(core, installHelp(core), installAnnouncements(core));
   installSafety(core);

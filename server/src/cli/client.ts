@@ -1,3 +1,4 @@
+import { accountsApi, type Session } from '@outdoor/contract/accounts';
 import {
   pathTo,
   type Endpoint,
@@ -36,4 +37,30 @@ export const callServer = async <E extends Endpoint>(
   });
   if (!response.ok) throw new Refusal(response.status, (await response.json()) as ErrorReply);
   return (response.status === 204 ? undefined : await response.json()) as ReplyOf<E>;
+};
+
+export interface SignedInClient {
+  session: Session;
+  /** Runs `attempt` with the access token, and once more with a new one after a 401. */
+  withToken<Result>(attempt: (accessToken: string) => Promise<Result>): Promise<Result>;
+  call<E extends Endpoint>(route: E, request: RequestOf<E>): Promise<ReplyOf<E>>;
+}
+
+export const signedInClient = (serverUrl: string, session: Session): SignedInClient => {
+  const client: SignedInClient = {
+    session,
+    withToken: async attempt => {
+      try {
+        return await attempt(client.session.accessToken);
+      } catch (error) {
+        if (!(error instanceof Refusal && error.status === 401)) throw error;
+        const body = { refreshToken: session.refreshToken };
+        client.session = await callServer(serverUrl, accountsApi.refresh, { body });
+        return attempt(client.session.accessToken);
+      }
+    },
+    call: (route, request) =>
+      client.withToken(token => callServer(serverUrl, route, request, token)),
+  };
+  return client;
 };

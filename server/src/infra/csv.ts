@@ -1,91 +1,115 @@
 import Papa from 'papaparse';
 
-import { invalid } from './errors';
+import { invalid, type HttpError } from './errors';
 
-export interface TableRow {
+export interface Row {
   /** As a spreadsheet numbers it. */
   row: number;
   cells: string[];
 }
 
 export interface Table<Column extends string> {
-  /** Where each heading that was found stands. */
-  columns: Partial<Record<Column, number>>;
-  /** The number of cells in the heading row. */
-  width: number;
-  /** What follows the heading row, without empty rows and repeats of the headings. */
-  rows: TableRow[];
+  /** Undefined when no header was found, and `rows` then holds every row. */
+  columns: Partial<Record<Column, number>> | undefined;
+  rows: Row[];
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/**
+ * For each column, the headings that people give it. Case, accents, punctuation and a note in
+ * brackets are ignored.
+ */
+export type Headings<Column extends string> = Record<Column, readonly string[]>;
 
-/** Headings are looked for this far down, under titles and notes. */
-const HEADING_ROWS = 30;
+const DELIMITERS = ['\t', ';', ',', '|'];
+const TITLE_ROWS = 30;
 
-/** "Latitude (°N)", "LATITUDE:" and "latitude" are one heading. */
-const plainHeading = (cell: string): string =>
+/** Refuses the `text` field of a request. */
+export const rowError = (row: number, cause: string): HttpError =>
+  invalid('text', `Row ${row}: ${cause}`);
+
+const headingKey = (cell: string): string =>
   cell
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[([].*|[^\p{L}\p{N}]/gu, '');
+    .replace(/[([].*|[^\p{L}]/gu, '');
 
-/** The rows that hold anything, with each cell trimmed. Errors are about the field `text`. */
-export const readRows = (text: string, delimiter: string, preview = 0): TableRow[] => {
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
-    delimiter,
-    newline: '\n',
-    preview,
-  });
-  const unclosed = errors.find(error => error.code === 'MissingQuotes');
-  if (unclosed && !preview) {
-    throw invalid('text', `Row ${(unclosed.row ?? 0) + 1}: a quotation mark is never closed.`);
-  }
-  return data
-    .map((cells, index) => ({ row: index + 1, cells: cells.map(cell => cell.trim()) }))
-    .filter(({ cells }) => cells.some(Boolean));
+const tidy = (cell: string): string =>
+  cell
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
+
+const parse = (text: string, delimiter: string, preview = 0) => {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
+  const rows = data.map((cells, index) => ({ row: index + 1, cells: cells.map(tidy) }));
+  return { rows: rows.filter(({ cells }) => cells.some(Boolean)), errors };
 };
 
-/** Text that was read as UTF-8, but saved as something else, has lost its letters. */
-export const requireUtf8 = (text: string): void => {
-  if (/[\uFFFD\0]/.test(text)) {
-    throw invalid('text', 'Some letters cannot be read. Save the file as "CSV UTF-8".');
-  }
-};
+const widthOf = ({ cells }: Row): number => cells.findLastIndex(Boolean) + 1;
 
 /**
- * Reads a table as people save it. `headings` gives each column's names, in lower case with no
- * spaces or punctuation, the best first. The separator is the one that reveals the most of them.
- * Null if no row has all the `required` ones.
+ * Reads a table as people save or paste one: commas, semicolons or tabs, empty rows, and titles
+ * above the header. The header is the row that names the most columns, and it tells the delimiter.
  */
 export const readTable = <Column extends string>(
-  text: string,
-  headings: Record<Column, string[]>,
-  required: NoInfer<Column>[]
-): Table<Column> | null => {
-  requireUtf8(text);
-  const columnsIn = ({ cells }: TableRow): Table<Column>['columns'] => {
-    const plain = cells.map(plainHeading);
-    const found = Object.entries<string[]>(headings).flatMap(([column, names]) => {
-      const name = names.find(candidate => plain.includes(candidate));
-      return name ? [[column, plain.indexOf(name)]] : [];
-    });
-    return Object.fromEntries(found) as Table<Column>['columns'];
-  };
+  source: string,
+  headings: Headings<Column>,
+  maxRows: number
+): Table<Column> => {
+  const text = source.replace(/\r\n?/g, '\n').trimEnd();
+  const damaged = text.split('\n').findIndex(line => /[\uFFFD\0]/.test(line));
+  if (damaged >= 0)
+    throw rowError(damaged + 1, 'some letters cannot be read. Save the file as "CSV UTF-8".');
 
-  const [best] = DELIMITERS.flatMap(delimiter =>
-    readRows(text, delimiter, HEADING_ROWS).map(heading => ({
-      delimiter,
-      heading,
-      columns: columnsIn(heading),
-    }))
-  )
-    .filter(({ columns }) => required.every(column => column in columns))
-    .sort((a, b) => Object.keys(b.columns).length - Object.keys(a.columns).length);
-  if (!best) return null;
-
-  const { delimiter, heading, columns } = best;
-  const rows = readRows(text, delimiter).filter(
-    ({ row, cells }) => row > heading.row && cells.join() !== heading.cells.join()
+  const known = new Map(
+    Object.entries<readonly string[]>(headings).flatMap(([column, names]) =>
+      names.map(name => [headingKey(name), column as Column] as const)
+    )
   );
-  return { columns, width: heading.cells.length, rows };
+  // A digit marks data, such as "Group 1", and never a heading.
+  const columnOf = (cell: string): Column | undefined =>
+    /\d/.test(cell) ? undefined : known.get(headingKey(cell));
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    parse(text, delimiter, TITLE_ROWS).rows.map(row => ({
+      ...row,
+      delimiter,
+      named: row.cells.filter(columnOf).length,
+    }))
+  );
+  const [header] = candidates
+    .filter(({ named }) => named > 0)
+    .sort((a, b) => b.named - a.named || a.row - b.row || widthOf(b) - widthOf(a));
+
+  const { rows: all, errors } = parse(
+    text,
+    header?.delimiter ?? DELIMITERS.find(mark => text.includes(mark)) ?? ','
+  );
+  if (errors[0])
+    throw rowError((errors[0].row ?? 0) + 1, 'a quotation mark is not closed properly.');
+  // A printed list repeats its header on each page.
+  const rows = all.filter(
+    ({ row, cells }) => row > (header?.row ?? 0) && cells.join() !== header?.cells.join()
+  );
+  if (rows.length > maxRows)
+    throw invalid('text', `This list has ${rows.length} rows. The most is ${maxRows}.`);
+  if (!header) return { columns: undefined, rows };
+
+  const columns: Partial<Record<Column, number>> = {};
+  for (const [index, cell] of header.cells.entries()) {
+    const column = columnOf(cell);
+    if (!column) continue;
+    const earlier = header.cells[columns[column] ?? -1];
+    if (earlier)
+      throw rowError(header.row, `"${earlier}" and "${cell}" mean the same. Keep one of them.`);
+    columns[column] = index;
+  }
+  const overfull = rows.find(row => widthOf(row) > header.cells.length);
+  if (overfull) {
+    throw rowError(
+      overfull.row,
+      'it has more cells than the header. Put quotation marks round a value that holds a comma.'
+    );
+  }
+  return { columns, rows };
 };

@@ -9,7 +9,7 @@ export interface MemberKey {
 
 export const insertMember = async (
   db: Db,
-  member: MemberKey & { joinedAt: number; groupId?: string }
+  member: MemberKey & { joinedAt: number; groupId?: string; listedName?: string }
 ): Promise<void> => {
   await db
     .insertInto('memberships')

@@ -4,11 +4,11 @@ import { io } from 'socket.io-client';
 
 import { accountsApi, type Role, type Session } from '@outdoor/contract/accounts';
 import { coursesApi, GROUP_COLORS, type NewCourse } from '@outdoor/contract/courses';
-import type { Endpoint, ReplyOf, RequestOf, ServerEvent } from '@outdoor/contract/endpoint';
+import type { ErrorReply, ServerEvent } from '@outdoor/contract/endpoint';
 import { membersApi } from '@outdoor/contract/members';
 import { parentsApi } from '@outdoor/contract/parents';
 
-import { callServer, Refusal } from '../../src/cli/client';
+import { callServer, Refusal, signedInClient } from '../../src/cli/client';
 
 export const STAFF_CODE = 'STAFFROOM7';
 export const PASSWORD = 'a walk by the river';
@@ -60,39 +60,26 @@ export const listen = async (url: string, token: string) => {
 
 /** Someone signed in, who refreshes by themselves when the clock has passed their token. */
 export const personOf = (url: string, session: Session, password = PASSWORD) => {
-  const withToken = async <Result>(attempt: (token: string) => Promise<Result>) => {
-    try {
-      return await attempt(person.session.accessToken);
-    } catch (error) {
-      if (!(error instanceof Refusal && error.status === 401)) throw error;
-      const body = { refreshToken: session.refreshToken };
-      person.session = await callServer(url, accountsApi.refresh, { body });
-      return attempt(person.session.accessToken);
-    }
-  };
-  const person = {
+  // `call` rejects with a `Refusal`: `{ status, body: { code, message, field } }`.
+  const client = signedInClient(url, session);
+  return Object.assign(client, {
     id: session.user.id,
     name: session.user.displayName,
     login: (session.user.email ?? session.user.username)!,
     password,
-    session,
-    /** Rejects with a `Refusal`: `{ status, body: { code, message, field } }`. */
-    call: <E extends Endpoint>(route: E, request: RequestOf<E>): Promise<ReplyOf<E>> =>
-      withToken(token => callServer(url, route, request, token)),
     /** For uploads and media: a plain request to a path, with the bearer header. */
     fetch: (path: string, init: RequestInit = {}): Promise<Response> =>
-      withToken(async token => {
+      client.withToken(async token => {
         const headers = { ...init.headers, authorization: `Bearer ${token}` };
         const response = await fetch(url + path, { ...init, headers });
-        if (response.status === 401) throw new Refusal(401, await response.json());
+        if (response.status === 401) throw new Refusal(401, (await response.json()) as ErrorReply);
         return response;
       }),
     listen: async (): Promise<Listener> => {
-      await person.call(accountsApi.me, {});
-      return listen(url, person.session.accessToken);
+      await client.call(accountsApi.me, {});
+      return listen(url, client.session.accessToken);
     },
-  };
-  return person;
+  });
 };
 
 /** Sets up people and courses through the public API of the server at `url`. */

@@ -1,0 +1,79 @@
+import { GROUP_COLORS, type GroupInput } from '@outdoor/contract/courses';
+import { LIMITS } from '@outdoor/contract/limits';
+
+import type { ListedName } from './class-list';
+import type { Db } from '../infra/database/tables';
+import type { GroupRow } from '../infra/database/tables/core';
+import { invalid } from '../infra/errors';
+
+interface KnownPupil {
+  userId: string;
+  name: string;
+  groupName: string | null;
+}
+
+export interface ImportPlan {
+  pupils: (ListedName & { known?: KnownPupil })[];
+  groups: GroupRow[];
+  newGroups: GroupInput[];
+}
+
+export const sameName = (a: string | null, b: string | null): boolean =>
+  a?.normalize().toLowerCase() === b?.normalize().toLowerCase();
+
+const knownPupils = (db: Db, courseId: string): Promise<KnownPupil[]> =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .leftJoin('groups', 'groups.id', 'memberships.groupId')
+    .select(({ fn }) => [
+      'userId',
+      fn.coalesce('listedName', 'displayName').as('name'),
+      'groups.name as groupName',
+    ])
+    .where('memberships.courseId', '=', courseId)
+    .where('role', '=', 'pupil')
+    .execute();
+
+/** Each pupil in the course accounts for one row, so two children with one name are both kept. */
+export const planImport = async (
+  db: Db,
+  courseId: string,
+  list: ListedName[]
+): Promise<ImportPlan> => {
+  const unmatched = await knownPupils(db, courseId);
+  const pupils: ImportPlan['pupils'] = list.map(pupil => ({ ...pupil }));
+  for (const byGroupToo of [true, false]) {
+    for (const pupil of pupils.filter(({ known }) => !known)) {
+      const index = unmatched.findIndex(
+        known =>
+          sameName(known.name, pupil.displayName) &&
+          (!byGroupToo || sameName(known.groupName, pupil.groupName))
+      );
+      if (index >= 0) [pupil.known] = unmatched.splice(index, 1);
+    }
+  }
+
+  const groups = await db
+    .selectFrom('groups')
+    .selectAll()
+    .where('courseId', '=', courseId)
+    .orderBy('position')
+    .execute();
+  const newGroups: GroupInput[] = [];
+  for (const { groupName, known } of pupils) {
+    const all = [...groups, ...newGroups];
+    // A pupil whom the teacher has already placed stays where they are.
+    if (!groupName || known?.groupName || all.some(group => sameName(group.name, groupName)))
+      continue;
+    if (all.length >= LIMITS.groupsPerCourse) {
+      throw invalid('text', `A course has at most ${LIMITS.groupsPerCourse} groups.`);
+    }
+    const unused = GROUP_COLORS.find(color => all.every(group => group.color !== color));
+    newGroups.push({
+      name: groupName,
+      color: unused ?? GROUP_COLORS[all.length % GROUP_COLORS.length] ?? GROUP_COLORS[0],
+    });
+  }
+  return { pupils, groups, newGroups };
+};
