@@ -1,4 +1,4 @@
-import { between, distanceM, wrapLongitude, type Point } from '@outdoor/contract/geo';
+import { bearing, between, distanceM, wrapLongitude, type Point } from '@outdoor/contract/geo';
 import { MINUTE, SECOND } from '@outdoor/contract/time';
 
 import type { TimedFix } from '../tracking/fix-rules';
@@ -14,15 +14,21 @@ export interface Anchor extends Point {
   accuracyM: number;
 }
 
+/** A fix as seen from the anchor. */
+interface Sighting {
+  distance: number;
+  direction: number;
+  doubt: number;
+}
+
 const RECENT_FIXES = 4;
-const FIXES_TO_RAISE = 3;
 const FIXES_TO_CLEAR = 2;
 /** A warning clears only this far inside its limit, so that walking along the edge is one warning. */
 const CLEAR_AT = 0.8;
 /** Fixes closer in time than this are likely to share one error, so they count once. */
 const DISTINCT_FIX_MS = 10 * SECOND;
 const USABLE_FOR_MS = 2 * MINUTE;
-const SAME_PLACE_M = 40;
+const SAME_SIDE_DEGREES = 20;
 
 const median = (values: number[]): number => {
   const sorted = values.toSorted((a, b) => a - b);
@@ -66,15 +72,12 @@ const lastDistinct = (track: Track): Track =>
   }, []);
 
 /** Stray fixes scatter in every direction; a pupil who has really left stays on one side. */
-const agree = (sightings: { fix: TimedFix; anchor: Anchor; distance: number }[]): boolean =>
-  sightings.every((sighting, index) => {
-    const last = sightings[index - 1];
-    if (!last) return true;
-    const stride = distanceM(last.fix, sighting.fix);
-    const parting =
-      Math.abs(sighting.distance - last.distance) + distanceM(last.anchor, sighting.anchor);
-    return stride <= parting + SAME_PLACE_M + sighting.fix.accuracyM + last.fix.accuracyM;
-  });
+const onOneSide = (sightings: Sighting[]): boolean =>
+  sightings.every(
+    ({ direction }, index) =>
+      Math.abs(wrapLongitude(direction - (sightings[index - 1]?.direction ?? direction))) <=
+      SAME_SIDE_DEGREES
+  );
 
 /** Whether someone is beyond `limitM` of an anchor that may itself be moving. */
 export const hasStrayed = (
@@ -86,18 +89,24 @@ export const hasStrayed = (
     const anchor = anchorAt(fix.at);
     if (!anchor) return [];
     const doubt = Math.hypot(fix.accuracyM, anchor.accuracyM);
-    return { fix, anchor, doubt, distance: distanceM(fix, anchor) };
+    return { doubt, distance: distanceM(anchor, fix), direction: bearing(anchor, fix) };
   });
 
   const newest = sightings.slice(-FIXES_TO_CLEAR);
-  const isWithin = ({ distance, doubt }: (typeof sightings)[number]): boolean =>
+  const isWithin = ({ distance, doubt }: Sighting): boolean =>
     distance < limitM * CLEAR_AT && doubt < limitM;
   if (newest.length === FIXES_TO_CLEAR && newest.every(isWithin)) return false;
 
-  const beyond = sightings.filter(({ distance, doubt }) => distance - doubt > limitM);
-  if (beyond.length < FIXES_TO_RAISE) return undefined;
-  // One of four may be a stray fix of its own.
-  const choices =
-    beyond.length > FIXES_TO_RAISE ? beyond.map((_, out) => beyond.toSpliced(out, 1)) : [beyond];
-  return choices.some(agree) || undefined;
+  const beyond = (some: Sighting[], metres: number): Sighting[] =>
+    some.filter(({ distance, doubt }) => distance - doubt > metres);
+  if (beyond(sightings, limitM).length === RECENT_FIXES) return true;
+
+  // Otherwise it takes three that agree: two past the limit, and one at least near it.
+  const far = beyond(sightings, limitM * CLEAR_AT);
+  const threes = far.length > 3 ? far.map((_, leftOut) => far.toSpliced(leftOut, 1)) : [far];
+  return (
+    threes.some(
+      three => three.length === 3 && beyond(three, limitM).length >= 2 && onOneSide(three)
+    ) || undefined
+  );
 };

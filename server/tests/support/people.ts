@@ -115,7 +115,7 @@ export const officeOf = (url: string) => {
     const teacher = await signUp('teacher', 'Ms Lin');
     const groups = ['Group A', 'Group B'].map((name, index) => ({
       name,
-      color: GROUP_COLORS[index],
+      color: GROUP_COLORS[index]!,
     }));
     let course = await teacher.call(coursesApi.create, {
       body: { title: 'River walk', groups, ...details },
@@ -133,7 +133,7 @@ export const officeOf = (url: string) => {
       await teacher.call(membersApi.update, { params: { ...params, userId: pupil.id }, body });
     }
     if (start) course = await teacher.call(coursesApi.start, { params });
-    return { teacher, pupils, pupil: pupils[0], course, params };
+    return { teacher, pupils, pupil: pupils[0]!, course, params };
   };
 
   return { url, staffCode: STAFF_CODE, signUp, signIn, parentOf, outing };

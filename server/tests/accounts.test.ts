@@ -1,0 +1,178 @@
+import { expect } from 'vitest';
+
+import { accountsApi } from '@outdoor/contract/accounts';
+import { coursesApi } from '@outdoor/contract/courses';
+import { parentsApi } from '@outdoor/contract/parents';
+import { schoolAccountsApi } from '@outdoor/contract/school-accounts';
+import { HOUR } from '@outdoor/contract/time';
+
+import { refusal, test } from './support/fixtures';
+import { press } from './support/moves';
+import { listen, PASSWORD } from './support/people';
+import type { School } from './support/school';
+import { callServer } from '../src/cli/client';
+
+const signUp = (school: School, details: object) =>
+  callServer(school.url, accountsApi.signUp, {
+    body: {
+      email: 'mei@school.example',
+      password: PASSWORD,
+      role: 'pupil',
+      displayName: 'Mei',
+      ...details,
+    },
+  });
+
+test('e-mails and codes ignore case, surrounding spaces and full-width letters', async ({
+  school,
+}) => {
+  const staffCode = ` ${school.staffCode.toLowerCase()} `;
+  const { user } = await signUp(school, {
+    email: ' Lin@School.Example ',
+    role: 'teacher',
+    staffCode,
+    schoolName: 'Daan',
+  });
+  expect(user).toMatchObject({
+    email: 'lin@school.example',
+    role: 'teacher',
+    schoolName: 'Daan',
+    linkCode: null,
+  });
+  expect((await school.signIn('ＬＩＮ@school.example ')).id).toBe(user.id);
+  await expect(signUp(school, { email: 'LIN@school.example' })).rejects.toMatchObject(
+    refusal(409, { field: 'email' })
+  );
+});
+
+test.for([
+  [{ role: 'teacher' }, 403, 'staffCode'],
+  [{ role: 'teacher', staffCode: 'GUESS' }, 403, 'staffCode'],
+  [{ role: 'parent', childCode: 'NOBODY' }, 404, 'childCode'],
+  [{ email: 'mei' }, 400, 'email'],
+  [{ password: 'short' }, 400, 'password'],
+  [{ displayName: '  ' }, 400, 'displayName'],
+  [{ displayName: 'a\u0000b' }, 400, 'displayName'],
+  [{ role: 'head' }, 400, 'role'],
+] as const)(
+  'sign-up with %o is refused at its field, and nothing is written',
+  async ([details, status, field], { school }) => {
+    await expect(signUp(school, details)).rejects.toMatchObject(refusal(status, { field }));
+    expect(await school.db.selectFrom('users').selectAll().execute()).toEqual([]);
+  }
+);
+
+test('broken and oversized bodies get our error format', async ({ school }) => {
+  for (const [body, status] of [
+    ['{"login":', 400],
+    ['[]', 400],
+    [`"${'x'.repeat(300_000)}"`, 413],
+  ] as const) {
+    const headers = { 'content-type': 'application/json' };
+    const response = await fetch(`${school.url}/auth/login`, { method: 'POST', headers, body });
+    expect(response.status).toBe(status);
+    expect(await response.json()).toMatchObject({
+      code: expect.any(String),
+      message: expect.any(String),
+    });
+  }
+});
+
+test('a role cannot be changed', async ({ school }) => {
+  const pupil = await school.signUp('pupil');
+  const body = { displayName: 'Mei', role: 'teacher' };
+  expect(await pupil.call(accountsApi.updateMe, { body })).toMatchObject({
+    displayName: 'Mei',
+    role: 'pupil',
+  });
+});
+
+test('an expired token is refused, and the same refresh token works again and in parallel', async ({
+  school,
+}) => {
+  const { accessToken, refreshToken } = await signUp(school, {});
+  const me = (token: string) => callServer(school.url, accountsApi.me, {}, token);
+  await school.advanceClock(HOUR);
+  await expect(me(accessToken)).rejects.toMatchObject(refusal(401));
+  await expect(listen(school.url, accessToken)).rejects.toThrow('unauthorized');
+
+  const refresh = () => callServer(school.url, accountsApi.refresh, { body: { refreshToken } });
+  const sessions = await Promise.all([refresh(), refresh(), refresh()]);
+  await school.restart();
+  for (const session of sessions)
+    expect(await me(session.accessToken)).toMatchObject({ displayName: 'Mei' });
+  await expect(me(`${sessions[0].accessToken.slice(0, -4)}AAAA`)).rejects.toMatchObject(
+    refusal(401)
+  );
+});
+
+test('signing out, or changing the password elsewhere, ends a session and its socket', async ({
+  school,
+}) => {
+  const first = await school.signUp('pupil');
+  const [second, third] = [await school.signIn(first.login), await school.signIn(first.login)];
+  const sockets = [await second.listen(), await third.listen()];
+
+  await callServer(school.url, accountsApi.signOut, {
+    body: { refreshToken: second.session.refreshToken },
+  });
+  await expect(second.call(accountsApi.me, {})).rejects.toMatchObject(refusal(401));
+
+  const change = (currentPassword: string) =>
+    first.call(accountsApi.changePassword, {
+      body: { currentPassword, newPassword: 'a new password' },
+    });
+  await expect(change('not my password')).rejects.toMatchObject(
+    refusal(400, { field: 'currentPassword' })
+  );
+  await change(PASSWORD);
+  await expect(third.call(accountsApi.me, {})).rejects.toMatchObject(refusal(401));
+  await expect.poll(() => sockets.map(({ socket }) => socket.connected)).toEqual([false, false]);
+  expect((await first.call(accountsApi.me, {})).id).toBe(
+    (await school.signIn(first.login, 'a new password')).id
+  );
+});
+
+test('a class of 35 behind one address signs in and joins at once, typos and all', async ({
+  school,
+}) => {
+  const { teacher, params } = await school.outing({ pupils: 0 });
+  const { course } = await school.outing({ pupils: 0 });
+  const text = Array.from({ length: 35 }, (_, index) => `Pupil ${index}`).join('\n');
+  const { items } = await teacher.call(schoolAccountsApi.create, { params, body: { text } });
+
+  const joined = await Promise.all(
+    items.map(async ({ username, password }) => {
+      await expect(school.signIn(username, 'a typo')).rejects.toMatchObject(refusal(401));
+      const pupil = await school.signIn(username.toUpperCase(), password);
+      await expect(pupil.call(coursesApi.join, { body: { code: 'TYPO' } })).rejects.toMatchObject(
+        refusal(404)
+      );
+      return pupil.call(coursesApi.join, { body: { code: course.joinCode!.toLowerCase() } });
+    })
+  );
+  expect(joined.map(({ id }) => id)).toEqual(Array(35).fill(course.id));
+});
+
+test('guessing at passwords, join codes and link codes is stopped, but help never is', async ({
+  school,
+}) => {
+  const { pupil, params, course } = await school.outing();
+  const parent = await school.signUp('parent');
+  const statuses = async (guess: () => Promise<unknown>) => {
+    const tries = await Promise.all(
+      Array.from({ length: 15 }, () => guess().catch(error => error.status))
+    );
+    return tries.filter(status => status === 429).length;
+  };
+
+  expect(await statuses(() => school.signIn(pupil.login, 'a wrong guess'))).toBe(5);
+  expect(await statuses(() => pupil.call(coursesApi.join, { body: { code: 'AAAAA' } }))).toBe(5);
+  expect(
+    await statuses(() => parent.call(parentsApi.request, { body: { childCode: 'AAAAA' } }))
+  ).toBe(5);
+  await expect(
+    pupil.call(coursesApi.join, { body: { code: course.joinCode! } })
+  ).rejects.toMatchObject(refusal(429));
+  expect(await statuses(() => press(pupil, params))).toBe(0);
+});

@@ -1,0 +1,135 @@
+import { expect } from 'vitest';
+
+import { announcementsApi } from '@outdoor/contract/announcements';
+import { coursesApi } from '@outdoor/contract/courses';
+import { membersApi } from '@outdoor/contract/members';
+import { noticesApi } from '@outdoor/contract/notices';
+import { parentsApi } from '@outdoor/contract/parents';
+import { MINUTE } from '@outdoor/contract/time';
+
+import { refusal, test } from './support/fixtures';
+import { markersFor, press, report } from './support/moves';
+
+test('a pending parent sees nothing, not even a name, until a teacher confirms', async ({
+  school,
+}) => {
+  const { teacher, pupil, params } = await school.outing();
+  const parent = await school.parentOf(pupil);
+  const listener = await parent.listen();
+  await report(pupil, params, school.clock.now());
+  await press(pupil, params);
+  await listener.settle();
+
+  expect(listener.heard).toEqual([]);
+  expect((await parent.call(coursesApi.list, {})).items).toEqual([]);
+  expect((await parent.call(parentsApi.mine, {})).items).toMatchObject([
+    { status: 'pending', childName: null },
+  ]);
+
+  await teacher.call(parentsApi.confirm, { params: { id: parent.linkId } });
+  expect((await parent.call(coursesApi.list, {})).items).toMatchObject([
+    { id: params.id, myRole: 'parent', joinCode: null, children: [{ displayName: 'Mei Chen' }] },
+  ]);
+});
+
+test("a removed pupil's socket goes quiet at once, and so does their parent's", async ({
+  school,
+}) => {
+  const { teacher, pupils, course, params } = await school.outing({ pupils: 2 });
+  const [removed, stays] = pupils;
+  const parent = await school.parentOf(removed, teacher);
+  await report(removed, params, school.clock.now());
+  await teacher.call(announcementsApi.create, { params, body: { text: 'Before', urgent: true } });
+  const listeners = [await removed.listen(), await parent.listen()];
+
+  await teacher.call(membersApi.remove, { params: { ...params, userId: removed.id } });
+  await report(stays, params, school.clock.now());
+  await teacher.call(announcementsApi.create, { params, body: { text: 'After' } });
+  await school.advanceClock(MINUTE);
+
+  for (const listener of listeners) {
+    await listener.settle();
+    const names = listener.heard.map(({ name }) => name);
+    expect(names.slice(names.indexOf('course.gone'))).toEqual(['course.gone']);
+  }
+  expect((await parent.call(noticesApi.register, { body: { token: 'phone' } })).items).toEqual([]);
+  expect((await markersFor(teacher, params)).map(({ userId }) => userId)).toEqual([stays.id]);
+  expect(
+    await school.db.selectFrom('fixes').selectAll().where('userId', '=', removed.id).execute()
+  ).toEqual([]);
+  await expect(
+    removed.call(coursesApi.join, { body: { code: course.joinCode! } })
+  ).rejects.toMatchObject(refusal(403));
+
+  await teacher.call(membersApi.add, { params, body: { login: removed.login } });
+  expect(await parent.call(coursesApi.get, { params })).toMatchObject({ id: params.id });
+});
+
+test('a parent of two keeps access through the other child', async ({ school }) => {
+  const { teacher, pupils, params } = await school.outing({ pupils: 2 });
+  const parent = await school.parentOf(pupils[0], teacher);
+  const second = await parent.call(parentsApi.request, {
+    body: { childCode: pupils[1].session.user.linkCode! },
+  });
+  await teacher.call(parentsApi.confirm, { params: second });
+  for (const pupil of pupils) await report(pupil, params, school.clock.now());
+  expect(await markersFor(parent, params)).toHaveLength(2);
+
+  await teacher.call(parentsApi.revoke, { params: { id: parent.linkId } });
+  expect(await markersFor(parent, params)).toMatchObject([{ userId: pupils[1].id }]);
+  await teacher.call(membersApi.remove, { params: { ...params, userId: parent.id } });
+  await expect(markersFor(parent, params)).rejects.toMatchObject(refusal(403));
+});
+
+test("families do not see each other's parents, links or codes", async ({ school }) => {
+  const { teacher, pupils, params } = await school.outing({ pupils: 2 });
+  const [mine, theirs] = [
+    await school.parentOf(pupils[0], teacher),
+    await school.parentOf(pupils[1], teacher),
+  ];
+  for (const viewer of [mine, pupils[0]]) {
+    const seen = JSON.stringify([
+      await viewer.call(membersApi.list, { params }),
+      await viewer.call(parentsApi.ofCourse, { params }),
+    ]);
+    expect(seen).toContain(mine.id);
+    for (const secret of [theirs.id, theirs.login, pupils[1].session.user.linkCode!])
+      expect(seen).not.toContain(secret);
+  }
+});
+
+test('moving a pupil changes at once whose positions they see', async ({ school }) => {
+  const { teacher, pupils, course, params } = await school.outing({ pupils: 2 });
+  const place = (userId: string, groupId: string | null) =>
+    teacher.call(membersApi.update, { params: { ...params, userId }, body: { groupId } });
+  const seen = async () => (await markersFor(pupils[0], params)).map(({ userId }) => userId).sort();
+  for (const member of [teacher, ...pupils]) await report(member, params, school.clock.now());
+
+  expect(await seen()).toEqual(pupils.map(({ id }) => id).sort());
+  await place(pupils[0].id, course.groups[1].id);
+  await place(teacher.id, course.groups[1].id);
+  expect(await seen()).toEqual([pupils[0].id, teacher.id].sort());
+  for (const pupil of pupils) await place(pupil.id, null);
+  expect(await seen()).toEqual([pupils[0].id]);
+});
+
+test('a replaced link code stops working', async ({ school }) => {
+  const { teacher, pupil } = await school.outing();
+  const { linkCode } = await teacher.call(parentsApi.replaceLinkCode, { params: { id: pupil.id } });
+  await expect(school.parentOf(pupil)).rejects.toMatchObject(refusal(404));
+  const parent = await school.signUp('parent');
+  expect(await parent.call(parentsApi.request, { body: { childCode: linkCode } })).toMatchObject({
+    childId: pupil.id,
+  });
+});
+
+test('the owner cannot enrol a pupil who never joined, nor be removed', async ({ school }) => {
+  const { teacher, params } = await school.outing({ pupils: 0 });
+  const stranger = await school.signUp('pupil');
+  await expect(
+    teacher.call(membersApi.add, { params, body: { login: stranger.login } })
+  ).rejects.toMatchObject(refusal(400));
+  await expect(
+    teacher.call(membersApi.remove, { params: { ...params, userId: teacher.id } })
+  ).rejects.toMatchObject(refusal(409));
+});
