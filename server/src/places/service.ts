@@ -7,10 +7,9 @@ import { placeNameAt } from './names';
 import { readPlaces } from './table';
 import type { Access } from '../access/access';
 import type { Actor } from '../infra/actor';
+import { insertable } from '../infra/database/insertable';
 import type { Db } from '../infra/database/tables';
 import { conflict, noAccess } from '../infra/errors';
-
-const ROWS_PER_INSERT = 500;
 
 const requireTeacher = (actor: Actor): void => {
   if (actor.role !== 'teacher') throw noAccess();
@@ -39,10 +38,10 @@ export class Places {
     const places = readPlaces(text).map(place => ({ ...place, id: randomUUID() }));
     return this.db.transaction().execute(async trx => {
       let added = 0;
-      for (let start = 0; start < places.length; start += ROWS_PER_INSERT) {
+      for (const rows of insertable(places)) {
         const result = await trx
           .insertInto('places')
-          .values(places.slice(start, start + ROWS_PER_INSERT))
+          .values(rows)
           .onConflict(clash => clash.doNothing())
           .executeTakeFirst();
         added += Number(result.numInsertedOrUpdatedRows);

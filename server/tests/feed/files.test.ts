@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -10,10 +8,10 @@ import { FILE_LIMITS, fileEvents, filesApi } from '@outdoor/contract/files';
 import { refusal, test } from '../support/fixtures';
 import { cameraJpeg, cornersOf, SVG, UPRIGHT } from '../support/pictures';
 import { familyClass, pdfOf, sendFile } from '../support/posts';
+import { foldersOnDisk, readMedia } from '../support/uploads';
 
 const PDF = pdfOf(['Find three birds']);
 const pathOf = course => `/courses/${course.id}/files`;
-const bytesOf = async reply => Buffer.from(await reply.arrayBuffer());
 
 test('every member reads a PDF as it was sent, until the teacher removes it', async ({
   school,
@@ -24,7 +22,7 @@ test('every member reads a PDF as it was sent, until the teacher removes it', as
 
   const [file] = (await parent.call(filesApi.list, { params })).items;
   expect(file).toMatchObject({ name: 'Birds.pdf', mime: 'application/pdf', sizeBytes: PDF.length });
-  expect(await bytesOf(await fetch(school.url + file.url))).toEqual(PDF);
+  expect((await readMedia(school, file.url)).bytes).toEqual(PDF);
   const stranger = await school.signUp('teacher');
   expect((await stranger.fetch(file.url.split('?')[0])).status).toBe(403);
   await expect(stranger.call(filesApi.list, { params })).rejects.toMatchObject(refusal(403));
@@ -37,7 +35,7 @@ test('every member reads a PDF as it was sent, until the teacher removes it', as
 
   await teacher.call(filesApi.remove, { params: { id } });
   expect((await fetch(school.url + file.url)).status).toBe(403);
-  expect(await readdir(join(school.dataDir, 'media'))).toEqual([]);
+  expect(foldersOnDisk(school)).toEqual([]);
   expect(await socket.all(fileEvents.new)).toMatchObject([{ id }]);
   expect(await socket.all(fileEvents.removed)).toMatchObject([{ fileId: id }]);
 });
@@ -59,7 +57,7 @@ test('names in any script survive, as browsers, phones and Macs send them', asyn
 test('a picture stays sharp and upright, and loses its location', async ({ school }) => {
   const { teacher, course } = await school.outing();
   const file = await sendFile(teacher, pathOf(course), await cameraJpeg(8, 2400, 1600), 'map.jpg');
-  const picture = await bytesOf(await teacher.fetch(file.url));
+  const picture = (await readMedia(school, file.url)).bytes;
   const { width, exif } = await sharp(picture).metadata();
   expect([width, exif, await cornersOf(picture)]).toEqual([2400, undefined, UPRIGHT]);
 });
@@ -97,5 +95,5 @@ test('a file sent twice with one id is added once', async ({ school }) => {
     { id },
   ]);
   expect((await teacher.call(filesApi.list, { params })).items).toHaveLength(1);
-  expect(await readdir(join(school.dataDir, 'media'))).toHaveLength(1);
+  expect(foldersOnDisk(school)).toHaveLength(1);
 });

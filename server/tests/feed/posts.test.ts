@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 import { afterAll, describe, expect } from 'vitest';
@@ -15,14 +14,13 @@ import { refusal, test } from '../support/fixtures';
 import { cameraJpeg, cardJpeg, cornersOf, UPRIGHT } from '../support/pictures';
 import { familyClass, postPhoto, sendFile, TAINAN } from '../support/posts';
 import { openSchool } from '../support/school';
+import { foldersOnDisk, openUpload, readMedia } from '../support/uploads';
 import { makeVideo, removeVideos } from '../support/videos';
 
 afterAll(removeVideos);
 
-const download = async (school, url) =>
-  Buffer.from(await (await fetch(school.url + url)).arrayBuffer());
-const statusOf = async (school, url) => (await fetch(school.url + url)).status;
-const storedFolders = school => readdir(join(school.dataDir, 'media'));
+const download = async (school, url) => (await readMedia(school, url)).bytes;
+const statusOf = async (school, url) => (await readMedia(school, url)).status;
 const listed = async (person, params) => (await person.call(postsApi.list, { params })).items;
 
 describe('posting', () => {
@@ -67,7 +65,7 @@ describe('posting', () => {
     const long = await makeVideo({ seconds: 240, fps: 1, sound: false, width: 64, height: 36 });
     const reply = await sendFile(pupil, '/media', await readFile(long));
     expect(reply).toMatchObject({ status: 422, code: 'video_too_long' });
-    expect(await storedFolders(school)).toEqual([]);
+    expect(foldersOnDisk(school)).toEqual([]);
   });
 
   test('the same post sent many times at once is one post, announced once', async ({ school }) => {
@@ -84,6 +82,20 @@ describe('posting', () => {
     await expect(teacher.call(postsApi.create, { params, body })).rejects.toMatchObject(
       refusal(409)
     );
+  });
+
+  test('an upload that is cut halfway leaves nothing, and its retry succeeds', async ({
+    school,
+  }) => {
+    const { pupil } = await school.outing();
+    const video = await readFile(await makeVideo());
+    const path = `/media?id=${randomUUID()}`;
+    const { upload } = openUpload(school, pupil, `POST ${path}`);
+    upload.write(video.subarray(0, video.length / 2));
+    await expect.poll(() => foldersOnDisk(school), { timeout: 20_000 }).toHaveLength(1);
+    upload.destroy();
+    await expect.poll(() => foldersOnDisk(school), { timeout: 20_000 }).toEqual([]);
+    expect(await sendFile(pupil, path, video)).toMatchObject({ status: 200, type: 'video' });
   });
 
   test('a failed write is an error, and its retry succeeds', async ({ onTestFinished }) => {
@@ -290,10 +302,10 @@ describe('moderation', () => {
     const remove = (person, { id }) => person.call(postsApi.remove, { params: { id } });
     for (const person of [pupils[1], parent])
       await expect(remove(person, own)).rejects.toMatchObject(refusal(403));
-    expect(await storedFolders(school)).toHaveLength(2);
+    expect(foldersOnDisk(school)).toHaveLength(2);
     await remove(pupils[0], own);
     await remove(teacher, other);
-    expect(await storedFolders(school)).toEqual([]);
+    expect(foldersOnDisk(school)).toEqual([]);
   });
 
   test('strangers, pending parents and removed members get nothing', async ({ school }) => {
@@ -349,16 +361,16 @@ describe('deleting', () => {
       { ...params, likeCount: 1, commentCount: 1 },
     ]);
     expect(await socket.all(postEvents.reset)).toEqual([{ courseId: course.id }]);
-    expect(await storedFolders(school)).toHaveLength(1);
+    expect(foldersOnDisk(school)).toHaveLength(1);
   });
 
   test('a course leaves no post and no file', async ({ school }) => {
     const { teacher, pupil, course, params } = await school.outing({ start: false });
     await postPhoto(pupil, course.id);
     await sendFile(teacher, `/courses/${course.id}/files`, await cardJpeg());
-    expect(await storedFolders(school)).toHaveLength(2);
+    expect(foldersOnDisk(school)).toHaveLength(2);
     await teacher.call(coursesApi.remove, { params });
-    expect(await storedFolders(school)).toEqual([]);
+    expect(foldersOnDisk(school)).toEqual([]);
     expect(await school.db.selectFrom('posts').select('id').execute()).toEqual([]);
   });
 });
