@@ -39,26 +39,28 @@ export const CourseEditor = ({ course }: { course?: Course }) => {
   });
 
   return (
-    <Screen>
-      <FormError control={control} />
-      {course && (
-        <Card className="gap-3">
-          <View className="flex-row items-center gap-2">
-            <Text variant="heading" className="flex-1">
-              {course.title}
-            </Text>
-            <Pill label={STATUSES[course.status].label} tone={STATUSES[course.status].tone} />
-          </View>
-          {course.status !== 'ended' && <JoinCodePanel course={course} />}
-          <OutingButton
-            course={course}
-            beforeStart={unsaved ? save : undefined}
-            onStarted={() => openMap(course.id)}
-          />
-        </Card>
-      )}
-      <CourseFields control={control} />
-      {course && <PupilAssignment course={course} />}
-    </Screen>
+    <>
+      <FormError control={control} className="mx-4 my-2" />
+      <Screen>
+        {course && (
+          <Card className="gap-3">
+            <View className="flex-row items-center gap-2">
+              <Text variant="heading" className="flex-1">
+                {course.title}
+              </Text>
+              <Pill label={STATUSES[course.status].label} tone={STATUSES[course.status].tone} />
+            </View>
+            {course.status !== 'ended' && <JoinCodePanel course={course} />}
+            <OutingButton
+              course={course}
+              beforeStart={unsaved ? save : undefined}
+              onStarted={() => openMap(course.id)}
+            />
+          </Card>
+        )}
+        <CourseFields control={control} />
+        {course && <PupilAssignment course={course} />}
+      </Screen>
+    </>
   );
 };

@@ -11,7 +11,11 @@ import { ScheduleFields } from './ScheduleFields';
 export const CourseFields = ({ control }: { control: CourseFormControl }) => {
   const schedule = useController({ control, name: 'schedule' });
   const { field: activity } = useController({ control, name: 'activityType' });
-  const { field: point } = useController({ control, name: 'point' });
+  const { field: point } = useController({
+    control,
+    name: 'point',
+    rules: { deps: ['pointLabel', 'boundaryRadiusM'] },
+  });
   const radius = radiusOf(useWatch({ control, name: 'boundaryRadiusM' }));
 
   return (

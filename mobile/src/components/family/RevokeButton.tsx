@@ -1,4 +1,4 @@
-import { confirm, IconButton } from '@/components/ui';
+import { Button, confirm } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { revokeLink } from '@/services/courses/families';
 import type { ParentLink } from '@outdoor/contract/parents';
@@ -16,11 +16,12 @@ export const RevokeButton = ({ link }: { link: ParentLink }) => {
     if (agreed) await revokeLink(link.id);
   });
   return (
-    <IconButton
-      icon="unlink-outline"
-      color="danger"
+    <Button
+      title="Unlink"
+      variant="dangerOutline"
+      size="small"
       label={`Unlink ${link.parentName} from ${child}`}
-      disabled={busy}
+      busy={busy}
       onPress={run}
     />
   );

@@ -4,16 +4,16 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '@/store/overlayStore';
+import { HELP_CLEARANCE } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_MS = { success: 3500, danger: 7000 };
-const BELOW_HEADER = 64;
 
 export const Toast = () => {
   const toast = useOverlayStore(state => state.toast);
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -27,7 +27,7 @@ export const Toast = () => {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ top: top + BELOW_HEADER, pointerEvents: 'none' }}
+      style={{ bottom: bottom + HELP_CLEARANCE, pointerEvents: 'none' }}
     >
       <View
         role={failed ? 'alert' : 'status'}

@@ -1,7 +1,6 @@
-import { unparse } from 'papaparse';
-
 import { APP_NAME } from '@/config/app';
 import type { Credentials } from '@outdoor/contract/school-accounts';
+import { toCsv } from '@outdoor/contract/spreadsheet';
 
 const escapeHtml = (text: string): string =>
   text.replace(/[&<>"']/g, mark => `&#${mark.charCodeAt(0)};`);
@@ -27,15 +26,14 @@ export const slipsPage = (accounts: Credentials[], address: string): string =>
   `<!doctype html><meta charset="utf-8"><style>${STYLE}</style>` +
   accounts.map(account => slipOf(account, address)).join('');
 
-/** Excel needs the byte-order mark to read UTF-8, and would run a name that starts like a formula. */
-export const credentialsCsv = (accounts: Credentials[]): string => {
-  const fields = ['Name', 'Group', 'Username', 'Password', 'Link code'];
-  const data = accounts.map(({ displayName, groupName, username, password, linkCode }) => [
-    displayName,
-    groupName,
-    username,
-    password,
-    linkCode,
+export const credentialsCsv = (accounts: Credentials[]): string =>
+  toCsv([
+    ['Name', 'Group', 'Username', 'Password', 'Link code'],
+    ...accounts.map(({ displayName, groupName, username, password, linkCode }) => [
+      displayName,
+      groupName,
+      username,
+      password,
+      linkCode,
+    ]),
   ]);
-  return `\uFEFF${unparse({ fields, data }, { escapeFormulae: /^[=+\-@\t\r]/ })}`;
-};

@@ -2,13 +2,15 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { forExcel } from './forExcel';
+
 export const readTextFile = async (uri: string): Promise<string> =>
   new TextDecoder().decode(await new File(uri).bytes());
 
 /** Offers the file to other apps, such as Files or Mail. A browser downloads it. */
 export const saveCsvFile = async (fileName: string, csv: string): Promise<void> => {
   const file = new File(Paths.cache, fileName);
-  file.write(csv);
+  file.write(forExcel(csv));
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 };
 

@@ -1,9 +1,11 @@
+import { forExcel } from './forExcel';
+
 export const readTextFile = async (uri: string): Promise<string> => (await fetch(uri)).text();
 
 export const saveCsvFile = async (fileName: string, csv: string): Promise<void> => {
   const link = document.createElement('a');
   link.download = fileName;
-  link.href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
+  link.href = URL.createObjectURL(new Blob([forExcel(csv)], { type: 'text/csv' }));
   link.click();
   URL.revokeObjectURL(link.href);
 };
