@@ -1,5 +1,5 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { QueryState } from '@/components/common/QueryState';
@@ -59,9 +59,10 @@ export const CaptureScreen = ({ route }: ScreenProps<'Capture'>) => {
 
   // Sent, or held up: either way the Feed shows it from here on.
   const isSettled = !!queuedId && (!queued || !!queued.message || offline);
+  const leaveOnce = useEffectEvent(leave);
   useEffect(() => {
-    if (isSettled && isFocused) leave();
-  });
+    if (isSettled && isFocused) leaveOnce();
+  }, [isSettled, isFocused]);
 
   if (!mayPost) {
     return <EmptyState icon="eye-outline" title="Only pupils and teachers post" />;

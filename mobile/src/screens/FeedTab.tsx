@@ -15,7 +15,7 @@ import { isRefusal } from '@/services/api/errors';
 import { HELP_CLEARANCE } from '@/theme/tokens';
 import type { Post } from '@outdoor/contract/feed';
 
-const COLUMN = 'w-full max-w-content self-center px-4 pt-4';
+const COLUMN = 'w-full max-w-content self-center px-4 pb-4';
 
 /** A new post pushes the list down for a reader at its top, and moves nothing for one below. */
 const KEEP_PLACE = { autoscrollToTopThreshold: 200 };
@@ -42,6 +42,8 @@ export const FeedTab = ({ course }: CourseTabProps) => {
 
   const header = (
     <View className={`${COLUMN} gap-4`}>
+      {/* Makes the gap above the first item, and none where a parent has no items. */}
+      <View />
       <LiveNow courseId={course.id} />
       {mayPost && (
         <View className="flex-row gap-3">

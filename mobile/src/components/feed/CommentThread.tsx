@@ -56,12 +56,15 @@ export const CommentThread = ({ post, header }: CommentThreadProps) => {
     <Screen onRefresh={comments.refetch}>
       {header}
       <Text variant="overline" color="muted" role="heading">
-        {post.commentCount > 0 ? formatCount(post.commentCount, 'comment') : 'No comments yet'}
+        {post.commentCount > 0 ? formatCount(post.commentCount, 'comment') : 'Comments'}
       </Text>
       {!comments.data && comments.error instanceof OfflineError ? (
         post.commentCount > 0 && <Text color="muted">They load when you are back online.</Text>
       ) : (
-        <QueryState query={comments} skeleton={<Skeleton className="h-10 rounded-xl" />}>
+        <QueryState
+          query={comments}
+          skeleton={post.commentCount > 0 && <Skeleton className="h-10 rounded-xl" />}
+        >
           {items => items.map(rowOf)}
         </QueryState>
       )}

@@ -58,7 +58,7 @@ export const DraftForm = ({ slot, draft, problem, onPost }: DraftFormProps) => {
             : 'Share what you see: a photo, or a video of up to 3 minutes.'}
         </Text>
       )}
-      <MediaChooser slot={slot} />
+      <MediaChooser slot={slot} compact={!!draft.media} />
       <TextField
         label="Caption"
         kind="multiline"

@@ -18,8 +18,14 @@ const PHOTO: Source = { title: 'Take photo', icon: 'camera', kind: 'photo', sour
 const VIDEO: Source = { title: 'Record video', icon: 'videocam', kind: 'video', source: 'camera' };
 const ALBUM: Source = { title: 'From album', icon: 'images', kind: 'any', source: 'album' };
 
+interface MediaChooserProps {
+  slot: DraftSlot;
+  /** Once the draft has its picture, the room is better spent on what follows. */
+  compact: boolean;
+}
+
 /** The camera and the album, and why the last attempt with either came to nothing. */
-export const MediaChooser = ({ slot }: { slot: DraftSlot }) => {
+export const MediaChooser = ({ slot, compact }: MediaChooserProps) => {
   const key = draftKey(slot);
   const [outcome, setOutcome] = useState<PickResult | null>(null);
   const sources: Source[] = slot.taskId
@@ -50,9 +56,9 @@ export const MediaChooser = ({ slot }: { slot: DraftSlot }) => {
             key={title}
             role="button"
             onPress={() => void pickMedia({ purpose: key, kind, source }).then(accept)}
-            className="flex-1 items-center gap-2 rounded-2xl border border-line bg-card px-1 py-3 active:opacity-70"
+            className="flex-1 items-center justify-center gap-2 rounded-2xl border border-line bg-card px-1 py-3 active:opacity-70"
           >
-            <IconTile icon={icon} />
+            {!compact && <IconTile icon={icon} />}
             <Text variant="small" bold className="text-center">
               {title}
             </Text>

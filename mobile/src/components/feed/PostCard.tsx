@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { useQueued } from '@/hooks/useQueued';
 import { queuedComments } from '@/services/feed/reactions';
 import { formatCount } from '@/utils/format';
-import { mediaSource } from '@/utils/mediaSource';
 import type { Post, PostType } from '@outdoor/contract/feed';
 
 import { CountButton } from './CountButton';
 import { LikeButton } from './LikeButton';
 import { PostHeading } from './PostHeading';
+import { PostPicture } from './PostPicture';
 
 const NOUNS: Record<PostType, string> = { photo: 'photo', video: 'video', live: 'replay' };
 
@@ -30,13 +29,7 @@ export const PostCard = ({ post }: { post: Post }) => {
         onPress={open}
         className="aspect-[4/3] items-center justify-center bg-sunken active:opacity-80"
       >
-        <Image
-          // Only a photo is sharp enough at full width as it is; a video has just its thumbnail.
-          source={mediaSource(post.type === 'photo' ? post.mediaUrl : post.thumbUrl)}
-          recyclingKey={post.id}
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
+        <PostPicture post={post} contentFit="cover" />
         {post.type !== 'photo' && (
           <View className="h-16 w-16 items-center justify-center rounded-full bg-black/60 pl-1">
             <Icon name="play" size={30} color="white" />

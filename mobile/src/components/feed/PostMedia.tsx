@@ -1,12 +1,12 @@
-import { Image } from 'expo-image';
+import { clsx } from 'clsx';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ReplayPlayer } from '@/components/live/ReplayPlayer';
 import { serverUrlOf } from '@/store/sessionStore';
-import { mediaSource } from '@/utils/mediaSource';
 import type { Post } from '@outdoor/contract/feed';
 
+import { PostPicture } from './PostPicture';
 import { VideoPlayer } from './VideoPlayer';
 
 const USUAL_SHAPE = 4 / 3;
@@ -19,14 +19,15 @@ export const PostMedia = ({ post }: { post: Post }) => {
   const isPhoto = post.type === 'photo';
   return (
     <View className="w-full bg-black" style={{ aspectRatio, maxHeight: height * SHARE_OF_WINDOW }}>
-      <Image
-        source={mediaSource(isPhoto ? post.mediaUrl : post.thumbUrl)}
-        alt={isPhoto ? post.caption || `Photo by ${post.authorName}` : ''}
-        contentFit="contain"
-        onLoad={({ source }) => setAspectRatio(source.width / source.height || USUAL_SHAPE)}
-        // Behind a player, the thumbnail only tells the shape.
-        style={[StyleSheet.absoluteFill, !isPhoto && { opacity: 0 }]}
-      />
+      {/* Behind a player, the thumbnail only tells the shape. */}
+      <View aria-hidden={!isPhoto} className={clsx('absolute inset-0', !isPhoto && 'opacity-0')}>
+        <PostPicture
+          post={post}
+          contentFit="contain"
+          label={`Photo by ${post.authorName}`}
+          onShape={setAspectRatio}
+        />
+      </View>
       {post.type === 'video' && <VideoPlayer uri={serverUrlOf(post.mediaUrl)} autoPlay />}
       {post.type === 'live' && <ReplayPlayer post={post} />}
     </View>

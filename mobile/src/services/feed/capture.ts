@@ -10,7 +10,7 @@ import { logger } from '@/utils/logger';
 import { newId } from '@/utils/newId';
 import { LONGEST_VIDEO_MS, VIDEO_TOO_LONG } from '@outdoor/contract/feed';
 import { placesApi } from '@outdoor/contract/places';
-import { toIso } from '@outdoor/contract/time';
+import { MINUTE, toIso } from '@outdoor/contract/time';
 
 import {
   changeDraft,
@@ -64,6 +64,9 @@ export const attachMedia = async (key: string, picked: PickedMedia): Promise<voi
   if (replaced) await deleteLocalFile(replaced.name);
 };
 
+/** With no new fix, an older position than this would tag the post with the wrong place. */
+const POSITION_LIFETIME_MS = 10 * MINUTE;
+
 const locating = new Map<string, Promise<void>>();
 
 const suggestPlace = async (slot: DraftSlot, position: Draft['position']): Promise<void> => {
@@ -83,8 +86,13 @@ const suggestPlace = async (slot: DraftSlot, position: Draft['position']): Promi
 export const locateDraft = async (slot: DraftSlot): Promise<void> => {
   const key = draftKey(slot);
   const located = currentPosition().then(async fix => {
-    const locatedAt = toIso(serverNow());
-    if (fix) await changeDraft(key, { position: { lat: fix.lat, lng: fix.lng, locatedAt } });
+    const now = serverNow();
+    const { position, placeEdited, placeName } = draftOf(key);
+    if (fix) {
+      await changeDraft(key, { position: { lat: fix.lat, lng: fix.lng, locatedAt: toIso(now) } });
+    } else if (position && now - Date.parse(position.locatedAt) > POSITION_LIFETIME_MS) {
+      await changeDraft(key, { position: null, placeName: placeEdited ? placeName : '' });
+    }
   });
   locating.set(key, located);
   await located;
@@ -129,7 +137,7 @@ export const submitDraft = async (slot: DraftSlot): Promise<void> => {
   setProgress(0);
   try {
     const files = await shrink(media, setProgress);
-    await locating.get(key);
+    if (!draftOf(key).position) await locating.get(key);
     // The queue sends as whoever is signed in. After a sign-out, the draft waits for its author.
     if (currentUser()?.id !== slot.userId) return;
     const draft = draftOf(key);
