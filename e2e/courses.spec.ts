@@ -145,6 +145,23 @@ test('an edit survives a failed save and a tap on Back', async ({ school, phone 
   await expect(button(page, /Harbour walk/)).toBeVisible();
 });
 
+test("the browser's own Back and Reload lose nothing", async ({ school, phone }) => {
+  const page = await phone(await school.signUp('teacher', 'Ms Okafor'));
+  await expect(button(page, 'New course')).toBeVisible();
+  await page.reload();
+  await button(page, 'New course').click();
+  await field(page, 'Title').fill('River walk');
+
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('River walk');
+  await expect(page).toHaveURL(/edit-course/);
+
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(button(page, 'New course')).toBeVisible();
+});
+
 test('saving again after a lost reply makes one course, with the later edits', async ({
   school,
   phone,
