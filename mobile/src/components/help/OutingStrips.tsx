@@ -1,4 +1,4 @@
-import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,6 +37,8 @@ export const OutingStrips = ({ children }: { children: ReactNode }) => {
   const ownHelp = useOwnHelp();
   const notice = useOutingNotice();
   const [explaining, setExplaining] = useState(false);
+  // This sheet belongs to no screen, and would stay over the panel that the alarm opens.
+  useEffect(() => navigationRef.addListener('state', () => setExplaining(false)), []);
 
   const insets = useSafeAreaInsets();
   const shown = !!first || !!notice || ownHelp.length > 0;

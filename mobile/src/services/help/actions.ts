@@ -1,4 +1,5 @@
 import { call } from '@/services/api/client';
+import { isRefusal } from '@/services/api/errors';
 import { currentPosition } from '@/services/location/position';
 import { withdrawNotification } from '@/services/notifications/device';
 import { defineQueueKind, sendQueue } from '@/services/queue/queue';
@@ -10,7 +11,7 @@ import { logger } from '@/utils/logger';
 import { helpApi, isUnresolved } from '@outdoor/contract/help';
 
 import { createHelpSender } from './helpSender';
-import { knownRequests, noteRequest } from './requests';
+import { knownRequests, noteRequest, refetchRequests } from './requests';
 
 export const helpSender = createHelpSender({
   define: defineQueueKind,
@@ -43,12 +44,20 @@ export const callForHelp = async (): Promise<void> => {
 
 export const helpNotificationId = (requestId: string): string => `help:${requestId}`;
 
+/** A refusal means that the request moved on while this phone was not listening. */
+const catchUpIfRefused = (error: unknown): never => {
+  if (isRefusal(error)) refetchRequests();
+  throw error;
+};
+
 export const acknowledgeRequest = async (id: string): Promise<void> => {
-  noteRequest(await call(helpApi.acknowledge, { params: { id } }));
+  noteRequest(await call(helpApi.acknowledge, { params: { id } }).catch(catchUpIfRefused));
   withdrawNotification(helpNotificationId(id)).catch(error =>
     logger.warn('The alert was not withdrawn', error)
   );
 };
 
 export const resolveRequest = async (id: string, note: string | null | undefined): Promise<void> =>
-  noteRequest(await call(helpApi.resolve, { params: { id }, body: { note } }));
+  noteRequest(
+    await call(helpApi.resolve, { params: { id }, body: { note } }).catch(catchUpIfRefused)
+  );

@@ -93,13 +93,16 @@ export const withReply = (outing: Outing, reply: CheckInReply, now: number): Out
   };
 };
 
-export const correctFix = (fix: TakenFix, { upTo, byMs }: Correction): TakenFix =>
-  fix.at <= upTo ? { ...fix, at: fix.at + byMs } : fix;
+export const correctFix = (fix: TakenFix, { first, byMs }: Correction): TakenFix =>
+  fix.at <= first ? { ...fix, at: fix.at + byMs } : fix;
 
 export const withCorrection = (outing: Outing, correction: Correction): Outing => ({
   ...outing,
   lastFix: outing.lastFix && correctFix(outing.lastFix, correction),
-  backlog: outing.backlog.map(fix => correctFix(fix, correction)),
+  // A fix of unknown time could pass for the newest, and move the marker back.
+  backlog: outing.backlog
+    .filter(({ at }) => at <= correction.first || at > correction.last)
+    .map(fix => correctFix(fix, correction)),
 });
 
 export const toWireFix = ({ lat, lng, accuracyM, battery, at }: TakenFix): Fix => ({

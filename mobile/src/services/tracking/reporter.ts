@@ -52,6 +52,7 @@ export const createReporter = (parts: ReporterParts) => {
   const attempts = new Map<string, Attempt>();
   const flights = new Map<string, Promise<void>>();
   const prompted = new Set<string>();
+  const askedLast = new Set<string>();
   const view = createStore<{ outings: OutingStatus[] }>(() => ({ outings: [] }));
   const turn = inTurn();
   let latest: TakenFix | null = null;
@@ -60,25 +61,28 @@ export const createReporter = (parts: ReporterParts) => {
   const status = (outing: Outing): OutingStatus =>
     statusOf(outing, helpIn(outing.course.id), clock.serverNow());
 
+  /** Before stopping by its own clock, which may be wrong, the phone asks the server once more. */
+  const mustAskOnce = (outing: Outing): boolean =>
+    outing.keepCheckingIn && !status(outing).checkingIn && !askedLast.has(outing.course.id);
+
   const publish = (): void => {
-    const next = [...outings.values()].map(status);
-    const before = view.getState().outings;
-    if (JSON.stringify(next) === JSON.stringify(before)) return;
-    for (const { course, checkingIn } of next) {
-      // Before stopping by its own clock, which may be wrong, the phone asks once more.
-      const stopped =
-        !checkingIn && before.some(was => was.course.id === course.id && was.checkingIn);
-      if (stopped && outings.get(course.id)?.keepCheckingIn) prompted.add(course.id);
-    }
-    view.setState({ outings: next });
+    // Android could not start the task again from the background, so it runs until the answer.
+    const next = [...outings.values()].map(outing =>
+      mustAskOnce(outing) && !isForeground()
+        ? { ...status(outing), needsBackground: true }
+        : status(outing)
+    );
+    if (JSON.stringify(next) !== JSON.stringify(view.getState().outings))
+      view.setState({ outings: next });
   };
 
   const save = (): Promise<void> =>
-    turn(() =>
-      closed
+    turn(() => {
+      clock.save();
+      return closed
         ? storage.removeItem(storageKey)
-        : storage.setItem(storageKey, JSON.stringify([...outings]))
-    ).catch(error => logger.warn('Positions were not saved', error));
+        : storage.setItem(storageKey, JSON.stringify([...outings]));
+    }).catch(error => logger.warn('Positions were not saved', error));
 
   const restored = (async (): Promise<void> => {
     await clock.restore();
@@ -104,7 +108,7 @@ export const createReporter = (parts: ReporterParts) => {
   const isDue = (outing: Outing): boolean => {
     const { id, myRole } = outing.course;
     const attempt = attempts.get(id);
-    if (!status(outing).checkingIn) return prompted.has(id);
+    if (!status(outing).checkingIn) return prompted.has(id) || mustAskOnce(outing);
     return isCheckInDue({
       sinceAttemptMs: clock.now() - (attempt?.at ?? -Infinity),
       lastAttemptFailed: attempt?.failed ?? false,
@@ -133,12 +137,14 @@ export const createReporter = (parts: ReporterParts) => {
       }
       change(id, outing => withReply(outing, reply, clock.now()));
     } catch (error) {
-      const outing = outings.get(id);
-      if (wasPrompted && outing && status(outing).checkingIn) prompted.add(id);
-      if (!isRefusal(error)) return;
-      if (error.status === 403 || error.status === 404) outings.delete(id);
-      else dropSent();
+      if (isRefusal(error)) dropSent();
+      if (isRefusal(error) && [403, 404].includes(error.status)) outings.delete(id);
     }
+    const outing = outings.get(id);
+    if (outing && status(outing).checkingIn) {
+      askedLast.delete(id);
+      if (wasPrompted && attempt.failed) prompted.add(id);
+    } else askedLast.add(id);
     await save();
     publish();
   };

@@ -21,13 +21,14 @@ interface ClockRecord {
   lastReading: number;
   /** The server's time minus steady time, at the last reply. */
   serverOffsetMs: number | null;
-  /** The longest stretch since that reply that uptime could not measure. */
-  gap: { after: number; lengthMs: number } | null;
+  /** The readings before the first and the last stretch since then that uptime could not measure. */
+  gaps: { first: number; last: number } | null;
 }
 
-/** Add `byMs` to readings taken up to `upTo` to make them agree with later ones. */
+/** Readings up to `first` are off by `byMs`. Those between it and `last` cannot be mended. */
 export interface Correction {
-  upTo: number;
+  first: number;
+  last: number;
   byMs: number;
 }
 
@@ -36,7 +37,7 @@ export interface Correction {
  * looks just like sleep, so it counts as time passed until the server's next reply tells.
  */
 export const createSteadyClock = ({ storage, wall, uptime }: ClockParts) => {
-  let record: ClockRecord = { shiftMs: 0, lastReading: wall(), serverOffsetMs: null, gap: null };
+  let record: ClockRecord = { shiftMs: 0, lastReading: wall(), serverOffsetMs: null, gaps: null };
   let lastUptime = uptime();
   let savedAt = -Infinity;
   let restoring: Promise<void> | undefined;
@@ -55,9 +56,7 @@ export const createSteadyClock = ({ storage, wall, uptime }: ClockParts) => {
     const unmeasured = Math.round(wall() + record.shiftMs - previous - measured);
     const changed = Math.abs(unmeasured) > TOLERANCE_MS;
     if (changed && unmeasured < 0) record.shiftMs -= unmeasured;
-    if (changed && Math.abs(unmeasured) > (record.gap?.lengthMs ?? 0)) {
-      record.gap = { after: previous, lengthMs: Math.abs(unmeasured) };
-    }
+    if (changed) record.gaps = { first: record.gaps?.first ?? previous, last: previous };
     record.lastReading = Math.max(previous, wall() + record.shiftMs);
     if (changed || record.lastReading - savedAt >= SAVE_EVERY_MS) save();
     return record.lastReading;
@@ -75,6 +74,8 @@ export const createSteadyClock = ({ storage, wall, uptime }: ClockParts) => {
           lastUptime = uptime();
         })
         .catch(error => logger.warn('The clock was not restored', error))),
+    /** Call this when a reading is stored, so that the next launch knows of it. */
+    save,
     now,
     serverNow,
 
@@ -87,15 +88,15 @@ export const createSteadyClock = ({ storage, wall, uptime }: ClockParts) => {
     },
 
     /** Readings up to this one may be corrected by the next reply. */
-    doubtfulUpTo: (): number => record.gap?.after ?? -Infinity,
+    doubtfulUpTo: (): number => record.gaps?.last ?? -Infinity,
 
     sync: (serverTime: number): Correction | null => {
       const offsetMs = serverTime - now();
-      const { gap, serverOffsetMs } = record;
+      const { gaps, serverOffsetMs } = record;
       const byMs = (serverOffsetMs ?? offsetMs) - offsetMs;
-      record = { ...record, serverOffsetMs: offsetMs, gap: null };
+      record = { ...record, serverOffsetMs: offsetMs, gaps: null };
       save();
-      return gap && Math.abs(byMs) > TOLERANCE_MS ? { upTo: gap.after, byMs } : null;
+      return gaps && Math.abs(byMs) > TOLERANCE_MS ? { ...gaps, byMs } : null;
     },
   };
 };

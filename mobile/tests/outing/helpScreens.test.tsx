@@ -1,0 +1,199 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform, Vibration } from 'react-native';
+
+import { holdAlertSounds } from '@/services/notifications/microphone';
+import { announcementsApi } from '@outdoor/contract/announcements';
+import { coursesApi } from '@outdoor/contract/courses';
+import { offsetBy } from '@outdoor/contract/geo';
+import { helpApi } from '@outdoor/contract/help';
+import { trackingApi } from '@outdoor/contract/tracking';
+
+import { tapNotification } from '../phone/expo-notifications';
+import { openApp, withSchool } from '../support/app';
+import { placePhone, resetSystem, system } from '../support/system';
+
+const school = withSchool();
+const HERE = { lat: 35.0116, lng: 135.7681 };
+
+beforeEach(() => {
+  // The app keeps its players for as long as it runs.
+  const { players } = system;
+  resetSystem();
+  Object.assign(system, { players });
+  placePhone(HERE);
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+});
+
+const setOut = async (count = 1) => {
+  const { teacher, pupils, course } = await school.outing({ pupils: count });
+  const params = { id: course.id };
+  return {
+    teacher,
+    pupils,
+    params,
+    requests: async () => (await teacher.call(helpApi.ofCourse, { params })).items,
+    calls: (person, at = {}) =>
+      person.call(helpApi.raise, { params, body: { id: crypto.randomUUID(), ...at } }),
+  };
+};
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const ringing = () => system.players.some(player => player.playing && player.loop);
+const SENT = 'Help sent, the teacher is coming';
+
+test('holding calls for help, letting go does not, and the status follows the teacher', async () => {
+  const { teacher, pupils, requests } = await setOut();
+  await openApp(pupils[0]);
+  const button = await screen.findByTestId('help-button');
+  expect(await screen.findByText(/^Location shared with your teachers/)).toBeTruthy();
+
+  fireEvent(button, 'pressIn');
+  fireEvent(button, 'pressOut');
+  await screen.findByText('Hold for 2 seconds');
+  await waitFor(() => expect(screen.queryByText('Hold for 2 seconds')).toBeNull());
+  expect(await requests()).toEqual([]);
+
+  fireEvent(button, 'pressIn');
+  await screen.findByText(SENT);
+  const [request] = await requests();
+  expect(request).toMatchObject(HERE);
+
+  await teacher.call(helpApi.acknowledge, { params: { id: request.id } });
+  await screen.findByText(/has answered\. Stay where you are/);
+  expect(screen.queryByRole('button', { name: 'Cancel the call for help' })).toBeNull();
+});
+
+test('a screen reader user with location denied calls for help, and cancels', async () => {
+  const { pupils, requests } = await setOut();
+  system.location = 'denied';
+  await openApp(pupils[0]);
+  await screen.findByText('Location is off');
+
+  const activate = { nativeEvent: { actionName: 'activate' } };
+  fireEvent(await screen.findByTestId('help-button'), 'accessibilityAction', activate);
+  await press('Call for help');
+  await screen.findByText(SENT);
+  await press('Cancel the call for help');
+  await waitFor(async () =>
+    expect(await requests()).toMatchObject([{ status: 'cancelled', lat: null }])
+  );
+});
+
+test("a course's only teacher is told that nobody was alerted, and offered the phone", async () => {
+  const { teacher, calls } = await setOut();
+  await calls(teacher);
+  await openApp(teacher);
+  await screen.findByText('No teacher to alert');
+  await press('Open the phone');
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:');
+  expect(ringing()).toBe(false);
+});
+
+test('the alarm rings for the oldest request first, and the panel navigates and resolves', async () => {
+  const { teacher, pupils, calls, requests } = await setOut(2);
+  const [first, second] = pupils.map(pupil => `${pupil.session.user.displayName} needs help`);
+  await openApp(teacher);
+  await calls(pupils[0], offsetBy(HERE, 0, 120));
+  await calls(pupils[1]);
+  await screen.findByText(/^Also calling/);
+  await screen.findByRole('heading', { name: first });
+  await screen.findByText('120 m north');
+  await waitFor(() => expect(ringing()).toBe(true));
+
+  await press('Acknowledge');
+  await screen.findByRole('heading', { name: second });
+  await screen.findByText('Position unknown');
+  await press('See on the map first');
+  await waitFor(() => expect(ringing()).toBe(false));
+
+  await press(/Acknowledged/);
+  await press('Navigate');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(Platform.OS === 'ios' ? /^maps:.*35\.0126/ : /^geo:35\.0126/)
+  );
+  await press('Resolve');
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'Grazed knee');
+  await press('Mark as resolved');
+  await screen.findByText('Resolved');
+  expect(await requests()).toMatchObject([{ status: 'open' }, { note: 'Grazed knee' }]);
+});
+
+test('while the microphone is in use, the alarm vibrates and leaves the audio alone', async () => {
+  const { teacher, pupils, calls } = await setOut();
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+  await openApp(teacher);
+  const release = holdAlertSounds();
+  await calls(pupils[0]);
+  await screen.findByRole('heading', { name: /needs help/ });
+
+  await waitFor(() => expect(vibrate.mock.calls.length).toBeGreaterThan(1));
+  expect([system.audioModes, system.shown, ringing()]).toEqual([[], [], false]);
+  release();
+});
+
+test('a tap on a notification opens its request', async () => {
+  const { teacher, pupils, calls } = await setOut();
+  await openApp(teacher);
+  const { id } = await calls(pupils[0]);
+  await waitFor(() => expect(system.shown).toHaveLength(1));
+  await pupils[0].call(helpApi.cancel, { params: { id } });
+  await screen.findByText(/cancelled the call for help/);
+
+  act(() => tapNotification(system.shown[0]));
+  await screen.findByText('Cancelled');
+});
+
+test('an urgent announcement shows as a banner that opens its tab', async () => {
+  const { teacher, pupils, params } = await setOut();
+  await openApp(pupils[0]);
+  await teacher.call(announcementsApi.create, {
+    params,
+    body: { text: 'Come back', urgent: true },
+  });
+  await press(/Come back/);
+
+  await screen.findByText(/Pinned/);
+  expect(system.audioModes).toHaveLength(1);
+});
+
+test('a pupil gets ready before the start, with a reason before each question', async () => {
+  const { teacher } = await setOut();
+  const pupil = await school.signUp('pupil', 'Ken Sato');
+  const draft = await teacher.call(coursesApi.create, { body: { title: 'Bird count' } });
+  await pupil.call(coursesApi.join, { body: { code: draft.joinCode } });
+  Object.assign(system, { location: 'unasked', notifications: 'unasked' });
+  await openApp(pupil);
+
+  await press('Get this phone ready for the outing');
+  await screen.findByText(/lets your teacher find you/);
+  expect(system.location).toBe('unasked');
+  await press('Allow location');
+  await press('Allow in the background');
+  await press('Allow notifications');
+  await screen.findByText('This phone is ready');
+
+  await waitFor(async () => {
+    const { contacts } = await teacher.call(trackingApi.positions, { params: { id: draft.id } });
+    expect(contacts).toMatchObject([{ locationState: 'on', alertsAllowed: true }]);
+  });
+  expect([system.locationTask, system.watchers.size]).toEqual([null, 0]);
+});
+
+test('a teacher whose alarm cannot sound is warned, and can test it', async () => {
+  const { teacher } = await setOut();
+  const android = Platform.OS === 'android';
+  Object.assign(
+    system,
+    android ? { channelChanges: { importance: 4 } } : { notifications: 'denied' }
+  );
+  await openApp(teacher);
+
+  await press(android ? 'The help alarm is silenced' : 'Notifications are off');
+  await press('Test the alarm');
+  await waitFor(() => expect(ringing()).toBe(true));
+  expect(system.scheduled.get('sound-test')).toMatchObject({
+    sound: 'help_alarm.wav',
+    seconds: 10,
+  });
+});

@@ -1,0 +1,203 @@
+import { Platform } from 'react-native';
+
+import { coursesApi } from '@outdoor/contract/courses';
+import { distanceM } from '@outdoor/contract/geo';
+import { membersApi } from '@outdoor/contract/members';
+import { signalState } from '@outdoor/contract/signal';
+import { HOUR, MINUTE } from '@outdoor/contract/time';
+import { trackingApi } from '@outdoor/contract/tracking';
+
+import { eventually, withPocket } from '../support/pocket';
+import { system } from '../support/system';
+
+const pocket = withPocket();
+
+const setOut = async () => {
+  const { teacher, pupils, course } = await pocket.school.outing({ pupils: 1 });
+  const params = { id: course.id };
+  const userId = pupils[0].session.user.id;
+  const marker = async (id = course.id) => {
+    const { items, contacts } = await teacher.call(trackingApi.positions, { params: { id } });
+    const [position, contact] = [items, contacts].map(list =>
+      list.find(one => one.userId === userId)
+    );
+    const state = signalState({ position, contact }, pocket.serverNow());
+    return { ...position, contact, state, ageMs: pocket.serverNow() - Date.parse(position?.at) };
+  };
+  const trail = async () =>
+    (await teacher.call(trackingApi.trail, { params: { ...params, userId } })).items;
+  return { teacher, pupil: pupils[0], course, params, userId, marker, trail };
+};
+
+const inPocket = async () => {
+  const outing = await setOut();
+  await pocket.open(outing.pupil);
+  await eventually(() => expect(system.locationTask).not.toBeNull());
+  pocket.setAppState('background');
+  await pocket.walk(1);
+  pocket.network.requests.length = pocket.network.bytes = 0;
+  return outing;
+};
+
+const uploads = () => pocket.network.requestsTo('/fixes');
+
+test('the task is registered with options that give a still child fixes', async () => {
+  await inPocket();
+  expect(system.locationTask).toMatchObject(
+    Platform.OS === 'android'
+      ? { distanceInterval: 0, foregroundService: { notificationTitle: 'Sharing your location' } }
+      : { pausesUpdatesAutomatically: false, showsBackgroundLocationIndicator: true }
+  );
+  expect(system.locationTask.distanceInterval ?? 0).toBe(0);
+});
+
+test('a still phone with a fix each second uploads once a minute and never turns grey', async () => {
+  const { marker } = await inPocket();
+  for (let minute = 0; minute < 15; minute++) {
+    await pocket.walk(60);
+    expect(await marker()).toMatchObject({ state: 'live', battery: 0.8 });
+  }
+  expect(uploads().length).toBeGreaterThanOrEqual(14);
+  expect(uploads().length).toBeLessThanOrEqual(16);
+});
+
+test('an hour of walking follows every 25 m and takes under 300 KB', async () => {
+  const { marker } = await inPocket();
+  await pocket.walk(3600, { speed: 1.3, every: 2 });
+
+  expect(distanceM(await marker(), pocket.at)).toBeLessThan(28);
+  expect(uploads().length).toBeGreaterThan(170);
+  expect(pocket.network.bytes).toBeLessThan(300_000);
+});
+
+test('the first contact after an outage and a restart carries the newest place', async () => {
+  const { marker, trail } = await inPocket();
+  pocket.network.state = 'down';
+  await pocket.walk(300, { speed: 1.5, every: 10 });
+  await pocket.launch('background');
+  await pocket.walk(60, { every: 10 });
+
+  pocket.network.state = 'up';
+  await pocket.walk(10, { every: 10 });
+  const [first] = JSON.parse(uploads()[0].split('\r\n\r\n')[1]).fixes;
+  expect(distanceM(first, pocket.at)).toBeLessThan(1);
+  expect(distanceM(await marker(), pocket.at)).toBeLessThan(1);
+  expect((await trail()).length).toBeGreaterThan(15);
+});
+
+test.each([-HOUR, HOUR])('a clock moved by %d ms offline keeps the trail in order', async error => {
+  const { marker, trail } = await inPocket();
+  pocket.network.state = 'down';
+  await pocket.walk(100, { speed: 1.5, every: 20 });
+  pocket.clockErrorMs = error;
+  await pocket.walk(100, { speed: 1.5, every: 20 });
+  pocket.network.state = 'up';
+  await pocket.walk(20, { speed: 1.5, every: 20 });
+
+  const eastings = (await trail()).map(point => point.lng);
+  expect(eastings).toHaveLength(12);
+  expect(eastings).toEqual([...eastings].sort());
+  expect((await marker()).ageMs).toBeLessThan(10_000);
+});
+
+test('a clock set past the automatic end does not end the outing', async () => {
+  const { marker } = await inPocket();
+  pocket.clockErrorMs = 24 * HOUR;
+  await pocket.walk(60, { speed: 1.5, every: 10 });
+
+  expect(system.locationTask).not.toBeNull();
+  expect(distanceM(await marker(), pocket.at)).toBeLessThan(31);
+});
+
+test('a receiver that is 90 minutes behind reads as in contact, position old', async () => {
+  const { marker } = await inPocket();
+  pocket.fixLagMs = 90 * MINUTE;
+  await pocket.walk(720, { every: 10 });
+  expect((await marker()).state).toBe('position_old');
+});
+
+test('a task that has died shows as stalled, and restarts when the app is opened', async () => {
+  await inPocket();
+  const starts = system.taskStarts;
+  await pocket.wait(3 * MINUTE + 5000);
+  pocket.setAppState('active');
+
+  await eventually(() => expect(system.taskStarts).toBeGreaterThan(starts));
+  expect(pocket.outing().fixesStalled).toBe(true);
+  await pocket.walk(1);
+  expect(pocket.outing().fixesStalled).toBe(false);
+});
+
+test('the task stops when a reply says that the outing has ended', async () => {
+  const { teacher, params } = await inPocket();
+  await teacher.call(coursesApi.end, { params });
+  await pocket.walk(70, { every: 10 });
+  expect(system.locationTask).toBeNull();
+});
+
+test('with no signal and after a restart, the task stops at the automatic end', async () => {
+  const { course } = await inPocket();
+  pocket.network.state = 'down';
+  await pocket.launch('background');
+  await pocket.wait(Date.parse(course.autoEndAt) - pocket.serverNow() - MINUTE);
+  await pocket.walk(10, { every: 10 });
+  expect(system.locationTask).not.toBeNull();
+
+  await pocket.walk(70, { every: 10 });
+  expect(system.locationTask).toBeNull();
+});
+
+test('signing out stops the task and erases the stored positions', async () => {
+  await inPocket();
+  pocket.network.state = 'down';
+  await pocket.walk(60, { speed: 1.5, every: 10 });
+  const stored = () => [...pocket.disk.entries.values()].join();
+  expect(stored()).toContain('135.76');
+
+  await pocket.load('services/session').signOut();
+  await eventually(() => expect(system.locationTask).toBeNull());
+  await eventually(() => expect(stored()).not.toContain('135.76'));
+});
+
+test('two outings both get the fixes, and the end of one does not stop the other', async () => {
+  const { teacher, pupil, params, marker } = await setOut();
+  const second = await teacher.call(coursesApi.create, { body: { title: 'Bird count' } });
+  await pupil.call(coursesApi.join, { body: { code: second.joinCode } });
+  await teacher.call(coursesApi.start, { params: { id: second.id } });
+  await pocket.open(pupil);
+  await eventually(() => expect(system.locationTask).not.toBeNull());
+  await pocket.walk(1);
+  expect([(await marker()).state, (await marker(second.id)).state]).toEqual(['live', 'live']);
+
+  await teacher.call(coursesApi.end, { params });
+  await pocket.walk(240, { every: 10 });
+  expect((await marker(second.id)).state).toBe('live');
+});
+
+test('no position of a pupil who is not attending leaves the phone', async () => {
+  const { teacher, pupil, params, userId } = await setOut();
+  const body = { attendance: 'not_attending' };
+  await teacher.call(membersApi.update, { params: { ...params, userId }, body });
+  system.fix = { coords: { latitude: 35.5, longitude: 135.5, accuracy: 5 } };
+  await pocket.open(pupil);
+
+  await eventually(() => expect([system.locationTask, system.watchers.size]).toEqual([null, 0]));
+  expect(uploads().join()).not.toContain('"lat"');
+  expect(pocket.outing().outings).toMatchObject([{ active: true, sharing: false }]);
+});
+
+test.each([
+  [{ precise: false }, 'approximate', true],
+  [{ location: 'whileOpen' }, 'foreground_only', false],
+  [{ location: 'denied' }, 'off', false],
+  [{ locationServices: false }, 'off', false],
+])('with %o the teacher reads "%s"', async (settings, locationState, inBackground) => {
+  const { pupil, marker } = await setOut();
+  Object.assign(system, settings);
+  await pocket.open(pupil);
+
+  expect((await marker()).contact).toMatchObject({ locationState });
+  pocket.setAppState('background');
+  await eventually(() => expect(system.watchers.size).toBe(0));
+  expect(system.locationTask !== null).toBe(inBackground);
+});
