@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { confirm, type Question } from '@/store/overlayStore';
 
-export const DISCARD_CHANGES: Question = {
+const DISCARD_CHANGES: Question = {
   title: 'Discard your changes?',
   message: 'What you entered has not been saved.',
   action: 'Discard',

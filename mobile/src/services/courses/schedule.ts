@@ -15,7 +15,7 @@ export interface Schedule {
 const ROUNDING_MS = 5 * MINUTE;
 const EARLIEST_START_MS = 12 * HOUR;
 
-export const dayOf = (at: string | number | Date): string => format(at, 'yyyy-MM-dd');
+const dayOf = (at: string | number | Date): string => format(at, 'yyyy-MM-dd');
 
 export const scheduleOf = (startAt: string | number, endAt: string | number): Schedule => ({
   date: dayOf(startAt),
