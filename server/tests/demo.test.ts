@@ -24,7 +24,9 @@ test('a route keeps its recorded gaps, and walks where it has no usable time', (
   const route = readGpx(
     gpx(['2020-01-01T10:00:00Z', '2020-01-01T10:11:00Z', '', '1901-12-13T20:45:52Z'])
   );
-  expect(route.map(point => Math.round(point.elapsedMs / 1000))).toEqual([0, 660, 703, 746]);
+  expect(route.map(point => Math.round(point.elapsedMs / 1000))).toEqual([
+    0, 660, 681, 703, 724, 746,
+  ]);
 });
 
 test.for([
@@ -48,6 +50,6 @@ test('the demo class walks a route with a stopped clock, and one pupil calls for
   expect(states(school.clock.now())).toEqual(Array(30).fill('live'));
   expect(states(school.clock.now() + 3 * MINUTE)).toEqual(Array(30).fill('stale'));
   const [child] = (await demo.parent.call(trackingApi.positions, { params })).items;
-  expect(distanceM(child, route[3])).toBeLessThan(1);
+  expect(distanceM(child, route.at(-1)!)).toBeLessThan(1);
   expect((await demo.teacher.call(helpApi.unresolved, {})).items).toHaveLength(1);
 });

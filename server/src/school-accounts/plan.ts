@@ -18,8 +18,11 @@ export interface ImportPlan {
   newGroups: GroupInput[];
 }
 
+const NAMES = new Intl.Collator('en', { sensitivity: 'accent', ignorePunctuation: true });
+
+/** Letter case, letter width, spaces and punctuation make no difference. Accents do. */
 export const sameName = (a: string | null, b: string | null): boolean =>
-  a?.normalize().toLowerCase() === b?.normalize().toLowerCase();
+  NAMES.compare(a ?? '', b ?? '') === 0;
 
 const knownPupils = (db: Db, courseId: string): Promise<KnownPupil[]> =>
   db
