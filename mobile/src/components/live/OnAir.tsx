@@ -17,7 +17,7 @@ import { Microphone } from './Microphone';
 import { StageMessage } from './StageMessage';
 import { Viewfinder } from './Viewfinder';
 
-const ROUND = 'min-h-[52px] min-w-[52px]';
+const ROUND = 'min-h-[52px] min-w-[52px] border border-white/40';
 
 interface OnAirProps {
   stage: Extract<Stage, { name: 'started' }>;

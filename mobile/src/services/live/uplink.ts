@@ -99,7 +99,8 @@ export class Uplink {
     for (let clip = this.clips[0]; clip && !this.closed.signal.aborted; clip = this.clips[0]) {
       await rightOfWay.whenClear();
       const ageMs = this.now() - clip.endMs;
-      if (ageMs >= (this.clips.length > 1 ? OVERTAKEN_MS : STALE_CLIP_MS)) this.drop(clip);
+      const stale = ageMs >= (this.clips.length > 1 ? OVERTAKEN_MS : STALE_CLIP_MS);
+      if (stale || !this.ladder.quality) this.drop(clip);
       else if (this.soundBacklogMs() > SOUND_BACKLOG_MS) await sleep(RETRY_MS, this.closed.signal);
       else await this.sendClip(clip, STALE_CLIP_MS - ageMs);
     }

@@ -72,11 +72,14 @@ export const recordClips = async (
       continue;
     }
     const watchdog = new AbortController();
+    const callOff = (): void => watchdog.abort();
+    signal.addEventListener('abort', callOff);
     const recorded = await Promise.race([
       view && record(view, settings.clipMs).catch(() => false),
       sleep(settings.clipMs + PATIENCE_MS, watchdog.signal),
     ]);
-    watchdog.abort();
+    signal.removeEventListener('abort', callOff);
+    callOff();
     failures = recorded ? 0 : failures + 1;
     if (recorded || signal.aborted) continue;
     if (failures >= MOST_FAILURES) return sink.failed();
