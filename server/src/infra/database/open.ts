@@ -2,8 +2,12 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import { MINUTE } from '@outdoor/contract/time';
+
 import { MIGRATIONS } from './migrations';
 import type { Db, Tables } from './tables';
+
+const EMPTY_LOG_EVERY_MS = 10 * MINUTE;
 
 const connect = (file: string): SqliteDatabase => {
   const sqlite = new Sqlite(file);
@@ -13,12 +17,26 @@ const connect = (file: string): SqliteDatabase => {
   sqlite.pragma('foreign_keys = ON');
   // Purged positions must not stay readable in the file's free pages.
   sqlite.pragma('secure_delete = ON');
+  // Nor in the write-ahead log, which a quiet server would not overwrite for weeks.
+  const emptyLog = setInterval(() => {
+    try {
+      sqlite.pragma('wal_checkpoint(TRUNCATE)');
+    } catch {
+      // A transaction is open or the disk is full. Neither may stop the server, and we come back.
+    }
+  }, EMPTY_LOG_EVERY_MS).unref();
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: source => sqlite.prepare(source),
   });
-  return { close: () => sqlite.close(), prepare: source => statements.memo(source) };
+  return {
+    prepare: source => statements.memo(source),
+    close: () => {
+      clearInterval(emptyLog);
+      sqlite.close();
+    },
+  };
 };
 
 /**

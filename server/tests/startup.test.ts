@@ -1,0 +1,40 @@
+import { expect } from 'vitest';
+
+import { test } from './support/fixtures';
+import { openSchool } from './support/school';
+import { staffCodeOf } from '../src/accounts/staff-code';
+import { readSettings } from '../src/infra/settings';
+
+test('the defaults listen on this machine only, with limits on', () => {
+  expect(readSettings({ PORT: ' ' })).toMatchObject({
+    port: 3000,
+    host: '127.0.0.1',
+    rateLimits: true,
+  });
+});
+
+test.for([
+  ['PORT', 'eighty'],
+  ['MAP_STYLE_URL', 'style.json'],
+  ['RATE_LIMITS', 'no'],
+  ['DATABASE_URL', 'postgres://localhost/school'],
+])('a wrong %s is named', ([name, value]) => {
+  expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} `));
+});
+
+test('a generated staff code is kept across restarts', async ({ onTestFinished }) => {
+  const school = await openSchool({ env: { STAFF_CODE: '' } });
+  onTestFinished(school.close);
+  const code = () => staffCodeOf(school.db, school.core.settings);
+  const first = await code();
+  await school.restart();
+  expect(first).toMatch(/^[2-9A-Z]{10}$/);
+  expect(await code()).toBe(first);
+});
+
+test('the OpenAPI page describes the routes and their bodies', async ({ school }) => {
+  const { paths } = await (await fetch(`${school.url}/openapi.json`)).json();
+  const { schema } =
+    paths['/courses/{id}/help-requests'].post.requestBody.content['application/json'];
+  expect(schema.required).toContain('id');
+});
