@@ -148,7 +148,8 @@ test('a draft survives leaving and a restart; a post whose reply is lost is made
     await route.abort();
   });
   await button(page, 'Post').click();
-  await expect(page.getByTestId('unsent')).toContainText('Waiting');
+  await expect(page.getByTestId('unsent')).toContainText('cannot be reached');
+  await expect(button(page, 'Retry')).toBeVisible();
   await screenshot(page, 'outbox');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).toContain('compressed');
   await page.unrouteAll({ behavior: 'wait' });
@@ -241,4 +242,12 @@ test('a new post comes into view at the top, and scrolling brings older ones', a
     await page.mouse.wheel(0, 2000);
     await expect(page.getByText('Find 1', { exact: true })).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
+
+  await page.mouse.wheel(0, -500);
+  const read = page.getByText('Find 3', { exact: true });
+  await expect(read).toBeInViewport();
+  const arrived = page.waitForFunction(() => JSON.stringify(localStorage).includes('Find 25'));
+  await postPhoto(pupil, course.id, { caption: 'Find 25' });
+  await arrived;
+  await expect(read).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { QueryState } from '@/components/common/QueryState';
@@ -17,8 +17,7 @@ import type { Post } from '@outdoor/contract/feed';
 
 const COLUMN = 'w-full max-w-content self-center px-4 pb-4';
 
-/** A new post pushes the list down for a reader at its top, and moves nothing for one below. */
-const KEEP_PLACE = { autoscrollToTopThreshold: 200 };
+const TOP_OF_LIST = 200;
 
 const renderPost = ({ item }: { item: Post }) => (
   <View className={COLUMN}>
@@ -30,7 +29,17 @@ export const FeedTab = ({ course }: CourseTabProps) => {
   const navigation = useNavigation();
   const posts = usePosts(course.id);
   const [refreshing, setRefreshing] = useState(false);
+  const list = useRef<FlashListRef<Post>>(null);
+  const isAtTop = useRef(true);
   const mayPost = course.myRole !== 'parent';
+
+  // The list holds its place when a post arrives above. A reader at the top is shown the new one.
+  const newestId = posts.data?.[0]?.id;
+  useEffect(() => {
+    if (!isAtTop.current) return;
+    const frame = requestAnimationFrame(() => list.current?.scrollToTop({ animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [newestId]);
 
   const refresh = (): void => {
     setRefreshing(true);
@@ -88,6 +97,7 @@ export const FeedTab = ({ course }: CourseTabProps) => {
   return (
     <View className="flex-1 bg-page">
       <FlashList
+        ref={list}
         data={isRefusal(posts.error) ? undefined : posts.data}
         keyExtractor={post => post.id}
         renderItem={renderPost}
@@ -95,7 +105,9 @@ export const FeedTab = ({ course }: CourseTabProps) => {
         ListEmptyComponent={empty}
         ListFooterComponent={footer}
         contentContainerStyle={{ paddingBottom: HELP_CLEARANCE }}
-        maintainVisibleContentPosition={KEEP_PLACE}
+        onScroll={({ nativeEvent }) =>
+          (isAtTop.current = nativeEvent.contentOffset.y < TOP_OF_LIST)
+        }
         onEndReached={loadOlder}
         onEndReachedThreshold={1}
         refreshing={refreshing}
