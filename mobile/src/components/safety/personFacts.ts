@@ -97,7 +97,11 @@ export const entryFacts = (
   const { person, attendance, warnings, obstacles } = entry;
   const facts =
     person && status === 'active' ? personFacts(person, entry.help, here, now) : plainFacts(entry);
-  const ready = status === 'draft' && person && attendance !== 'not_attending' && !obstacles.length;
+  const ready =
+    status === 'draft' &&
+    person?.isMe === false &&
+    attendance !== 'not_attending' &&
+    !obstacles.length;
 
   const flags: Flag[] = [
     ...(attendance === 'missing'

@@ -77,7 +77,11 @@ export const boardOf = (facts: BoardFacts): BoardEntry[] => {
       attendance,
       help: requests.find(({ userId }) => userId === id) ?? null,
       warnings: warnings.filter(({ userId }) => userId === id).map(({ kind }) => kind),
-      obstacles: status === 'draft' && attending && person ? obstaclesOf(person, course) : [],
+      // The teacher's own phone has its own readiness card.
+      obstacles:
+        status === 'draft' && attending && person && !person.isMe
+          ? obstaclesOf(person, course)
+          : [],
     };
     const concern = CONCERNS.findIndex(applies => applies(entry, running));
     const state = attending ? (running && person ? person.state : 'live') : 'not_attending';
