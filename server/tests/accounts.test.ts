@@ -7,10 +7,13 @@ import { schoolAccountsApi } from '@outdoor/contract/school-accounts';
 import { HOUR } from '@outdoor/contract/time';
 
 import { refusal, test } from './support/fixtures';
+import { launchSchool } from './support/launch';
 import { press } from './support/moves';
 import { listen, PASSWORD } from './support/people';
 import type { School } from './support/school';
 import { callServer } from '../src/cli/client';
+import { resetPassword } from '../src/cli/reset-password';
+import { readSettings } from '../src/infra/settings';
 
 const signUp = (school: School, details: object) =>
   callServer(school.url, accountsApi.signUp, {
@@ -175,4 +178,20 @@ test('guessing at passwords, join codes and link codes is stopped, but help neve
     pupil.call(coursesApi.join, { body: { code: course.joinCode! } })
   ).rejects.toMatchObject(refusal(429));
   expect(await statuses(() => press(pupil, params))).toBe(0);
+});
+
+test("the operator's reset signs an account out of a running server", async ({
+  onTestFinished,
+}) => {
+  const school = await launchSchool();
+  onTestFinished(school.close);
+  const teacher = await school.signUp('teacher');
+  const { socket } = await teacher.listen();
+  const settings = readSettings({ DATA_DIR: school.dataDir });
+
+  const password = await resetPassword(settings, teacher.login.toUpperCase());
+  await expect.poll(() => socket.connected).toBe(false);
+  await expect(teacher.call(accountsApi.me, {})).rejects.toMatchObject(refusal(401));
+  expect((await school.signIn(teacher.login, password)).id).toBe(teacher.id);
+  await expect(resetPassword(settings, 'nobody')).rejects.toThrow('No account');
 });

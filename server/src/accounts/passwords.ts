@@ -1,6 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
+import { randomCode } from '../infra/codes';
+
 // Hashing shares Node's four worker threads with token checks and file reads. A class signing in
 // must leave some free.
 const inTurn = pLimit(2);
@@ -11,3 +13,14 @@ export const hashPassword = (password: string): Promise<string> =>
 
 export const passwordMatches = (passwordHash: string, password: string): Promise<boolean> =>
   inTurn(() => verify(passwordHash, password.normalize()));
+
+export interface IssuedPassword {
+  password: string;
+  passwordHash: string;
+}
+
+/** A password to hand to someone on paper. */
+export const issuePassword = async (): Promise<IssuedPassword> => {
+  const password = `${randomCode(4)}-${randomCode(4)}`.toLowerCase();
+  return { password, passwordHash: await hashPassword(password) };
+};

@@ -1,10 +1,9 @@
 import { accountsApi } from '@outdoor/contract/accounts';
-import { HOUR } from '@outdoor/contract/time';
 
 import type { Core } from '../core';
-import type { ParentLinks } from '../parents/service';
 import { AccountService } from './service';
 import { SignInService } from './sign-in';
+import type { ParentLinks } from '../parents/service';
 
 export const installAccounts = (core: Core, parentLinks: ParentLinks, staffCode: string): void => {
   const { route, publicRoute, scheduler, sessions } = core;
@@ -25,5 +24,5 @@ export const installAccounts = (core: Core, parentLinks: ParentLinks, staffCode:
     accounts.changePassword(actor, body.currentPassword, body.newPassword, request.ip)
   );
 
-  scheduler.add('end expired sessions', now => sessions.endExpired(now), HOUR);
+  scheduler.add('end expired sessions', now => sessions.endExpired(now));
 };

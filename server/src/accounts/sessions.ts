@@ -3,7 +3,7 @@ import { createHash, createSecretKey, randomBytes, randomUUID, type KeyObject } 
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 
-import { DAY, HOUR, MINUTE, SECOND } from '@outdoor/contract/time';
+import { DAY, HOUR, SECOND } from '@outdoor/contract/time';
 
 import type { Actor, Authenticate } from '../infra/actor';
 import type { Clock } from '../infra/clock';
@@ -37,8 +37,7 @@ export class Sessions {
 
   private readonly key: KeyObject;
   private readonly claims = new LRUCache<string, Claims>({ max: CACHED_SESSIONS });
-  // The time limit is for sessions that another process deletes.
-  private readonly actors = new LRUCache<string, Actor>({ max: CACHED_SESSIONS, ttl: MINUTE });
+  private readonly actors = new LRUCache<string, Actor>({ max: CACHED_SESSIONS });
 
   constructor(
     private readonly db: Db,
@@ -138,6 +137,7 @@ export class Sessions {
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['sessions.id as sessionId', 'userId', 'role'])
       .where('sessions.id', '=', sessionId)
+      .where('expiresAt', '>', this.clock.now())
       .executeTakeFirst();
     if (!actor) throw unauthorized();
     this.actors.set(sessionId, actor);

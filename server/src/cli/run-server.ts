@@ -8,6 +8,9 @@ import type { Settings } from '../infra/settings';
 import { diskStorage } from '../infra/storage';
 import { startServer, type RunningServer } from '../server';
 
+export const databaseFileOf = (settings: Settings): string =>
+  path.join(settings.dataDir, 'school.db');
+
 /** Runs the server on the database and media under `settings.dataDir`. */
 export const runServer = async (
   settings: Settings,
@@ -16,7 +19,7 @@ export const runServer = async (
 ): Promise<RunningServer> => {
   // Children's positions and pictures are for the server's own user alone.
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(path.join(settings.dataDir, 'school.db'));
+  const db = await openDatabase(databaseFileOf(settings));
   const storage = diskStorage(path.join(settings.dataDir, 'media'));
   const server = await startServer(
     { settings, db, storage, clock: systemClock, ...overrides },

@@ -1,6 +1,6 @@
 import type { ClassListPreview, Credentials } from '@outdoor/contract/school-accounts';
 
-import { hashPassword } from '../accounts/passwords';
+import { issuePassword, type IssuedPassword } from '../accounts/passwords';
 import { findUser, insertUser, updateUser } from '../accounts/queries';
 import { usernameOf } from '../accounts/views';
 import type { Core } from '../core';
@@ -14,16 +14,6 @@ import type { UserRow } from '../infra/database/tables/core';
 import { conflict } from '../infra/errors';
 import { insertMember, updateMember } from '../members/queries';
 import { memberOf, requireRoomFor } from '../members/service';
-
-interface Secret {
-  password: string;
-  passwordHash: string;
-}
-
-const newSecret = async (): Promise<Secret> => {
-  const password = `${randomCode(4)}-${randomCode(4)}`.toLowerCase();
-  return { password, passwordHash: await hashPassword(password) };
-};
 
 /** Short and plain, since a young child types it. */
 const usernameFor = (displayName: string): string => {
@@ -66,10 +56,10 @@ export class SchoolAccounts {
 
   async create(actor: Actor, courseId: string, text: string): Promise<Credentials[]> {
     const { access, clock, db, rosterChanges } = this.core;
-    const secrets: Secret[] = [];
+    const secrets: IssuedPassword[] = [];
     // One at a time, so that sign-ins do not queue behind a whole year group.
     for (const pupil of (await this.preview(actor, courseId, text)).pupils) {
-      if (!pupil.alreadyInCourse) secrets.push(await newSecret());
+      if (!pupil.alreadyInCourse) secrets.push(await issuePassword());
     }
     await access.require(actor, courseId, 'teach');
     const schoolName = (await findUser(db, 'id', actor.userId))?.schoolName ?? null;
@@ -117,7 +107,7 @@ export class SchoolAccounts {
     const member = memberOf(grant, userId);
     if (!usernameOf(member))
       throw conflict('not_school_account', 'This person signs in with their own e-mail.');
-    const { password, passwordHash } = await newSecret();
+    const { password, passwordHash } = await issuePassword();
     const user = await updateUser(db, userId, { passwordHash });
     await sessions.endAllOf(userId);
     return credentialsOf(

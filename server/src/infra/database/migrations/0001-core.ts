@@ -33,6 +33,7 @@ const createAccountTables = async (db: Kysely<unknown>): Promise<void> => {
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await addIndex(db, 'sessions', ['userId']);
+  await addIndex(db, 'sessions', ['expiresAt']);
 
   await db.schema
     .createTable('parentLinks')
