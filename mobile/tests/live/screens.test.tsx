@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { HostStatus } from '@/components/live/HostStatus';
+import { serverNow } from '@/store/connectionStore';
 import { commentsApi } from '@outdoor/contract/feed';
 import { helpApi } from '@outdoor/contract/help';
 import { LIVE_UNAVAILABLE, liveApi } from '@outdoor/contract/live';
@@ -125,6 +127,19 @@ describe('the host', () => {
     await screen.findByLabelText('Caption');
   });
 
+  test('is warned before the hour is up', async () => {
+    const { pupil, course } = await school.outing();
+    const session = await pupil.call(liveApi.start, { body: { courseId: course.id } });
+    const statusAfter = (minutes: number) => {
+      const startedAt = new Date(serverNow() - minutes * 60_000).toISOString();
+      return <HostStatus session={{ ...session, startedAt }} link="good" muted={false} />;
+    };
+    render(statusAfter(54));
+    expect(screen.queryByText(/This one ends in/)).toBeNull();
+    screen.rerender(statusAfter(56.5));
+    expect(screen.getByText(/This one ends in 3:/)).toBeTruthy();
+  });
+
   test('is not put on air by a link', async () => {
     const { pupils, course } = await school.outing({ pupils: 1 });
     await openApp(pupils[0], 'GoLive', { courseId: course.id });
@@ -160,6 +175,7 @@ test('a viewer sees a stream upright, each of its states, and then its replay', 
 
   const broken = player();
   report('error');
+  report('loading');
   await screen.findByText('Reconnecting…');
   await waitFor(() => expect(player()).not.toBe(broken));
   await ingest.heartbeat({ hostState: 'paused' });

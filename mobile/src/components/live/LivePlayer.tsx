@@ -7,7 +7,7 @@ import { serverUrlOf } from '@/store/sessionStore';
 import { degreesAt, liveApi, type LiveSession } from '@outdoor/contract/live';
 import { SECOND } from '@outdoor/contract/time';
 
-import type { PlaybackStatus } from './playback';
+import { unlessFailed, type PlaybackStatus } from './playback';
 import { StageMessage } from './StageMessage';
 import { StreamVideo } from './StreamVideo';
 import { Upright } from './Upright';
@@ -50,7 +50,7 @@ export const LivePlayer = ({ session, onTrouble, ended }: LivePlayerProps) => {
   const follow = (next: PlaybackStatus): void => {
     if (next === 'blocked') return setBlocked(true);
     if (next === 'playing') setHasPlayed(true);
-    setStatus(next);
+    setStatus(unlessFailed(next));
   };
 
   const coverOf = (): ReactNode => {

@@ -8,7 +8,7 @@ import { useColors } from '@/theme/useColors';
 import { formatDuration } from '@/utils/format';
 import { degreesAt, type LiveSession } from '@outdoor/contract/live';
 
-import type { PlaybackStatus } from './playback';
+import { unlessFailed, type PlaybackStatus } from './playback';
 import { StageMessage } from './StageMessage';
 import { StreamVideo } from './StreamVideo';
 import { Upright } from './Upright';
@@ -38,7 +38,7 @@ export const Replay = ({ session, fromMs, fullScreen, onToggleFullScreen }: Repl
   };
   const follow = (next: PlaybackStatus): void => {
     if (next === 'finished' || next === 'blocked') setPaused(true);
-    setStatus(next);
+    setStatus(unlessFailed(next));
   };
   const toggle = (): void => {
     if (status === 'finished') moveTo(0);
