@@ -1,3 +1,25 @@
 import type { ScreenRoute } from '../types';
 
-export const activityRoutes: ScreenRoute[] = [];
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Activity: { courseId: string };
+      TaskEditor: { courseId: string; taskId?: string };
+    }
+  }
+}
+
+export const activityRoutes: ScreenRoute[] = [
+  {
+    name: 'Activity',
+    path: 'activity/:courseId',
+    title: 'Tasks and scores',
+    load: async () => (await import('@/screens/ActivityScreen')).ActivityScreen,
+  },
+  {
+    name: 'TaskEditor',
+    path: 'edit-task/:courseId/:taskId?',
+    title: 'Task',
+    load: async () => (await import('@/screens/TaskEditorScreen')).TaskEditorScreen,
+  },
+];

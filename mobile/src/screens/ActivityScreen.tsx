@@ -1,0 +1,22 @@
+import { Scoreboard } from '@/components/activities/Scoreboard';
+import { TaskList } from '@/components/activities/TaskList';
+import { QueryState } from '@/components/common/QueryState';
+import { EmptyState, Screen } from '@/components/ui';
+import { useCourse } from '@/hooks/useCourses';
+import type { ScreenProps } from '@/navigation/types';
+import { refreshActivity } from '@/services/activities/cache';
+
+export const ActivityScreen = ({ route }: ScreenProps<'Activity'>) => (
+  <QueryState query={useCourse(route.params.courseId)}>
+    {course =>
+      course.activityType === 'free' ? (
+        <EmptyState icon="trail-sign-outline" title="A free activity has no tasks" />
+      ) : (
+        <Screen onRefresh={() => refreshActivity(course.id)}>
+          <Scoreboard course={course} />
+          {course.myRole !== 'parent' && <TaskList course={course} />}
+        </Screen>
+      )
+    }
+  </QueryState>
+);
