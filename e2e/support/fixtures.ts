@@ -105,7 +105,11 @@ export const screenshot = async (page: Page, name: string): Promise<void> => {
   if (!folder) return;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => document.fonts.ready.then(() => new Promise(requestAnimationFrame)));
+    // An animation runs on real frames, which the test's clock does not touch.
+    await page.evaluate(async () => {
+      await document.fonts.ready;
+      await document.body.animate([], 400).finished;
+    });
     await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
   }
 };
