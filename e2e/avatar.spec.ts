@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
+
+import { helpApi } from '@outdoor/contract/help';
 
 import { button, expect, openTab, screenshot, test } from './support/fixtures';
 import {
@@ -10,6 +14,7 @@ import {
   SVG,
   UPRIGHT,
 } from '../server/tests/support/pictures';
+import { sendFiles } from '../server/tests/support/uploads';
 
 const GATE = { lat: 25.0375, lng: 121.5637 };
 
@@ -96,6 +101,15 @@ test("a picture from the camera, then one from a file, shows on the teacher's op
   await button(map, 'Remove photo').click();
   await button(map, 'Remove').click();
   await expect(button(page, 'Change profile photo').locator('img')).toHaveCount(0);
+});
+
+test('a ringing help alarm takes on a new picture', async ({ school, phone }) => {
+  const { teacher, pupil, params } = await school.outing();
+  const alarm = (await phone(teacher)).getByRole('alertdialog');
+  await pupil.call(helpApi.raise, { params, body: { id: randomUUID() } });
+  await expect(alarm).toContainText(pupil.name);
+  await sendFiles(school, pupil, 'PUT /me/avatar', { file: await cardJpeg() });
+  expect(await cornersOf(await pictureIn(alarm))).toEqual(UPRIGHT);
 });
 
 test('the saved square is the region that was under the mask', async ({ school, phone }) => {

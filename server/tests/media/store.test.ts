@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { accountsApi } from '@outdoor/contract/accounts';
+import { helpApi } from '@outdoor/contract/help';
 import { DAY, HOUR } from '@outdoor/contract/time';
 
 import { cameraJpeg, CARD_HEIC, cardJpeg, SVG } from '../support/pictures';
@@ -112,7 +113,7 @@ describe('an upload', () => {
     expect(foldersOnDisk(school)).toEqual([]);
   });
 
-  test('is refused clearly when the disk is nearly full', async () => {
+  test('is refused clearly when the disk is nearly full, and help still gets through', async () => {
     expect(await school.core.storage.hasRoomFor(2 ** 60)).toBe(false);
     vi.spyOn(school.core.storage, 'hasRoomFor').mockResolvedValue(false);
     expect(await post(await cardJpeg())).toMatchObject({
@@ -120,6 +121,10 @@ describe('an upload', () => {
       body: { code: 'storage_full' },
     });
     expect(foldersOnDisk(school)).toEqual([]);
+
+    const { pupil: lost, params } = await school.outing();
+    const request = await lost.call(helpApi.raise, { params, body: { id: randomUUID() } });
+    expect(request.status).toBe('open');
   });
 
   test('is refused to someone who holds too many unused ones, which then expire', async () => {

@@ -29,6 +29,7 @@ export const upload = async <E extends Endpoint>(
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let stall = setTimeout(abort, STALL_MS);
+  let isOver = false;
   signal?.addEventListener('abort', abort);
   if (signal?.aborted) abort();
   try {
@@ -38,6 +39,8 @@ export const upload = async <E extends Endpoint>(
       timeout: 0,
       signal: controller.signal,
       onUploadProgress: ({ progress }) => {
+        // axios can report progress after the request has failed.
+        if (isOver) return;
         clearTimeout(stall);
         stall = setTimeout(abort, STALL_MS);
         if (progress !== undefined) onProgress?.(Math.min(progress, 1));
@@ -46,6 +49,7 @@ export const upload = async <E extends Endpoint>(
   } catch (error) {
     throw controller.signal.aborted && !signal?.aborted ? new OfflineError() : error;
   } finally {
+    isOver = true;
     clearTimeout(stall);
     signal?.removeEventListener('abort', abort);
   }
