@@ -15,7 +15,7 @@ export const VIEWER_HTML = `<!doctype html>
     color: inherit; font: 24px system-ui, sans-serif; }
   button:active { opacity: 0.6; }
   #stage { position: absolute; inset: 52px 0 0; overflow: auto; }
-  #pages { padding-bottom: 112px; }
+  #pages { padding-bottom: 156px; }
   #pages > img { display: block; margin: auto; }
   @media (prefers-color-scheme: dark) { body { background: #0f172a; color: #f1f5f9; } }
 </style>
