@@ -47,11 +47,18 @@ const serveIngest = ({ app, route }: Core, ingest: Ingest): void => {
   );
 };
 
+/** The one security header that media needs. A page's set costs too much at two requests a second. */
+const headersFor = (type: string) => ({
+  'content-type': type,
+  'x-content-type-options': 'nosniff',
+});
+
 /** Players cannot send a header, so these two also take the signature in `playbackUrl`. */
 const servePlayback = ({ app }: Core, playback: Playback): void => {
   app.get<{ Params: { id: string }; Querystring: { _HLS_msn?: number } }>(
     `/live/:id/${PLAYLIST_FILE}`,
     {
+      helmet: false,
       schema: {
         summary: "Read a stream's HLS playlist",
         params: z.object({ id }),
@@ -60,12 +67,13 @@ const servePlayback = ({ app }: Core, playback: Playback): void => {
     },
     async (request, reply) => {
       const playlist = await playback.playlist(request, request.params.id, request.query._HLS_msn);
-      return reply.type('application/vnd.apple.mpegurl').send(playlist);
+      return reply.headers(headersFor('application/vnd.apple.mpegurl')).send(playlist);
     }
   );
   app.get<{ Params: { id: string; name: string } }>(
     '/live/:id/:name',
     {
+      helmet: false,
       schema: {
         summary: 'Read a segment that the playlist names',
         params: z.object({ id, name: z.string().regex(/^(init\.mp4|\d{1,6}\.m4s)$/) }),
@@ -73,7 +81,7 @@ const servePlayback = ({ app }: Core, playback: Playback): void => {
     },
     async (request, reply) => {
       const bytes = await playback.file(request, request.params.id, request.params.name);
-      return reply.type('video/mp4').send(bytes);
+      return reply.headers(headersFor('video/mp4')).send(bytes);
     }
   );
 };
