@@ -3,7 +3,7 @@ import type { Db } from '../infra/database/tables';
 const AUTHOR = ['users.displayName as authorName', 'users.avatarId as authorAvatarId'] as const;
 
 /** Posts with their author, their file and their counts. */
-export const selectPosts = (db: Db) =>
+const selectPosts = (db: Db) =>
   db
     .selectFrom('posts')
     .innerJoin('users', 'users.id', 'posts.authorId')

@@ -7,7 +7,7 @@ interface Dated {
 
 type Pages<Item> = InfiniteData<{ items: Item[]; nextCursor?: string }>;
 
-export type Order = (a: Dated, b: Dated) => boolean;
+type Order = (a: Dated, b: Dated) => boolean;
 export const oldestFirst: Order = (a, b) => a.createdAt + a.id < b.createdAt + b.id;
 export const newestFirst: Order = (a, b) => oldestFirst(b, a);
 
