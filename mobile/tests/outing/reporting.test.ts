@@ -61,6 +61,17 @@ test('a still phone with a fix each second uploads once a minute and never turns
   expect(uploads().length).toBeLessThanOrEqual(16);
 });
 
+test('a remembered fix from before the start does not hold back the first real one', async () => {
+  const { pupil, marker } = await setOut();
+  await pocket.open(pupil);
+  await eventually(() => expect(system.locationTask).not.toBeNull());
+  pocket.fixLagMs = 15_000;
+  await pocket.walk(1);
+  pocket.fixLagMs = 0;
+  await pocket.walk(1);
+  expect((await marker()).ageMs).toBeLessThan(10_000);
+});
+
 test('an hour of walking follows every 25 m and takes under 300 KB', async () => {
   const { marker } = await inPocket();
   await pocket.walk(3600, { speed: 1.3, every: 2 });

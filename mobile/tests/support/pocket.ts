@@ -108,6 +108,7 @@ export const withPocket = () => {
     keychain.entries.clear();
     Object.assign(pocket, { keychainLocked: false, clockErrorMs: 0, fixLagMs: 0, at: TRAILHEAD });
     pocket.network = await openNetwork(pocket.school.url);
+    // They stay frozen after the test too, or a late reply could start one that keeps Jest alive.
     jest.useFakeTimers({
       doNotFake: ['Date', 'performance', 'hrtime', 'nextTick', 'queueMicrotask', 'setImmediate'],
     });
@@ -119,7 +120,6 @@ export const withPocket = () => {
   afterEach(async () => {
     await pocket.load('services/api/credentials').forgetSession();
     pocket.network.close();
-    jest.useRealTimers();
     Date.now = realNow;
     performance.now = realUptime;
   });

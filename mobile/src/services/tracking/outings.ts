@@ -2,6 +2,7 @@ import type { DevicePosition } from '@/services/location/types';
 import type { Course } from '@outdoor/contract/courses';
 import { roundCoordinate } from '@outdoor/contract/geo';
 import { LATE_HELP_MS } from '@outdoor/contract/help';
+import { isFixDue } from '@outdoor/contract/reporting';
 import { MINUTE, toIso } from '@outdoor/contract/time';
 import type { CheckInReply, Fix } from '@outdoor/contract/tracking';
 
@@ -28,6 +29,8 @@ export interface Outing {
   keepCheckingIn: boolean;
   /** On the server's clock: when to stop if nothing more is heard. */
   until: number;
+  /** When this phone learned of the outing. */
+  followedAt: number;
   lastFix: TakenFix | null;
   /** Unsent fixes, newest first. */
   backlog: TakenFix[];
@@ -63,6 +66,7 @@ export const withCourse = (known: Outing | undefined, course: Course, now: numbe
   const justEnded = course.status === 'ended' && !known?.ended;
   return {
     keepCheckingIn: true,
+    followedAt: now,
     lastFix: null,
     backlog: [],
     lastContactAt: now,
@@ -73,6 +77,18 @@ export const withCourse = (known: Outing | undefined, course: Course, now: numbe
     until: known?.ended ? known.until : Math.max(known?.until ?? 0, autoEndAt),
   };
 };
+
+/** A receiver's first answer can predate the start and be discarded, so it holds back no other. */
+export const wantsFix = (
+  { lastFix, followedAt }: Outing,
+  fix: TakenFix,
+  foreground: boolean
+): boolean =>
+  isFixDue(
+    lastFix && lastFix.at < followedAt && fix.at >= followedAt ? null : lastFix,
+    fix,
+    foreground
+  );
 
 export const withFix = (outing: Outing, fix: TakenFix): Outing => ({
   ...outing,

@@ -9,7 +9,7 @@ import type { Course } from '@outdoor/contract/courses';
 import { isNullIsland } from '@outdoor/contract/geo';
 import { LATE_HELP_MS } from '@outdoor/contract/help';
 import { LIMITS } from '@outdoor/contract/limits';
-import { isCheckInDue, isFixDue } from '@outdoor/contract/reporting';
+import { isCheckInDue } from '@outdoor/contract/reporting';
 import { toIso } from '@outdoor/contract/time';
 import type { CheckIn, CheckInReply } from '@outdoor/contract/tracking';
 
@@ -17,6 +17,7 @@ import {
   correctFix,
   statusOf,
   toWireFix,
+  wantsFix,
   withCorrection,
   withCourse,
   withFix,
@@ -192,7 +193,7 @@ export const createReporter = (parts: ReporterParts) => {
         .sort((a, b) => a.at - b.at);
       for (const fix of fixes) {
         if (!latest || fix.at >= latest.at) latest = fix;
-        await keep(fix, ({ lastFix }) => isFixDue(lastFix, fix, isForeground()));
+        await keep(fix, outing => wantsFix(outing, fix, isForeground()));
       }
     },
 
