@@ -1,6 +1,7 @@
 import { courseKey } from '@/hooks/useCourses';
 import { queryClient } from '@/services/api/queryClient';
 import { onServerEvent } from '@/services/socket/events';
+import { useMapFocusStore } from '@/store/mapFocusStore';
 import { currentUser, whileSignedIn } from '@/store/sessionStore';
 import { announcementEvents } from '@outdoor/contract/announcements';
 import { courseEvents } from '@outdoor/contract/courses';
@@ -55,4 +56,5 @@ export const startSafetyUpdates = (): void => {
   });
 
   whileSignedIn(keepPositionsWhileNeeded);
+  whileSignedIn(() => useMapFocusStore.setState({}, true));
 };
