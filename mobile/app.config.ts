@@ -75,5 +75,6 @@ export default ({ config }: ConfigContext): ExpoConfig =>
       ['expo-audio', { microphonePermission: MICROPHONE, enableBackgroundPlayback: false }],
       ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
       'react-native-compressor',
+      './plugins/withBeaconScanning',
     ],
   });

@@ -22,6 +22,7 @@ const { manifest } = android.manifest;
 test('Info.plist explains each permission in our own words, and asks for no other', () => {
   const reasons = Object.keys(ios.infoPlist).filter(key => key.endsWith('UsageDescription'));
   expect(reasons.sort()).toEqual([
+    'NSBluetoothAlwaysUsageDescription',
     'NSCameraUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationAlwaysUsageDescription',
@@ -51,6 +52,10 @@ test('the Android manifest holds the permissions we need and no others', () => {
     'ACCESS_BACKGROUND_LOCATION',
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+    'BLUETOOTH_CONNECT',
+    'BLUETOOTH_SCAN',
     'CAMERA',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
@@ -64,4 +69,12 @@ test('the Android manifest holds the permissions we need and no others', () => {
   // Libraries bring POST_NOTIFICATIONS and RECEIVE_BOOT_COMPLETED, without which the task crashes.
   expect(named(true)).toEqual(['SYSTEM_ALERT_WINDOW']);
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('the scan permission replaces the one with which a library would hide beacons', () => {
+  const scans = manifest['uses-permission'].filter(({ $ }) => /_SCAN$/.test($['android:name']));
+  expect(scans).toEqual([
+    { $: { 'android:name': 'android.permission.BLUETOOTH_SCAN', 'tools:node': 'replace' } },
+  ]);
+  expect(manifest.$['xmlns:tools']).toBe('http://schemas.android.com/tools');
 });
