@@ -133,3 +133,6 @@ export const trackingEvents = {
     z.object({ courseId: id, items: z.array(groupCentreSchema) })
   ),
 };
+
+/** A socket that emits this with `true` is spared `fix` and `contact` until it emits `false`. */
+export const POCKETED = 'pocketed';

@@ -5,7 +5,7 @@ import { distanceM, offsetBy } from '@outdoor/contract/geo';
 import { membersApi } from '@outdoor/contract/members';
 import { signalState } from '@outdoor/contract/signal';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@outdoor/contract/time';
-import { trackingApi, trackingEvents } from '@outdoor/contract/tracking';
+import { POCKETED, trackingApi, trackingEvents } from '@outdoor/contract/tracking';
 
 import { refusal, test } from './support/fixtures';
 import { GATE, markersFor, press, report } from './support/moves';
@@ -241,4 +241,20 @@ test("a parent gets their child and a rough group centre, never another child's 
   await heard.settle();
   const everything = JSON.stringify([positions, heard.heard]);
   for (const other of pupils.slice(1)) expect(everything).not.toContain(other.id);
+});
+
+test('a socket in a pocket is spared fixes, but not help', async ({ school }) => {
+  const { pupil, params, send } = await underWay(school);
+  const { socket, heard, settle } = await pupil.listen();
+  const pocket = (on: boolean) => (socket.emit(POCKETED, on), settle());
+  await pocket(true);
+  await send();
+  await press(pupil, params);
+  await pocket(false);
+  await send([BRIDGE]);
+  await settle();
+  expect(heard.filter(({ name }) => name !== 'help.update')).toMatchObject([
+    { name: 'help.new' },
+    { name: 'fix', payload: BRIDGE },
+  ]);
 });

@@ -9,6 +9,7 @@ export const fakeSocket = () => {
       return {
         on: (name: string, listener: () => void) => own.on(name, listener),
         onAny: (listener: () => void) => own.on('any', listener),
+        emit: () => undefined,
         disconnect: () => own.removeAllListeners(),
       };
     },

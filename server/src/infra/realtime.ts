@@ -4,12 +4,13 @@ import { Server } from 'socket.io';
 
 import type { ServerEvent } from '@outdoor/contract/endpoint';
 import { SECOND } from '@outdoor/contract/time';
+import { POCKETED } from '@outdoor/contract/tracking';
 
 import type { Actor, Authenticate } from './actor';
 import { HttpError } from './errors';
 
 /**
- * Sockets only listen, and belong to no course. Each event is addressed to the users who may see
+ * Sockets belong to no course. Each event is addressed to the users who may see
  * it at the moment it is sent.
  */
 export class Realtime {
@@ -40,12 +41,24 @@ export class Realtime {
     this.io.on('connection', socket => {
       const { userId, sessionId } = socket.data as Actor;
       void socket.join([userId, sessionId]);
+      socket.on(POCKETED, (on: unknown) =>
+        on === true ? socket.join(POCKETED) : socket.leave(POCKETED)
+      );
     });
   }
 
   publish<Payload>(event: ServerEvent<Payload>, userIds: string[], payload: Payload): void {
     // To socket.io, no rooms means everyone.
     if (userIds.length > 0) this.io.to(userIds).emit(event.name, payload);
+  }
+
+  /** For what only a screen needs, which a phone in a pocket should not spend data on. */
+  publishToScreens<Payload>(
+    event: ServerEvent<Payload>,
+    userIds: string[],
+    payload: Payload
+  ): void {
+    if (userIds.length > 0) this.io.to(userIds).except(POCKETED).emit(event.name, payload);
   }
 
   /** For a record that reads differently to each viewer. */

@@ -1,11 +1,15 @@
+import type { Notice } from '@outdoor/contract/notices';
 import { MINUTE, toIso } from '@outdoor/contract/time';
 import { trackingEvents, type CheckIn, type CheckInReply } from '@outdoor/contract/tracking';
-import type { Notice } from '@outdoor/contract/notices';
 
 import type { Grant } from '../access/access';
 import { idsOf, isTeacher, isTrackedPupil, peopleIn, seesPosition } from '../access/visibility';
 import type { Announcements } from '../announcements/service';
 import type { Core } from '../core';
+import { advance, type TimedFix } from './fix-rules';
+import { isSharing, nextPosition, type Progress } from './next-position';
+import { positionsIn, positionsOf, saveFixes, savePositions } from './queries';
+import { contactView, positionView } from './views';
 import { autoEndOf } from '../courses/views';
 import { readRequest, reviseRequest, selectUnresolved, type NamedRequest } from '../help/queries';
 import type { Help } from '../help/routes';
@@ -16,10 +20,6 @@ import type { Db } from '../infra/database/tables';
 import type { PositionRow } from '../infra/database/tables/outing';
 import { noAccess } from '../infra/errors';
 import { groupBy } from '../infra/group-by';
-import { advance, type TimedFix } from './fix-rules';
-import { isSharing, nextPosition, type Progress } from './next-position';
-import { positionsIn, positionsOf, saveFixes, savePositions } from './queries';
-import { contactView, positionView } from './views';
 
 /** A help request waits for at most one batch. */
 const CHECK_INS_PER_COMMIT = 64;
@@ -149,8 +149,8 @@ export class CheckIns {
 
     const viewers = idsOf(peopleIn(roster, viewer => seesPosition(viewer, subject)));
     const marker = moved ? positionView(position) : undefined;
-    if (marker) realtime.publish(trackingEvents.fix, viewers, marker);
-    else realtime.publish(trackingEvents.contact, viewers, contactView(position));
+    if (marker) realtime.publishToScreens(trackingEvents.fix, viewers, marker);
+    else realtime.publishToScreens(trackingEvents.contact, viewers, contactView(position));
   }
 
   private async reply(

@@ -4,9 +4,11 @@ import { AppState } from 'react-native';
 import { withAccessToken } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import { setOffline, useConnectionStore } from '@/store/connectionStore';
-import { useSessionStore } from '@/store/sessionStore';
+import { currentUser, useSessionStore } from '@/store/sessionStore';
+import { isForeground } from '@/utils/appState';
 import { errorSchema } from '@outdoor/contract/endpoint';
 import { SECOND } from '@outdoor/contract/time';
+import { POCKETED } from '@outdoor/contract/tracking';
 
 import { dispatchConnected, dispatchEvent } from './events';
 import { openSocket, type SocketTransport } from './transport';
@@ -30,6 +32,11 @@ export const keepSocketConnected = (userId: string): (() => void) => {
     retry = setTimeout(connect, delay * (0.5 + Math.random() / 2));
   };
 
+  // A teacher's phone keeps hearing fixes, so that its safety board is fresh if the signal goes.
+  const tellIfPocketed = (): void => {
+    if (currentUser()?.role === 'pupil') socket?.emit(POCKETED, !isForeground());
+  };
+
   const handshake = (token: string): Promise<void> =>
     new Promise((resolve, reject) => {
       if (stopped) return resolve();
@@ -38,6 +45,7 @@ export const keepSocketConnected = (userId: string): (() => void) => {
       socket.on('disconnect', retryLater);
       socket.on('connect', () => {
         failures = 0;
+        tellIfPocketed();
         setOffline(false);
         dispatchConnected();
         resolve();
@@ -58,7 +66,10 @@ export const keepSocketConnected = (userId: string): (() => void) => {
   };
 
   // Timers freeze in the background, so every sign of a way through also starts an attempt.
-  const appState = AppState.addEventListener('change', state => state === 'active' && connect());
+  const appState = AppState.addEventListener('change', state => {
+    tellIfPocketed();
+    if (state === 'active') connect();
+  });
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected) connect();
     else if (isConnected === false) setOffline(true);
