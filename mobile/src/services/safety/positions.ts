@@ -32,6 +32,8 @@ export const positionsQuery = (id: string) =>
     structuralSharing: false,
     // An event makes the data look fresh, though others may have been missed before it.
     refetchOnMount: 'always',
+    // A pupil's phone is sent no fixes while it is in a pocket.
+    refetchOnWindowFocus: 'always',
     meta: { persist: currentUser()?.role === 'teacher' },
   });
 
