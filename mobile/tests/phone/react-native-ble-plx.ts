@@ -1,3 +1,5 @@
+import { radio } from '../support/radio';
+
 export const State = {
   PoweredOn: 'PoweredOn',
   PoweredOff: 'PoweredOff',
@@ -6,31 +8,19 @@ export const State = {
 };
 export const ScanMode = { Balanced: 1 };
 
-/** The phone's Bluetooth. `scan` is the listener of the scan that is running. */
-export const bluetooth = {
-  state: State.PoweredOn,
-  stateListeners: new Set<(state: string) => void>(),
-  scan: null as null | ((error: unknown, device: unknown) => void),
-};
-
-export const switchBluetooth = (state: string) => {
-  bluetooth.state = state;
-  bluetooth.stateListeners.forEach(listener => listener(state));
-};
-
 export class BleManager {
-  state = async () => bluetooth.state;
+  state = async () => radio.state;
 
   onStateChange(listener: (state: string) => void) {
-    bluetooth.stateListeners.add(listener);
-    return { remove: () => bluetooth.stateListeners.delete(listener) };
+    radio.stateListeners.add(listener);
+    return { remove: () => radio.stateListeners.delete(listener) };
   }
 
-  async startDeviceScan(_uuids: unknown, _options: unknown, listener: typeof bluetooth.scan) {
-    bluetooth.scan = listener;
+  async startDeviceScan(_uuids: unknown, _options: unknown, listener: unknown) {
+    radio.scan = listener;
   }
 
   async stopDeviceScan() {
-    bluetooth.scan = null;
+    radio.scan = null;
   }
 }
