@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LeaveGroup } from '@/components/account/LeaveGroup';
 import { LocationRow } from '@/components/account/LocationRow';
 import { ProfileHeader } from '@/components/account/ProfileHeader';
+import { BeaconSetting } from '@/components/beacons/BeaconSetting';
 import { LinkCodePanel } from '@/components/family/LinkCodePanel';
 import { Card, Screen, Section, SettingsGroup, SettingsRow } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
@@ -36,6 +37,15 @@ export const AccountScreen = () => {
         )}
         <SettingsGroup title="Outdoors">
           <LocationRow role={user.role} />
+          <BeaconSetting />
+          {user.role === 'teacher' && (
+            <SettingsRow
+              icon="radio"
+              label="Beacon resources"
+              description="What each beacon in the city tells."
+              onPress={() => navigation.navigate('Beacons')}
+            />
+          )}
           {user.role === 'teacher' && (
             <SettingsRow
               icon="map"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { ActivityLink } from '@/components/activities/ActivityLink';
 import { Header } from '@/components/common/Header';
 import { QueryState } from '@/components/common/QueryState';
 import { CourseHeader } from '@/components/courses/CourseHeader';
@@ -14,7 +15,10 @@ export const CourseDetailScreen = ({ route }: ScreenProps<'CourseDetail'>) => {
   return (
     <>
       {query.data && !isRefusal(query.error) ? (
-        <CourseHeader course={query.data} />
+        <>
+          <CourseHeader course={query.data} />
+          {query.data.activityType !== 'free' && <ActivityLink course={query.data} />}
+        </>
       ) : (
         <Header title="Course" onBack={navigation.goBack} />
       )}

@@ -2,6 +2,7 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
+import { TaskSection } from '@/components/activities/TaskSection';
 import { FormError } from '@/components/common/FormError';
 import { Button, Card, Pill, Screen, Text, toast } from '@/components/ui';
 import { useCourseForm } from '@/hooks/useCourseForm';
@@ -59,6 +60,7 @@ export const CourseEditor = ({ course }: { course?: Course }) => {
           </Card>
         )}
         <CourseFields control={control} />
+        <TaskSection course={course} control={control} />
         {course && <PupilAssignment course={course} />}
       </Screen>
     </>

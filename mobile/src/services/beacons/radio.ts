@@ -13,7 +13,7 @@ const STATES: Partial<Record<State, BluetoothState>> = {
 };
 
 /** Android 12 brought these. Without the second, an app is not told when Bluetooth is switched. */
-const NEARBY_DEVICES: Permission[] =
+const nearbyDevices = (): Permission[] =>
   Platform.OS === 'android' && Platform.Version >= 31
     ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
     : [];
@@ -49,7 +49,7 @@ const searchByRanging: Radio['search'] = ({ uuids, onSighting, onFailure }) => {
 
 export const radio: Radio | null = {
   readState: async () => {
-    const granted = await Promise.all(NEARBY_DEVICES.map(name => PermissionsAndroid.check(name)));
+    const granted = await Promise.all(nearbyDevices().map(name => PermissionsAndroid.check(name)));
     return granted.includes(false) ? 'bluetooth_denied' : STATES[await manager().state()];
   },
   onStateChange: listener => {
@@ -57,8 +57,8 @@ export const radio: Radio | null = {
     return () => subscription.remove();
   },
   askPermission: async () => {
-    if (NEARBY_DEVICES.length === 0) return false;
-    const answers = await PermissionsAndroid.requestMultiple(NEARBY_DEVICES);
+    if (nearbyDevices().length === 0) return false;
+    const answers = await PermissionsAndroid.requestMultiple(nearbyDevices());
     return !Object.values(answers).includes('never_ask_again');
   },
   search: Platform.OS === 'ios' ? searchByRanging : searchAdvertisements,
