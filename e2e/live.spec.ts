@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { liveApi } from '@outdoor/contract/live';
-
-import { button, expect, field, openTab, screenshot, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  field,
+  openTab,
+  screenshot,
+  test,
+  type Person,
+  type School,
+} from './support/fixtures';
 
 const picture = (page: Page, name = 'Live picture') => page.getByLabel(name);
 
@@ -44,16 +51,24 @@ const seeAndHear = (page: Page) =>
 const valueOf = (page: Page, name: string, key: 'currentTime' | 'duration') =>
   picture(page, name).evaluate((video: HTMLVideoElement, key) => video[key], key);
 
+/** A pupil and their teacher have the Feed open, and the pupil taps Go Live. */
+const tapGoLive = async (
+  school: School,
+  phone: (person: Person, options: { path: string }) => Promise<Page>
+) => {
+  const { teacher, pupil, course } = await school.outing();
+  const path = `courses/${course.id}/feed`;
+  const [host, viewer] = await Promise.all([phone(pupil, { path }), phone(teacher, { path })]);
+  const openDevices = await watchDevices(host);
+  await button(host, 'Go Live').click();
+  return { host, viewer, openDevices };
+};
+
 test('Acceptance 12: a pupil goes live, members see and hear it, and Stop ends it', async ({
   school,
   phone,
 }) => {
-  const { teacher, pupils, course } = await school.outing({ pupils: 1 });
-  const path = `courses/${course.id}/feed`;
-  const [host, viewer] = await Promise.all([phone(pupils[0], { path }), phone(teacher, { path })]);
-  const openDevices = await watchDevices(host);
-
-  await button(host, 'Go Live').click();
+  const { host, viewer, openDevices } = await tapGoLive(school, phone);
   await expect(host.getByText('LIVE', { exact: true }).filter({ visible: true })).toBeVisible();
   await expect(host.getByTestId('help-button')).toBeVisible();
   await expect(viewer.getByTestId('notice-banner')).toContainText('is live');
@@ -107,11 +122,7 @@ test("a stream survives the host's outage and a restart, until pupils' streaming
   school,
   phone,
 }) => {
-  const { teacher, pupils, course } = await school.outing({ pupils: 1 });
-  const path = `courses/${course.id}/feed`;
-  const [host, viewer] = await Promise.all([phone(pupils[0], { path }), phone(teacher, { path })]);
-  const openDevices = await watchDevices(host);
-  await button(host, 'Go Live').click();
+  const { host, viewer, openDevices } = await tapGoLive(school, phone);
   await viewer.getByTestId('live-item').click();
   await expect.poll(() => valueOf(viewer, 'Live picture', 'currentTime')).toBeGreaterThan(0);
 
@@ -133,7 +144,8 @@ test("a stream survives the host's outage and a restart, until pupils' streaming
   await viewer.getByRole('switch', { name: 'Pupils can go live' }).click();
   await expect(host.getByText(/A teacher stopped it/)).toBeVisible();
   expect(await openDevices()).toBe(0);
-  expect((await teacher.call(liveApi.list, { params: { id: course.id } })).items).toEqual([]);
+  await openTab(viewer, 'Feed');
+  await expect(viewer.getByTestId('post')).toContainText('Live ended');
   await button(host, 'Go Live again').click();
   await expect(host.getByText('Live unavailable, try recording instead')).toBeVisible();
   await screenshot(host, 'host-unavailable');

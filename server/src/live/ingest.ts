@@ -5,9 +5,6 @@ import { SAMPLES_PER_MS } from '@outdoor/contract/live-sound';
 import { THUMB_FILE } from '@outdoor/contract/media';
 import { SECOND } from '@outdoor/contract/time';
 
-import type { Actor } from '../infra/actor';
-import type { LiveRow } from '../infra/database/tables/live';
-import { conflict, invalid, noAccess } from '../infra/errors';
 import { readClip, UnusableUpload } from './clip';
 import type { Lifecycle } from './lifecycle';
 import type { LiveParts } from './parts';
@@ -16,6 +13,9 @@ import { reviseRunning } from './queries';
 import type { Live } from './service';
 import type { Viewers } from './viewers';
 import { announce } from './views';
+import type { Actor } from '../infra/actor';
+import type { LiveRow } from '../infra/database/tables/live';
+import { conflict, invalid, noAccess } from '../infra/errors';
 
 /** The host's clock starts after ours, so only drift can put it ahead. */
 const CLOCK_SLACK_MS = 3 * SECOND;

@@ -1,7 +1,5 @@
 import { isRunning, LIVE_LIMITS, statusAtEnd, type EndReason } from '@outdoor/contract/live';
 
-import { findPost } from '../feed/queries';
-import type { LiveRow } from '../infra/database/tables/live';
 import type { LiveParts } from './parts';
 import type { Playback } from './playback';
 import { PLAYABLE_SEGMENTS } from './playlist';
@@ -9,6 +7,8 @@ import { findSession, reviseRunning, reviseSession, selectSessions } from './que
 import { Recording } from './recording';
 import type { Viewers } from './viewers';
 import { announce } from './views';
+import { findPost } from '../feed/queries';
+import type { LiveRow } from '../infra/database/tables/live';
 
 const dueReason = (row: LiveRow, now: number): EndReason | null => {
   if (now - row.startedAt >= LIVE_LIMITS.streamMs) return 'time_limit';

@@ -6,13 +6,13 @@ import { LRUCache } from 'lru-cache';
 import { isRunning } from '@outdoor/contract/live';
 import { SECOND } from '@outdoor/contract/time';
 
-import type { LiveRow } from '../infra/database/tables/live';
-import { HttpError, noAccess } from '../infra/errors';
 import type { LiveParts } from './parts';
 import { renderPlaylist, type ListedSegment } from './playlist';
 import { findSession } from './queries';
 import type { Viewers } from './viewers';
 import { holdBackMsOf } from './views';
+import type { LiveRow } from '../infra/database/tables/live';
+import { HttpError, noAccess } from '../infra/errors';
 
 const WINDOW_SEGMENTS = 12;
 /** Longer than the wait for a phone's next clip, and shorter than a player's patience. */

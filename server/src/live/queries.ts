@@ -1,7 +1,7 @@
 import type { Db } from '../infra/database/tables';
 import type { LiveRow } from '../infra/database/tables/live';
 
-export const RUNNING = ['starting', 'live'] as const;
+const RUNNING = ['starting', 'live'] as const;
 
 export const selectSessions = (db: Db) => db.selectFrom('liveSessions').selectAll();
 

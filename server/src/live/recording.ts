@@ -2,7 +2,6 @@ import { buffer } from 'node:stream/consumers';
 
 import { isRunning } from '@outdoor/contract/live';
 
-import type { LiveRow } from '../infra/database/tables/live';
 import { readClip, type Clip } from './clip';
 import { Packager } from './packager';
 import type { LiveParts } from './parts';
@@ -11,6 +10,7 @@ import { HEADER_FILE, segmentFile } from './playlist';
 import { findSession, reviseRunning } from './queries';
 import { Timeline, type Cut } from './timeline';
 import { turnsOf } from './views';
+import type { LiveRow } from '../infra/database/tables/live';
 
 interface Pipeline {
   timeline: Timeline;

@@ -6,8 +6,6 @@ import { ingestApi, LIVE_LIMITS, liveApi } from '@outdoor/contract/live';
 import { SAMPLES_PER_MS } from '@outdoor/contract/live-sound';
 
 import type { Core } from '../core';
-import type { Feed } from '../feed/service';
-import type { Media } from '../media/service';
 import { UnusableUpload } from './clip';
 import { Ingest } from './ingest';
 import { Lifecycle } from './lifecycle';
@@ -15,6 +13,8 @@ import { Playback } from './playback';
 import { PLAYLIST_FILE } from './playlist';
 import { Live } from './service';
 import { Viewers } from './viewers';
+import type { Feed } from '../feed/service';
+import type { Media } from '../media/service';
 
 const BYTES = 'application/octet-stream';
 

@@ -11,17 +11,17 @@ import {
 import { THUMB_FILE } from '@outdoor/contract/media';
 import { SECOND } from '@outdoor/contract/time';
 
+import type { Lifecycle } from './lifecycle';
+import type { LiveParts } from './parts';
+import { PLAYLIST_FILE } from './playlist';
+import { findSession, pupilsMayStream, reviseRunning, selectSessions } from './queries';
+import { presenterOf } from './views';
 import type { Grant } from '../access/access';
 import { isTeacher } from '../access/visibility';
 import type { Actor } from '../infra/actor';
 import type { LiveRow } from '../infra/database/tables/live';
 import { conflict, HttpError, idInUse, noAccess } from '../infra/errors';
 import { plainThumb } from '../media/pictures';
-import type { Lifecycle } from './lifecycle';
-import type { LiveParts } from './parts';
-import { PLAYLIST_FILE } from './playlist';
-import { findSession, pupilsMayStream, reviseRunning, selectSessions } from './queries';
-import { presenterOf } from './views';
 
 /** A host that has missed this many seconds of heartbeats has probably crashed. */
 const ABANDONED_MS = 5 * SECOND;

@@ -1,11 +1,11 @@
 import { liveEvents, type LiveSession, type Turn } from '@outdoor/contract/live';
 import { toIso } from '@outdoor/contract/time';
 
+import type { LiveParts } from './parts';
+import { PLAYABLE_SEGMENTS, PLAYLIST_FILE } from './playlist';
 import type { Roster } from '../access/rosters';
 import { findPost } from '../feed/queries';
 import type { LiveRow } from '../infra/database/tables/live';
-import type { LiveParts } from './parts';
-import { PLAYABLE_SEGMENTS, PLAYLIST_FILE } from './playlist';
 
 export const holdBackMsOf = ({ clipMs }: LiveRow): number => 2 * clipMs;
 
