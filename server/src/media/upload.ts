@@ -42,6 +42,8 @@ const saveParts = async (
   dir: string,
   maxBytes: number
 ): Promise<Upload> => {
+  // The parser would wait for ever on a request that was cut before it began to listen.
+  if (request.raw.destroyed) throw noFile();
   const stall = setTimeout(() => request.raw.destroy(), STALL_MS);
   const save = async (source: Readable, path: string, limit: number): Promise<number> => {
     let sizeBytes = 0;

@@ -9,6 +9,7 @@ import { accountsApi } from '@outdoor/contract/accounts';
 import { helpApi } from '@outdoor/contract/help';
 import { DAY, HOUR } from '@outdoor/contract/time';
 
+import { Uploads } from '../../src/media/upload';
 import { cameraJpeg, CARD_HEIC, cardJpeg, SVG } from '../support/pictures';
 import { openSchool } from '../support/school';
 import { foldersOnDisk, openUpload, readMedia, sendFiles } from '../support/uploads';
@@ -74,6 +75,20 @@ describe('an upload', () => {
     upload.destroy();
     await expect.poll(() => foldersOnDisk(school)).toEqual([]);
     expect(await school.db.selectFrom('media').selectAll().execute()).toEqual([]);
+  });
+
+  test('cut before the server has begun to read it is let go of', async () => {
+    const receive = vi.spyOn(Uploads.prototype, 'receive');
+    const { upload } = openUpload(school, pupil, 'POST /media');
+    vi.spyOn(school.core.storage, 'hasRoomFor').mockImplementationOnce(async () => {
+      const [request] = receive.mock.lastCall;
+      upload.destroy();
+      await new Promise(resolve => request.raw.once('close', resolve));
+      return true;
+    });
+    await expect.poll(() => receive.mock.settledResults[0]?.type).toBe('rejected');
+    receive.mockRestore();
+    expect(foldersOnDisk(school)).toEqual([]);
   });
 
   test('that is too large is refused before it has ended', async () => {
