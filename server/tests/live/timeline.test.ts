@@ -3,6 +3,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { boxesIn } from '@outdoor/contract/live-boxes';
+
 import { readClip, UnusableUpload, type Clip } from '../../src/live/clip';
 import { Packager } from '../../src/live/packager';
 import { Timeline, type Cut } from '../../src/live/timeline';
@@ -54,7 +56,10 @@ describe('reading a clip', () => {
       if (read instanceof UnusableUpload) return;
       const timeline = new Timeline();
       timeline.addClip(read, read.durationMs);
-      for (const cut of timeline.drain()) await packager.write(cut);
+      for (const cut of timeline.drain()) {
+        const { body } = await packager.write(cut);
+        expect(boxesIn(body).map(box => box.type)).toEqual(['moof', 'mdat']);
+      }
     });
     await fc.assert(property, { seed: 7, numRuns: 100 }).finally(() => packager.close());
   }, 60_000);
