@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Fragment, useCallback, useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import type { Outing } from '@/hooks/usePeople';
 import { isPlaced, type PlacedPerson } from '@/services/safety/people';
@@ -96,6 +97,10 @@ export const PeopleMap = ({
     const unsigned = placed.filter(({ id }) => !requests.some(({ userId }) => userId === id));
     const own = unsigned.find(({ isMe, role }) => isMe && role === 'teacher');
     const others = unsigned.filter(person => person !== chosen && person !== own);
+    const huddles = huddle(others, ({ position }) => position, view.zoom).filter(({ centre }) =>
+      isInView(centre, view, size, BEYOND_EDGES)
+    );
+    const tappable = [...huddles.map(({ items }) => items[0].id).sort(), chosen?.id].join();
     return (
       <>
         <HelpPins
@@ -111,26 +116,27 @@ export const PeopleMap = ({
             .sort()
             .join()}
         >
-          {huddle(others, ({ position }) => position, view.zoom)
-            .filter(({ centre }) => isInView(centre, view, size, BEYOND_EDGES))
-            .map(gathered => pinOf(gathered, false))}
+          {huddles.map(gathered => pinOf(gathered, false))}
           {chosen &&
             chosen !== own &&
             unsigned.includes(chosen) &&
             pinOf({ items: [chosen], centre: chosen.position }, true)}
-          {own && <OwnPin person={own} />}
-          {outing.groupCentres.map(centre => {
-            const name = course.groups.find(({ id }) => id === centre.groupId)?.name ?? 'Group';
-            const title = `${name} (approx.)`;
-            return <PlacePin key={centre.groupId} at={centre} title={title} icon="people" />;
-          })}
-          {meetingPoint && (
-            <PlacePin
-              at={meetingPoint}
-              title={meetingPoint.label || 'Meeting point'}
-              label={`Meeting point ${meetingPoint.label}`.trim()}
-            />
-          )}
+          {/* These take no tap, yet would swallow one meant for a person who was added later. */}
+          <Fragment key={Platform.OS === 'android' ? tappable : 'places'}>
+            {own && <OwnPin person={own} />}
+            {outing.groupCentres.map(centre => {
+              const name = course.groups.find(({ id }) => id === centre.groupId)?.name ?? 'Group';
+              const title = `${name} (approx.)`;
+              return <PlacePin key={centre.groupId} at={centre} title={title} icon="people" />;
+            })}
+            {meetingPoint && (
+              <PlacePin
+                at={meetingPoint}
+                title={meetingPoint.label || 'Meeting point'}
+                label={`Meeting point ${meetingPoint.label}`.trim()}
+              />
+            )}
+          </Fragment>
         </Fragment>
       </>
     );

@@ -41,10 +41,10 @@ export const baseStyle = (
   };
 };
 
-const layerFor = (name: string, ...kinds: ShapeKind[]) => ({
+const layerFor = (name: string, kind: ShapeKind) => ({
   id: `outing-${name}`,
   source: SHAPE_SOURCE,
-  filter: ['match', ['get', 'kind'], kinds, true, false] as FilterSpecification,
+  filter: ['==', ['get', 'kind'], kind] as FilterSpecification,
 });
 
 export const shapeLayers = (colors: Palette): ShapeLayer[] => [
