@@ -44,11 +44,6 @@ test('the board lists a class of 30 worst first, and leads to the map', async ({
   }
 
   const page = await phone(teacher, { path: pathTo('map'), at: GATE });
-  // The warnings' banners lie over the summary.
-  const dismiss = button(page, 'Dismiss notice');
-  await page.addLocatorHandler(dismiss, () => dismiss.dispatchEvent('click'), {
-    noWaitAfter: true,
-  });
   await expect(page.getByText('28 of 30 sharing, 1 no signal, 1 not started')).toBeVisible();
   await expect(page.getByRole('img', { name: 'You are here' })).toBeVisible();
   await screenshot(page, 'map-class');

@@ -2,28 +2,23 @@ import { clsx } from 'clsx';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 
-import { IconButton, IconTile, Text } from '@/components/ui';
+import { Icon, IconButton, Text } from '@/components/ui';
 import { dismissBanner, useBannerStore } from '@/services/notifications/banners';
 import { openDestination } from '@/services/notifications/open';
+import type { LocalNotification } from '@/services/notifications/types';
 import { SECOND } from '@outdoor/contract/time';
 
 const QUIET_SHOWN_MS = 4 * SECOND;
+const TEXT_GROWTH = 1.4;
 
-/** A notice in the open app. An urgent one stays until it is read. */
-export const NoticeBanner = () => {
-  const banner = useBannerStore(state => state.banners[0]);
-
-  useEffect(() => {
-    if (!banner) return;
-    AccessibilityInfo.announceForAccessibility(`${banner.title}. ${banner.body}`);
-    if (banner.priority !== 'normal') return;
-    const timer = setTimeout(() => dismissBanner(banner.id), QUIET_SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [banner]);
-
-  if (!banner) return null;
+const NoticeBanner = ({ banner }: { banner: LocalNotification }) => {
   const { id, title, body, priority, opens } = banner;
   const urgent = priority !== 'normal';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  }, [title, body]);
+
   const open = (): void => {
     dismissBanner(id);
     if (opens) openDestination(opens);
@@ -33,34 +28,49 @@ export const NoticeBanner = () => {
       role={urgent ? 'alert' : 'status'}
       testID="notice-banner"
       className={clsx(
-        'w-full max-w-content flex-row items-center self-center rounded-2xl bg-card pr-1 shadow-lg',
-        urgent ? 'border-2 border-warning' : 'border border-line'
+        'w-full max-w-content flex-row items-center self-center',
+        !urgent && 'rounded-xl border border-brand bg-card shadow-lg'
       )}
     >
       <Pressable
         role="button"
         onPress={open}
-        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
+        className={clsx(
+          'min-h-11 flex-1 flex-row items-center gap-2 active:opacity-70',
+          urgent ? 'py-1.5 pl-4' : 'py-1.5 pl-3'
+        )}
       >
-        <IconTile
-          icon={urgent ? 'megaphone' : 'notifications'}
-          tone={urgent ? 'warning' : 'brand'}
-        />
+        {urgent && <Icon name="megaphone" size={18} color="warning" />}
         <View className="flex-1">
-          <Text variant="small" bold numberOfLines={2}>
+          <Text variant="small" bold numberOfLines={2} maxFontSizeMultiplier={TEXT_GROWTH}>
             {title}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={3}>
+          <Text variant="small" numberOfLines={urgent ? 3 : 2} maxFontSizeMultiplier={TEXT_GROWTH}>
             {body}
           </Text>
         </View>
       </Pressable>
-      <IconButton
-        icon="close"
-        label="Dismiss notice"
-        color="muted"
-        onPress={() => dismissBanner(id)}
-      />
+      <IconButton icon="close" label="Dismiss notice" onPress={() => dismissBanner(id)} />
     </View>
   );
+};
+
+/** It stays until it is read, so it takes room above the screen and covers nothing. */
+export const UrgentNotice = ({ banner }: { banner: LocalNotification }) => (
+  <View className="border-b-2 border-warning bg-warning-soft">
+    <NoticeBanner key={banner.id} banner={banner} />
+  </View>
+);
+
+/** It floats for a moment and takes no room, so that nothing moves under a thumb. */
+export const PassingNotice = () => {
+  const banner = useBannerStore(state => state.banners.find(one => one.priority === 'normal'));
+
+  useEffect(() => {
+    if (!banner) return;
+    const timer = setTimeout(() => dismissBanner(banner.id), QUIET_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [banner]);
+
+  return banner ? <NoticeBanner key={banner.id} banner={banner} /> : null;
 };

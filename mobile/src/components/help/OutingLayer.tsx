@@ -10,25 +10,16 @@ import { useOverlayStore } from '@/store/overlayStore';
 
 import { HelpAlarm } from './HelpAlarm';
 import { HelpButton } from './HelpButton';
-import { NoticeBanner } from './NoticeBanner';
+import { PassingNotice } from './NoticeBanner';
 import { OutingStrips } from './OutingStrips';
 
 /** Above the tab bar. It keeps this place on screens with none, so that a thumb learns it. */
 const BUTTON_LIFT = 72;
-const BELOW_HEADER = 60;
-
-const Banners = () => (
-  <View
-    className="absolute inset-x-3"
-    style={{ top: useSafeAreaInsets().top + BELOW_HEADER, pointerEvents: 'box-none' }}
-  >
-    <NoticeBanner />
-  </View>
-);
+const BESIDE_BUTTON = 96;
 
 /** Wraps the signed-in screens with what must show on all of them during an outing. */
 export const OutingLayer = ({ children }: { children: ReactNode }) => {
-  const { bottom, right } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const active = useOutingStore(({ outings }) => outings.some(outing => outing.active));
   const [ringing, ...waiting] = useRingingRequests();
 
@@ -42,11 +33,18 @@ export const OutingLayer = ({ children }: { children: ReactNode }) => {
     <View className="flex-1">
       <View aria-hidden={!!ringing} collapsable={false} className="flex-1">
         <OutingStrips>
-          <View className="flex-1">
-            {children}
-            <Banners />
-          </View>
+          <View className="flex-1">{children}</View>
         </OutingStrips>
+        <View
+          className="absolute"
+          style={{
+            bottom: bottom + BUTTON_LIFT,
+            left: left + 12,
+            right: right + (active ? BESIDE_BUTTON : 12),
+          }}
+        >
+          <PassingNotice />
+        </View>
         {active && (
           <View
             className="absolute"

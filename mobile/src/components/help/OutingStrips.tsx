@@ -8,9 +8,11 @@ import { useOutingNotice } from '@/hooks/useOutingNotice';
 import { useOwnHelp } from '@/hooks/useOwnHelp';
 import { useUser } from '@/hooks/useUser';
 import { navigationRef } from '@/navigation/navigationRef';
+import { useBannerStore } from '@/services/notifications/banners';
 import { openDestination } from '@/services/notifications/open';
 import type { HelpRequest } from '@outdoor/contract/help';
 
+import { UrgentNotice } from './NoticeBanner';
 import { OwnHelpStatus } from './OwnHelpStatus';
 import { PhoneReadiness } from './PhoneReadiness';
 import { Strip } from './Strip';
@@ -36,12 +38,13 @@ export const OutingStrips = ({ children }: { children: ReactNode }) => {
   const [first, ...rest] = useIsPanelOpen() ? [] : calls;
   const ownHelp = useOwnHelp();
   const notice = useOutingNotice();
+  const urgent = useBannerStore(state => state.banners.find(one => one.priority !== 'normal'));
   const [explaining, setExplaining] = useState(false);
   // This sheet belongs to no screen, and would stay over the panel that the alarm opens.
   useEffect(() => navigationRef.addListener('state', () => setExplaining(false)), []);
 
   const insets = useSafeAreaInsets();
-  const shown = !!first || !!notice || ownHelp.length > 0;
+  const shown = !!first || !!notice || !!urgent || ownHelp.length > 0;
   const remaining = useMemo(() => (shown ? { ...insets, top: 0 } : insets), [shown, insets]);
 
   return (
@@ -77,6 +80,7 @@ export const OutingStrips = ({ children }: { children: ReactNode }) => {
               named={ownHelp.length > 1}
             />
           ))}
+          {urgent && <UrgentNotice banner={urgent} />}
         </View>
       )}
       <Sheet

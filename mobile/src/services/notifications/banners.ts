@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { playChime } from './sounds';
 import type { LocalNotification } from './types';
 
-/** The notices waiting in the open app. The first is on show. */
+/** The notices waiting in the open app. The first urgent and the first quiet one are on show. */
 export const useBannerStore = create<{ banners: LocalNotification[] }>(() => ({ banners: [] }));
 
 /** A class joining in one minute must not leave minutes of banners behind it. */
