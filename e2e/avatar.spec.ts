@@ -4,6 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { helpApi } from '@outdoor/contract/help';
+import { AVATAR_SIZES, mediaIdOf } from '@outdoor/contract/media';
 
 import { button, expect, openTab, screenshot, test } from './support/fixtures';
 import {
@@ -14,6 +15,7 @@ import {
   SVG,
   UPRIGHT,
 } from '../server/tests/support/pictures';
+import { postPhoto } from '../server/tests/support/posts';
 import { sendFiles } from '../server/tests/support/uploads';
 
 const GATE = { lat: 25.0375, lng: 121.5637 };
@@ -110,6 +112,22 @@ test('a ringing help alarm takes on a new picture', async ({ school, phone }) =>
   await expect(alarm).toContainText(pupil.name);
   await sendFiles(school, pupil, 'PUT /me/avatar', { file: await cardJpeg() });
   expect(await cornersOf(await pictureIn(alarm))).toEqual(UPRIGHT);
+});
+
+test('an open safety board, Members list and Feed each take on a new picture', async ({
+  school,
+  phone,
+}) => {
+  const { course, teacher, pupil } = await school.outing();
+  await postPhoto(pupil, course.id);
+  for (const screen of ['safety', 'members', 'feed']) {
+    const page = await phone(teacher, { path: `courses/${course.id}/${screen}` });
+    await expect(page.getByText(pupil.name).first()).toBeVisible();
+    const { body } = await sendFiles(school, pupil, 'PUT /me/avatar', { file: await cardJpeg() });
+    const face = page.locator(`img[src*="${mediaIdOf(body.avatarUrl)}"]:visible`).first();
+    await expect(face, screen).toHaveJSProperty('naturalWidth', AVATAR_SIZES.small);
+    await page.close();
+  }
 });
 
 test('the saved square is the region that was under the mask', async ({ school, phone }) => {
