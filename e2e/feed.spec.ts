@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { commentsApi, postsApi } from '@outdoor/contract/feed';
 
 import { button, expect, field, screenshot, test } from './support/fixtures';
-import { cameraJpeg } from '../server/tests/support/pictures';
+import { cameraJpeg, CARD_HEIC } from '../server/tests/support/pictures';
 import { familyClass, postPhoto, TAINAN } from '../server/tests/support/posts';
 import { makeVideo, probeVideo, removeVideos } from '../server/tests/support/videos';
 
@@ -121,6 +121,20 @@ test('an upright 1080p video is compressed to 720p, stays upright and keeps its 
   await screenshot(page, 'post-upright');
   const { streams } = await probeVideo((await video.getAttribute('src'))!);
   expect(streams.map(stream => stream.codec_type)).toEqual(['video', 'audio']);
+});
+
+test('a HEIC that the browser neither knows nor draws is posted as a JPEG', async ({
+  school,
+  phone,
+}) => {
+  const { pupil, course, params } = await school.outing();
+  const page = await phone(pupil, { path: `capture/${course.id}` });
+  await chooseFromAlbum(page, 'IMG_0001.HEIC', 'application/octet-stream', CARD_HEIC);
+  await expect(page.getByText('You can still post it.')).toBeVisible();
+  await button(page, 'Post').click();
+  await expect(page.getByTestId('post')).toBeVisible();
+  const [{ mediaUrl }] = (await pupil.call(postsApi.list, { params })).items;
+  expect((await pupil.fetch(mediaUrl)).headers.get('content-type')).toBe('image/jpeg');
 });
 
 test('a draft survives leaving and a restart; a post whose reply is lost is made once', async ({

@@ -19,9 +19,7 @@ const DURATION_UNIT_MS = Platform.OS === 'web' ? SECOND : 1;
 const FAILURES = {
   camera: 'The camera could not be used. Try again, or choose from the album.',
   album:
-    Platform.OS === 'web'
-      ? 'This file could not be opened as a photo or video. Choose another.'
-      : 'This item could not be opened. If it is kept in the cloud, connect to the internet and try again.',
+    'This item could not be opened. If it is kept in the cloud, connect to the internet and try again.',
 };
 
 export const resultOf = ({ assets }: ImagePickerResult): PickResult => {
