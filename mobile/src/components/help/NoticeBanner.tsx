@@ -6,6 +6,7 @@ import { Icon, IconButton, Text } from '@/components/ui';
 import { dismissBanner, useBannerStore } from '@/services/notifications/banners';
 import { openDestination } from '@/services/notifications/open';
 import type { LocalNotification } from '@/services/notifications/types';
+import { useOverlayStore } from '@/store/overlayStore';
 import { SECOND } from '@outdoor/contract/time';
 
 const QUIET_SHOWN_MS = 4 * SECOND;
@@ -64,7 +65,10 @@ export const UrgentNotice = ({ banner }: { banner: LocalNotification }) => (
 
 /** It floats for a moment and takes no room, so that nothing moves under a thumb. */
 export const PassingNotice = () => {
-  const banner = useBannerStore(state => state.banners.find(one => one.priority === 'normal'));
+  const next = useBannerStore(state => state.banners.find(one => one.priority === 'normal'));
+  // A sheet has its buttons where this would float, so the notice waits for it to close.
+  const sheetOpen = useOverlayStore(state => state.sheets.size > 0);
+  const banner = sheetOpen ? undefined : next;
 
   useEffect(() => {
     if (!banner) return;
