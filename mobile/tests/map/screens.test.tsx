@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 
+import { readTextFile } from '@/services/documents/files';
 import { announcementsApi } from '@outdoor/contract/announcements';
 import { coursesApi } from '@outdoor/contract/courses';
 import { helpApi } from '@outdoor/contract/help';
@@ -174,4 +176,16 @@ test('an announcement that is too long, or cannot be sent, is kept', async () =>
   await press('Send');
   expect(await screen.findByTestId('announcement')).toHaveTextContent(/Meet at the gate/);
   expect((await teacher.call(announcementsApi.list, { params })).items).toHaveLength(1);
+});
+
+test('the report is offered to other apps as a CSV file', async () => {
+  const { teacher, course } = await riverWalk(school, ROLL);
+  await openApp(teacher, 'SafetyBoard', { courseId: course.id });
+  await press(/Save report/);
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
+  expect(uri).toMatch(/outing-report-[\d-]+\.csv$/);
+  expect(options?.mimeType).toBe('text/csv');
+  expect(await readTextFile(uri)).toContain('River walk');
 });
