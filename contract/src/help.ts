@@ -128,6 +128,8 @@ export const helpApi = {
     method: 'POST',
     path: '/help-requests/:id/cancel',
     summary: 'Cancel your own open request, by its id or the id of any of its presses',
+    /** With `ifLastPress`, a cancellation that was held up cannot take a later call with it. */
+    query: z.object({ ifLastPress: z.literal('true').optional() }),
     reply: helpRequestSchema,
   }),
 };

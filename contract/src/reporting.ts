@@ -8,6 +8,9 @@ export const TEACHER_CHECK_IN_MS = 15 * SECOND;
 /** A teacher's phone that has not reached the server for this long says so. */
 export const OUT_OF_CONTACT_MS = 3 * MINUTE;
 
+/** How long after the end a teacher's phone waits for pupils' phones that have not heard of it. */
+export const AFTER_END_MS = 30 * MINUTE;
+
 /** On a coach, or with a jumpy receiver, 25 m pass every second or two. */
 const SHORTEST_GAP_MS = 10 * SECOND;
 const RETRY_MS = 10 * SECOND;
@@ -61,3 +64,17 @@ export const isCheckInDue = (facts: CheckInFacts): boolean => {
   const quietMs = teacher ? TEACHER_CHECK_IN_MS : fixInterval(foreground) + FIX_GRACE_MS;
   return hasElapsed(sinceAttemptMs, quietMs);
 };
+
+const INACCURATE_M = 100;
+/** Shorter than the 3 minutes to grey, so that a poor fix is shown before the marker goes stale. */
+const GOOD_FIX_HOLDS_MS = 2 * MINUTE;
+
+interface Measured {
+  accuracyM: number;
+  at: number;
+}
+
+/** A rough fix from the mobile network must not displace a fresh one from GPS. */
+export const isMuchWorse = (fix: Measured, current: Measured): boolean =>
+  fix.accuracyM > Math.max(INACCURATE_M, 3 * current.accuracyM) &&
+  fix.at - current.at < GOOD_FIX_HOLDS_MS;

@@ -28,6 +28,8 @@ export const checkInSchema = z.object({
   locationState: locationStateSchema.optional(),
   /** Whether the phone lets alerts show and sound. */
   alertsAllowed: z.boolean().optional(),
+  /** The phone knows that the outing has ended, and holds no call for help. */
+  heardEnd: z.boolean().optional(),
   /** In any order. A bad fix becomes null, so that it does not fail its batch. */
   fixes: z
     .array(fixSchema.nullable().catch(null))

@@ -294,3 +294,22 @@ test('a record loses its coordinates after 90 days', async ({ school }) => {
   await school.advanceClock(DAY);
   expect(await stored()).toEqual([{ lat: null }]);
 });
+
+test('a cancellation that was held up does not close a later call', async ({ school }) => {
+  const { pupil, params } = await school.outing();
+  const cancel = (id: string) =>
+    pupil.call(helpApi.cancel, { params: { id }, query: { ifLastPress: 'true' } });
+  const [first, second] = [randomUUID(), randomUUID()];
+  for (const id of [first, second]) await press(pupil, params, { id });
+  await expect(cancel(first)).rejects.toMatchObject(refusal(409, { code: 'pressed_again' }));
+  expect(await cancel(second)).toMatchObject({ status: 'cancelled' });
+});
+
+test("a second press with a rough position leaves the first one's good position", async ({
+  school,
+}) => {
+  const { pupil, params } = await school.outing();
+  await press(pupil, params);
+  expect(await press(pupil, params, { lat: 25.12, accuracyM: 3000 })).toMatchObject(GATE);
+  expect(await press(pupil, params, { lat: 25.031 })).toMatchObject({ lat: 25.031 });
+});

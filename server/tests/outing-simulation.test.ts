@@ -14,6 +14,7 @@ import { helpApi, isUnresolved } from '@outdoor/contract/help';
 import { HOUR, SECOND } from '@outdoor/contract/time';
 import { trackingApi } from '@outdoor/contract/tracking';
 
+import { report } from './support/moves';
 import { openSchool } from './support/school';
 import { memoryStorage } from '../../mobile/tests/support/memoryStorage';
 
@@ -168,6 +169,7 @@ async function* runOuting(seed: number, teacher, pupil, tally) {
     await pupil.call(helpApi.cancel, { params: { id: request.id } });
   }
   await teacher.call(coursesApi.end, { params });
+  await report(pupil, params, 0, [], { heardEnd: true });
   await teacher.call(coursesApi.remove, { params });
 }
 

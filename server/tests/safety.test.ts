@@ -146,3 +146,26 @@ test("the report holds roll calls, warnings and each request's timeline, all as 
   );
   await expect(save('Mars/Olympus')).rejects.toMatchObject(refusal(400));
 });
+
+test('a delayed "missing" counts, though another pupil has been marked since', async ({
+  school,
+}) => {
+  const { teacher, pupils, params } = await watched(school, 2);
+  const mark = (pupilId: string, attendance: 'present' | 'missing', minutesAgo: number) => {
+    const takenAt = toIso(school.clock.now() - minutesAgo * MINUTE);
+    const body = { id: randomUUID(), takenAt, marks: [{ pupilId, attendance }] };
+    return teacher.call(safetyApi.takeRollCall, { params, body });
+  };
+  await mark(pupils[0].id, 'present', 10);
+  await mark(pupils[1].id, 'present', 0);
+  await mark(pupils[0].id, 'missing', 5);
+  const { items } = await teacher.call(membersApi.list, { params });
+  expect(items.find(({ userId }) => userId === pupils[0].id)?.attendance).toBe('missing');
+});
+
+test('teachers are told when a pupil deletes their account in mid-outing', async ({ school }) => {
+  const { teacher, pupils, params, pushed } = await watched(school, 2);
+  await teacher.call(membersApi.remove, { params: { ...params, userId: pupils[1].id } });
+  await pupils[0].call(accountsApi.deleteMe, {});
+  expect(pushed()).toEqual(['A pupil in Group A deleted their account']);
+});

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { coursesApi } from '@outdoor/contract/courses';
 import { distanceM, offsetBy } from '@outdoor/contract/geo';
 import { membersApi } from '@outdoor/contract/members';
+import { parentsApi } from '@outdoor/contract/parents';
 import { signalState } from '@outdoor/contract/signal';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@outdoor/contract/time';
 import { POCKETED, trackingApi, trackingEvents } from '@outdoor/contract/tracking';
@@ -205,8 +206,10 @@ test("after the end a teacher's phone stays on for pupils who have not heard, an
   const { teacher, pupils, params, now } = await underWay(school, 2);
   const staysOn = async () => (await report(teacher, params, now(), [])).keepCheckingIn;
   await teacher.call(coursesApi.end, { params });
-  await report(pupils[0], params, now(), []);
+  await report(pupils[0], params, now(), [], { heardEnd: true });
+  await report(pupils[1], params, now(), []);
   expect(await staysOn()).toBe(true);
+  await expect(teacher.call(coursesApi.remove, { params })).rejects.toMatchObject(refusal(409));
   await school.advanceClock(30 * MINUTE);
   expect(await staysOn()).toBe(false);
   await press(pupils[1], params);
@@ -257,4 +260,24 @@ test('a socket in a pocket is spared fixes, but not help', async ({ school }) =>
     { name: 'help.new' },
     { name: 'fix', payload: BRIDGE },
   ]);
+});
+
+test("a teacher's phone may stop once every pupil's has heard of the end", async ({ school }) => {
+  const { teacher, params, send, now } = await underWay(school);
+  await teacher.call(coursesApi.end, { params });
+  await send([], now(), { heardEnd: true });
+  expect(await report(teacher, params, now(), [])).toMatchObject({ keepCheckingIn: false });
+});
+
+test('a parent of two in a group of three gets no centre, which would give away the third', async ({
+  school,
+}) => {
+  const { teacher, pupils, params, now } = await underWay(school, 3);
+  const parent = await school.parentOf(pupils[0], teacher);
+  const body = { childCode: pupils[1].session.user.linkCode! };
+  await teacher.call(parentsApi.confirm, {
+    params: await parent.call(parentsApi.request, { body }),
+  });
+  for (const pupil of pupils) await report(pupil, params, now());
+  expect((await parent.call(trackingApi.positions, { params })).groupCentres).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { isNullIsland, roundCoordinate } from '@outdoor/contract/geo';
 import { HELP_REPEAT_MS, type HelpPress } from '@outdoor/contract/help';
+import { isMuchWorse } from '@outdoor/contract/reporting';
 
 import type { Grant } from '../access/access';
 import { correctTime } from '../infra/clock';
@@ -13,6 +14,11 @@ const placeOf = ({ lat, lng, accuracyM }: HelpPress, fixAt: number): Place | und
   typeof lat === 'number' && typeof lng === 'number' && !isNullIsland({ lat, lng })
     ? { lat: roundCoordinate(lat), lng: roundCoordinate(lng), accuracyM: accuracyM ?? null, fixAt }
     : undefined;
+
+const improves = (place: Place, known: Place): boolean => {
+  const measured = ({ accuracyM, fixAt }: Place) => ({ accuracyM: accuracyM ?? 0, at: fixAt ?? 0 });
+  return measured(place).at >= measured(known).at && !isMuchWorse(measured(place), measured(known));
+};
 
 /** Stores a new press as a request of its own, or joins it to the unresolved one. Gives that id. */
 export const storePress = async (
@@ -39,7 +45,8 @@ export const storePress = async (
     await reviseRequest(trx, unresolved.id, {
       ...alerting,
       ...(unresolved.status === 'acknowledged' && unanswered),
-      ...(fixAt >= (unresolved.fixAt ?? 0) && place),
+      ...(place && improves(place, unresolved) && place),
+      lastPressId: press.id,
       alertCount: unresolved.alertCount + 1,
     }).execute();
   } else {
@@ -49,6 +56,7 @@ export const storePress = async (
         ...alerting,
         ...place,
         id: press.id,
+        lastPressId: press.id,
         courseId: course.id,
         userId,
         pressedAt,

@@ -21,9 +21,11 @@ export const installHelp = (core: Core): Help => {
   );
   route(helpApi.unresolved, async ({ actor }) => ({ items: await service.unresolved(actor) }));
   route(helpApi.acknowledge, ({ actor, params }) => service.act(actor, params.id, 'acknowledge'));
-  route(helpApi.cancel, ({ actor, params }) => service.act(actor, params.id, 'cancel'));
+  route(helpApi.cancel, ({ actor, params, query }) =>
+    service.act(actor, params.id, 'cancel', query)
+  );
   route(helpApi.resolve, ({ actor, params, body }) =>
-    service.act(actor, params.id, 'resolve', body.note)
+    service.act(actor, params.id, 'resolve', body)
   );
 
   notices.received.add(notice => alerts.noteReceipt(notice));

@@ -113,7 +113,7 @@ export class HelpService {
     actor: Actor,
     id: string,
     action: HelpAction,
-    note?: string | null
+    { note, ifLastPress }: { note?: string | null; ifLastPress?: string } = {}
   ): Promise<HelpRequest> {
     const { access, clock, db } = this.core;
     const found = await findByPress(db, id);
@@ -138,6 +138,7 @@ export class HelpService {
     const { request, changed } = await db.transaction().execute(async trx => {
       const claimed = await reviseRequest(trx, found.id, { ...columns, status: to })
         .where('status', '=', from)
+        .$if(ifLastPress !== undefined, update => update.where('lastPressId', '=', id))
         .executeTakeFirst();
       if (claimed) {
         await addStep(trx, found.id, to, now, actor.userId);
@@ -145,6 +146,8 @@ export class HelpService {
       }
       return { request: await readRequest(trx, found.id), changed: claimed !== undefined };
     });
+    if (!changed && request.status === from)
+      throw conflict('pressed_again', 'You have called again since.');
     if (request.status !== to) throw conflict(`help_${request.status}`, WHY_NOT[request.status]);
     if (changed) await this.alerts.publish(request);
     return helpView(grant, request, this.core.avatarUrlOf);

@@ -18,7 +18,11 @@ export const insertMember = async (
     .execute();
 };
 
-export const updateMember = async (db: Db, key: MemberKey, change: MemberChange): Promise<void> => {
+export const updateMember = async (
+  db: Db,
+  key: MemberKey,
+  change: MemberChange & { markedAt?: number }
+): Promise<void> => {
   await db
     .updateTable('memberships')
     .set(change)

@@ -104,7 +104,10 @@ export class MemberService {
       throw invalid('attendance', 'Only pupils have attendance.');
     }
     if (Object.keys(change).length > 0) {
-      await rosterChanges.forCourse(courseId, () => updateMember(db, { courseId, userId }, change));
+      const markedAt = change.attendance && this.core.clock.now();
+      await rosterChanges.forCourse(courseId, () =>
+        updateMember(db, { courseId, userId }, { ...change, markedAt })
+      );
     }
     return this.read(actor, courseId, userId);
   }

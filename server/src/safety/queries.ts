@@ -22,7 +22,7 @@ export const listedPupilsOf = (db: Db, courseId: string): Promise<ListedPupilRow
     .orderBy('displayName')
     .execute();
 
-export const lastRollCall = (db: Db, courseId: string): Promise<RollCallRow | undefined> =>
+const lastRollCall = (db: Db, courseId: string): Promise<RollCallRow | undefined> =>
   db
     .selectFrom('rollCalls')
     .selectAll()

@@ -28,6 +28,7 @@ export const installSafety = (core: Core): void => {
 
   scheduler.add('watch outings', now => watch.watchDue(now));
   rosterChanges.changed.add(async (before, after) => {
+    if (before && after?.course.status === 'active') await watch.noticeDeletedPupils(before, after);
     if (justEnded(before, after)) await watch.clearAll(after.course.id);
   });
 };

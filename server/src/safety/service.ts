@@ -1,3 +1,5 @@
+import { sql, type SqlBool } from 'kysely';
+
 import { LIMITS } from '@outdoor/contract/limits';
 import { safetyEvents, type RollCall, type Safety } from '@outdoor/contract/safety';
 
@@ -7,8 +9,7 @@ import type { Actor } from '../infra/actor';
 import { correctTime } from '../infra/clock';
 import { insertable } from '../infra/database/insertable';
 import { conflict, invalid } from '../infra/errors';
-import { updateMember } from '../members/queries';
-import { lastRollCall, listedPupilsOf, readSafety } from './queries';
+import { listedPupilsOf, readSafety } from './queries';
 
 export class SafetyService {
   constructor(private readonly core: Core) {}
@@ -34,7 +35,6 @@ export class SafetyService {
 
     await rosterChanges.forCourse(courseId, () =>
       db.transaction().execute(async trx => {
-        const isLatest = takenAt >= ((await lastRollCall(trx, courseId))?.takenAt ?? 0);
         const isNew = await trx
           .insertInto('rollCalls')
           .values({ id: rollCall.id, courseId, takenBy: actor.userId, takenAt })
@@ -52,19 +52,18 @@ export class SafetyService {
         for (const some of insertable(rows))
           await trx.insertInto('rollCallMarks').values(some).execute();
 
+        // A roll call that waited for a signal must not undo a later word on the same pupil.
+        const isLatest = sql<SqlBool>`coalesce("markedAt", 0) <= ${takenAt}`;
         for (const { pupilId, attendance } of marks) {
-          // A roll call that a later one has overtaken only marks pupils whom nobody else has.
-          const current = (listed.get(pupilId) ?? roster.people.get(pupilId))?.attendance;
-          if (!isLatest && current !== 'expected') continue;
-          if (listed.has(pupilId)) {
-            await trx
-              .updateTable('listedPupils')
-              .set({ attendance })
-              .where('id', '=', pupilId)
-              .execute();
-          } else {
-            await updateMember(trx, { courseId, userId: pupilId }, { attendance });
-          }
+          const mark = { attendance, markedAt: takenAt };
+          const update = listed.has(pupilId)
+            ? trx.updateTable('listedPupils').set(mark).where('id', '=', pupilId).where(isLatest)
+            : trx
+                .updateTable('memberships')
+                .set(mark)
+                .where(eb => eb.and({ courseId, userId: pupilId }))
+                .where(isLatest);
+          await update.execute();
         }
       })
     );

@@ -6,7 +6,8 @@ import { HOUR, MINUTE, SECOND } from '@outdoor/contract/time';
 import { trackingEvents } from '@outdoor/contract/tracking';
 
 import type { Roster } from '../access/rosters';
-import { peopleIn, teacherIds } from '../access/visibility';
+import { isTrackedPupil, peopleIn, teacherIds } from '../access/visibility';
+import { findUser } from '../accounts/queries';
 import type { Core } from '../core';
 import { insertable } from '../infra/database/insertable';
 import { groupBy } from '../infra/group-by';
@@ -21,17 +22,22 @@ const WATCH_EVERY_MS = 10 * SECOND;
 /** Enough for four fixes from a phone that stands still in a pocket. */
 const TRACK_MS = 5 * MINUTE;
 
+const warningOf = ({ course }: Roster, title: string, advice: string, now: number): NewNotice => ({
+  kind: 'warning',
+  courseId: course.id,
+  subjectId: course.id,
+  title,
+  body: `${course.title}. ${advice}`,
+  priority: 'urgent',
+  expiresAt: now + HOUR,
+});
+
 const noticeOf = (roster: Roster, kind: WarningKind, causes: Cause[], now: number): NewNotice => {
   const only = causes.length === 1 && causes[0] ? roster.people.get(causes[0].userId) : undefined;
+  const title = `${WARNING_LABELS[kind]}: ${only?.displayName ?? `${causes.length} pupils`}`;
   return {
-    kind: 'warning',
-    courseId: roster.course.id,
-    subjectId: roster.course.id,
+    ...warningOf(roster, title, 'Open the safety board.', now),
     aboutUserId: only?.userId ?? null,
-    title: `${WARNING_LABELS[kind]}: ${only?.displayName ?? `${causes.length} pupils`}`,
-    body: `${roster.course.title}. Open the safety board.`,
-    priority: 'urgent',
-    expiresAt: now + HOUR,
   };
 };
 
@@ -68,6 +74,24 @@ export class Watch {
       .execute();
     await notices.withdraw(db, courseId, ['warning']);
     await this.safety.publish(courseId);
+  }
+
+  /** Such a pupil drops off the map and the board. Their name goes with the account. */
+  async noticeDeletedPupils(before: Roster, after: Roster): Promise<void> {
+    const { clock, db, notices } = this.core;
+    for (const pupil of peopleIn(before, isTrackedPupil)) {
+      if (after.people.has(pupil.userId) || (await findUser(db, 'id', pupil.userId))) continue;
+      const group = after.groups.find(({ id }) => id === pupil.groupId);
+      await notices.send(
+        teacherIds(after),
+        warningOf(
+          after,
+          `A pupil ${group ? `in ${group.name} ` : ''}deleted their account`,
+          'They are no longer tracked. Count heads.',
+          clock.now()
+        )
+      );
+    }
   }
 
   private async watch(courseId: string, now: number): Promise<void> {

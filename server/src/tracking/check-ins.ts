@@ -1,5 +1,6 @@
 import type { Notice } from '@outdoor/contract/notices';
-import { MINUTE, toIso } from '@outdoor/contract/time';
+import { AFTER_END_MS } from '@outdoor/contract/reporting';
+import { toIso } from '@outdoor/contract/time';
 import { trackingEvents, type CheckIn, type CheckInReply } from '@outdoor/contract/tracking';
 
 import type { Grant } from '../access/access';
@@ -23,7 +24,6 @@ import { groupBy } from '../infra/group-by';
 
 /** A help request waits for at most one batch. */
 const CHECK_INS_PER_COMMIT = 64;
-const WAIT_FOR_PUPILS_MS = 30 * MINUTE;
 
 interface Arrival {
   actor: Actor;
@@ -188,7 +188,7 @@ export class CheckIns {
   /** A phone that has not heard of the end may still hold a call for help. */
   private async awaitsPupils({ roster }: Grant, now: number): Promise<boolean> {
     const { id, endedAt } = roster.course;
-    if (endedAt === null || now >= endedAt + WAIT_FOR_PUPILS_MS) return false;
+    if (endedAt === null || now >= endedAt + AFTER_END_MS) return false;
     const positions = await positionsIn(this.core.db, id);
     const heard = new Set(positions.filter(row => row.heardEnd).map(row => row.userId));
     return peopleIn(roster, isTrackedPupil).some(pupil => !heard.has(pupil.userId));

@@ -1,4 +1,5 @@
 import { isNullIsland, roundCoordinate, type Point } from '@outdoor/contract/geo';
+import { isMuchWorse } from '@outdoor/contract/reporting';
 import { MINUTE, SECOND } from '@outdoor/contract/time';
 import type { CheckIn } from '@outdoor/contract/tracking';
 
@@ -14,9 +15,6 @@ export interface TimedFix extends Point {
 const SAME_CLOCK_MS = MINUTE;
 /** A receiver stamps fixes by satellite time, which can lead the phone's clock a little. */
 const CLOCK_LEAD_MS = 10 * SECOND;
-const INACCURATE_M = 100;
-/** Shorter than the 3 minutes to grey, so that a poor fix is shown before the marker goes stale. */
-const GOOD_FIX_HOLDS_MS = 2 * MINUTE;
 
 /** The usable fixes of an upload, oldest first, corrected by how far `sentAt` is from `now`. */
 export const timeFixes = ({ sentAt, fixes }: CheckIn, now: number): Required<TimedFix>[] => {
@@ -52,10 +50,6 @@ const isNewer = (fix: TimedFix, current: TimedFix): boolean => {
   const sameClock = Math.abs(fix.at - current.at - deviceGap) < SAME_CLOCK_MS;
   return sameClock ? deviceGap > 0 : fix.at >= current.at;
 };
-
-const isMuchWorse = (fix: TimedFix, current: TimedFix): boolean =>
-  fix.accuracyM > Math.max(INACCURATE_M, 3 * current.accuracyM) &&
-  fix.at - current.at < GOOD_FIX_HOLDS_MS;
 
 /** Where a marker stands after these fixes. Speed is no test: classes ride coaches. */
 export const advance = (current: TimedFix | undefined, fixes: TimedFix[]): TimedFix | undefined =>

@@ -14,6 +14,7 @@ import { fixOf } from './queries';
 
 // With fewer members, or a finer grid, a parent could work out where another child is.
 const FEWEST_SHARING = 3;
+const FEWEST_OTHERS = 2;
 const GRID_M = 100;
 
 const mean = (values: number[]): number =>
@@ -45,9 +46,13 @@ export const groupCentresFor = (
   return [...groupIds].flatMap(groupId => {
     const sharing = positions
       .filter(row => groupOf(row.userId) === groupId && row.locationState !== 'off')
-      .flatMap(row => fixOf(row) ?? [])
+      .flatMap(row => {
+        const fix = fixOf(row);
+        return fix ? { ...fix, isOwn: viewer.childIds.includes(row.userId) } : [];
+      })
       .filter(fix => now - fix.at < NO_SIGNAL_AFTER_MS);
-    if (sharing.length < FEWEST_SHARING) return [];
+    const others = sharing.filter(({ isOwn }) => !isOwn);
+    if (sharing.length < FEWEST_SHARING || others.length < FEWEST_OTHERS) return [];
     return { courseId: roster.course.id, groupId, ...roughCentre(sharing) };
   });
 };

@@ -44,7 +44,7 @@ export const nextPosition = (
       locationState: checkIn.locationState ?? lastState ?? 'on',
       alertsAllowed: flag(checkIn.alertsAllowed) ?? before?.alertsAllowed ?? null,
       battery: marker?.battery ?? before?.battery ?? null,
-      heardEnd: Number(course.status === 'ended'),
+      heardEnd: flag(course.status === 'ended' && checkIn.heardEnd) ?? before?.heardEnd ?? 0,
       lat: marker?.lat ?? null,
       lng: marker?.lng ?? null,
       accuracyM: marker?.accuracyM ?? null,

@@ -7,7 +7,7 @@ import { CheckIns } from './check-ins';
 import { TrackingService } from './service';
 
 export const installTracking = (core: Core, help: Help, announcements: Announcements): void => {
-  const { rosterChanges, route, scheduler } = core;
+  const { hooks, rosterChanges, route, scheduler } = core;
   const checkIns = new CheckIns(core, help, announcements);
   const tracking = new TrackingService(core);
 
@@ -18,5 +18,6 @@ export const installTracking = (core: Core, help: Help, announcements: Announcem
   }));
 
   rosterChanges.changed.add((before, after) => tracking.forgetDeparted(before, after));
+  hooks.deletingCourse.add((trx, courseId) => tracking.refuseWhilePhonesAreOut(trx, courseId));
   scheduler.add('purge fixes', now => tracking.purgeDue(now));
 };

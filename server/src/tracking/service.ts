@@ -1,3 +1,4 @@
+import { AFTER_END_MS } from '@outdoor/contract/reporting';
 import { MINUTE, toIso } from '@outdoor/contract/time';
 import type { Positions, TrailPoint } from '@outdoor/contract/tracking';
 
@@ -5,6 +6,8 @@ import type { Roster } from '../access/rosters';
 import { idsOf, peopleIn, seesPosition } from '../access/visibility';
 import type { Core } from '../core';
 import type { Actor } from '../infra/actor';
+import type { Db } from '../infra/database/tables';
+import { conflict } from '../infra/errors';
 import { memberOf } from '../members/service';
 import { groupCentresFor } from './group-centres';
 import { erasePositions, positionsIn, selectFixesSince } from './queries';
@@ -50,6 +53,22 @@ export class TrackingService {
     if (!before || !after) return;
     const departed = idsOf(peopleIn(before, person => !after.people.has(person.userId)));
     if (departed.length > 0) await erasePositions(this.core.db, after.course.id, departed);
+  }
+
+  /** Deleting the course would refuse a call for help that is still on its way. */
+  async refuseWhilePhonesAreOut(trx: Db, courseId: string): Promise<void> {
+    const unaware = await trx
+      .selectFrom('positions')
+      .innerJoin('courses', 'courses.id', 'positions.courseId')
+      .innerJoin('users', 'users.id', 'positions.userId')
+      .select('userId')
+      .where(eb => eb.and({ courseId, role: 'pupil', heardEnd: 0 }))
+      .where('endedAt', '>', this.core.clock.now() - AFTER_END_MS)
+      .executeTakeFirst();
+    if (unaware) {
+      const message = "A pupil's phone has not heard of the end yet. Try again in half an hour.";
+      throw conflict('phones_still_out', message);
+    }
   }
 
   async purgeDue(now: number): Promise<void> {

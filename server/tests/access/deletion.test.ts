@@ -3,6 +3,7 @@ import { afterAll, expect } from 'vitest';
 import { accountsApi } from '@outdoor/contract/accounts';
 import { coursesApi } from '@outdoor/contract/courses';
 import { helpApi } from '@outdoor/contract/help';
+import { HOUR } from '@outdoor/contract/time';
 
 import { buildWorld, dumpTables, PLACES } from './world';
 import { test } from '../support/fixtures';
@@ -42,6 +43,7 @@ test('a deleted course leaves no trace in any table', async ({ school }) => {
   await people.pupil.call(helpApi.cancel, { params: help });
   await people.owner.call(helpApi.resolve, { params: answered, body: {} });
   await endOuting();
+  await school.advanceClock(HOUR);
   await people.owner.call(coursesApi.remove, { params: course });
 
   const after = await dumpTables(school);

@@ -4,7 +4,7 @@ import { noteServerTime } from '@/store/connectionStore';
 import { currentUser } from '@/store/sessionStore';
 import { pathTo, type Endpoint, type ReplyOf, type RequestOf } from '@outdoor/contract/endpoint';
 
-import { refreshAccessToken, tokensOf } from './credentials';
+import { refreshAccessToken, signedOut, tokensOf } from './credentials';
 import { ApiError } from './errors';
 import { exchange } from './transport';
 
@@ -54,9 +54,12 @@ export const withAccessToken = async <Result>(
 export const call = <E extends Endpoint>(
   route: E,
   request: RequestOf<E>,
-  { ownerId, ...options }: CallOptions = {}
+  { ownerId = currentUser()?.id, ...options }: CallOptions = {}
 ): Promise<ReplyOf<E>> =>
-  withAccessToken(accessToken => {
+  withAccessToken(async accessToken => {
     const headers = { ...options.headers, Authorization: `Bearer ${accessToken}` };
-    return callPublic(route, request, { ...options, headers });
+    const reply = await callPublic(route, request, { ...options, headers });
+    // What lands after a sign-out must not reach the next account's caches.
+    if (route.reply && currentUser()?.id !== ownerId) throw signedOut();
+    return reply;
   }, ownerId);

@@ -20,7 +20,7 @@ let tokens: Tokens | null = null;
 let restoring: Promise<void> | undefined;
 let refreshing: Promise<void> | undefined;
 
-const signedOut = (): ApiError =>
+export const signedOut = (): ApiError =>
   new ApiError(401, { code: 'signed_out', message: 'Please sign in again.' });
 
 const saveAccount = (user: User | null): Promise<void> => {

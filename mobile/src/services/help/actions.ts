@@ -1,13 +1,13 @@
 import { call } from '@/services/api/client';
 import { isRefusal } from '@/services/api/errors';
 import { currentPosition } from '@/services/location/position';
-import { withdrawNotification } from '@/services/notifications/device';
+
 import { defineQueueKind, sendQueue } from '@/services/queue/queue';
 import { clock } from '@/services/tracking/clock';
 import type { OpenHelp } from '@/services/tracking/outings';
 import { useOutingStore } from '@/services/tracking/outingStore';
 import { currentUser } from '@/store/sessionStore';
-import { logger } from '@/utils/logger';
+
 import { helpApi, isUnresolved } from '@outdoor/contract/help';
 
 import { createHelpSender } from './helpSender';
@@ -42,8 +42,6 @@ export const callForHelp = async (): Promise<void> => {
   await reporter?.prompt();
 };
 
-export const helpNotificationId = (requestId: string): string => `help:${requestId}`;
-
 /** A refusal means that the request moved on while this phone was not listening. */
 const catchUpIfRefused = (error: unknown): never => {
   if (isRefusal(error)) refetchRequests();
@@ -52,9 +50,6 @@ const catchUpIfRefused = (error: unknown): never => {
 
 export const acknowledgeRequest = async (id: string): Promise<void> => {
   noteRequest(await call(helpApi.acknowledge, { params: { id } }).catch(catchUpIfRefused));
-  withdrawNotification(helpNotificationId(id)).catch(error =>
-    logger.warn('The alert was not withdrawn', error)
-  );
 };
 
 export const resolveRequest = async (id: string, note: string | null | undefined): Promise<void> =>

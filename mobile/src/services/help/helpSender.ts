@@ -19,6 +19,8 @@ interface Cancellation {
   courseId: string;
   /** The request's id, or that of one of its presses. */
   targetId: string;
+  /** Set when `targetId` is known to be the latest press. */
+  ifLastPress?: 'true';
 }
 
 export interface HelpSenderParts {
@@ -34,6 +36,8 @@ export interface HelpSenderParts {
 export const createHelpSender = (parts: HelpSenderParts) => {
   const { define, discard, clock, bestFix, onReply } = parts;
 
+  const lastSentIn = new Map<string, string>();
+
   const presses = define<Press>({
     name: 'help',
     lane: 'help',
@@ -45,16 +49,21 @@ export const createHelpSender = (parts: HelpSenderParts) => {
       const times = { fixAt, pressedAt: toIso(pressedAt), sentAt: toIso(clock.now()) };
       const request = { params: { id: courseId }, body: { id, lat, lng, accuracyM, ...times } };
       onReply(await parts.call(helpApi.raise, request, { ownerId, signal }));
+      lastSentIn.set(courseId, id);
     },
   });
 
   const cancellations = define<Cancellation>({
     name: 'help-cancel',
     lane: 'help',
-    send: async ({ targetId }, { ownerId, signal }) => {
+    send: async ({ targetId, ifLastPress }, { ownerId, signal }) => {
       try {
         onReply(
-          await parts.call(helpApi.cancel, { params: { id: targetId } }, { ownerId, signal })
+          await parts.call(
+            helpApi.cancel,
+            { params: { id: targetId }, query: { ifLastPress } },
+            { ownerId, signal }
+          )
         );
       } catch (error) {
         // Too late: a teacher has answered, and the request's own status says so.
@@ -87,9 +96,16 @@ export const createHelpSender = (parts: HelpSenderParts) => {
     cancel: async (courseId: string, requestId?: string): Promise<void> => {
       await discardAll(refusedIn(courseId));
       const pressId = pressesIn(courseId).at(-1)?.id;
-      const targetId = pressId ?? requestId;
-      if (targetId)
-        await cancellations.add({ courseId, targetId }, { after: pressId, key: courseId });
+      const lastPressId = pressId ?? lastSentIn.get(courseId);
+      // If another device has called since, this is refused and a second Cancel goes unguarded.
+      lastSentIn.delete(courseId);
+      const targetId = lastPressId ?? requestId;
+      if (!targetId) return;
+      const ifLastPress = lastPressId ? 'true' : undefined;
+      await cancellations.add(
+        { courseId, targetId, ifLastPress },
+        { after: pressId, key: courseId }
+      );
     },
   };
 };

@@ -2,7 +2,9 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { call } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
+import { withdrawNotification } from '@/services/notifications/device';
 import { serverNow } from '@/store/connectionStore';
+import { logger } from '@/utils/logger';
 import { helpApi, isUnresolved, type HelpRequest } from '@outdoor/contract/help';
 import { DAY } from '@outdoor/contract/time';
 
@@ -34,7 +36,20 @@ const withFullList = (list: HelpRequest[], knownWhenAsked: HelpRequest[]): HelpR
       ? serverNow() - Date.parse(request.resolvedAt) < DAY
       : !closed.some(({ id }) => id === request.id)
   );
-  return mergeRequests(kept, list);
+  return dismissingAnswered(mergeRequests(kept, list));
+};
+
+export const helpNotificationId = (requestId: string): string => `help:${requestId}`;
+
+/** The system's "needs help" must not stay on show once anyone has answered or cancelled. */
+const dismissingAnswered = (next: HelpRequest[]): HelpRequest[] => {
+  for (const { id } of knownRequests().filter(({ status }) => status === 'open')) {
+    if (next.some(request => request.id === id && request.status === 'open')) continue;
+    withdrawNotification(helpNotificationId(id)).catch(error =>
+      logger.warn('The alert was not withdrawn', error)
+    );
+  }
+  return next;
 };
 
 /** The requests that this user may see, in all their courses. */
@@ -51,7 +66,7 @@ export const helpRequestsQuery = queryOptions({
 queryClient.setQueryDefaults(KEY, { meta: helpRequestsQuery.meta });
 
 export const noteRequest = (request: HelpRequest): void =>
-  void queryClient.setQueryData(KEY, mergeRequests(knownRequests(), [request]));
+  void queryClient.setQueryData(KEY, dismissingAnswered(mergeRequests(knownRequests(), [request])));
 
 /** Call this before asking for a course's unresolved requests, and its result with the answer. */
 export const expectRequestsOf = (courseId: string): ((list: HelpRequest[]) => void) => {

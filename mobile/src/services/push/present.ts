@@ -1,4 +1,4 @@
-import { helpNotificationId } from '@/services/help/actions';
+import { helpNotificationId } from '@/services/help/requests';
 import { IS_PHONE } from '@/services/location/device';
 import { refreshAlertAccess } from '@/services/notifications/alertAccess';
 import { showBanner } from '@/services/notifications/banners';

@@ -2,16 +2,14 @@ import type { DevicePosition } from '@/services/location/types';
 import type { Course } from '@outdoor/contract/courses';
 import { roundCoordinate } from '@outdoor/contract/geo';
 import { LATE_HELP_MS } from '@outdoor/contract/help';
-import { isFixDue } from '@outdoor/contract/reporting';
-import { MINUTE, toIso } from '@outdoor/contract/time';
+import { AFTER_END_MS, isFixDue } from '@outdoor/contract/reporting';
+import { toIso } from '@outdoor/contract/time';
 import type { CheckInReply, Fix } from '@outdoor/contract/tracking';
 
 import type { Correction } from './steadyClock';
 
 /** Over three hours of walking. Beyond it, the oldest fixes go. */
 const BACKLOG_LIMIT = 600;
-/** How long a phone that was told to go on after the end does so with no further reply. */
-const AFTER_END_MS = 30 * MINUTE;
 
 /** Its `at` is on the steady clock. */
 export interface TakenFix extends DevicePosition {
@@ -53,7 +51,11 @@ export const statusOf = (outing: Outing, help: OpenHelp, serverNow: number): Out
   const { course, lastContactAt, until } = outing;
   const inTime = serverNow < until;
   const active = inTime && !outing.ended;
-  const checkingIn = help ? serverNow < until + LATE_HELP_MS : inTime && outing.keepCheckingIn;
+  // Until the server confirms the automatic end, a teacher's phone listens on for late calls.
+  const listensUntil = course.myRole === 'teacher' && !outing.ended ? until + AFTER_END_MS : until;
+  const checkingIn = help
+    ? serverNow < until + LATE_HELP_MS
+    : serverNow < listensUntil && outing.keepCheckingIn;
   const sharing = checkingIn && (help === 'own' || (inTime && outing.share !== false));
   const needsBackground = sharing || (checkingIn && course.myRole === 'teacher');
   return { course, lastContactAt, active, checkingIn, sharing, needsBackground };

@@ -9,7 +9,7 @@ import type { Course } from '@outdoor/contract/courses';
 import { isNullIsland } from '@outdoor/contract/geo';
 import { LATE_HELP_MS } from '@outdoor/contract/help';
 import { LIMITS } from '@outdoor/contract/limits';
-import { isCheckInDue } from '@outdoor/contract/reporting';
+import { isMuchWorse, isCheckInDue } from '@outdoor/contract/reporting';
 import { toIso } from '@outdoor/contract/time';
 import type { CheckIn, CheckInReply } from '@outdoor/contract/tracking';
 
@@ -127,7 +127,12 @@ export const createReporter = (parts: ReporterParts) => {
     const dropSent = (): void =>
       change(id, outing => ({ ...outing, backlog: outing.backlog.filter(f => !sent.includes(f)) }));
     try {
-      const body = (): CheckIn => ({ sentAt: toIso(clock.now()), fixes: sent.map(toWireFix) });
+      const knewOfEnd = outings.get(id)?.ended;
+      const body = (): CheckIn => ({
+        sentAt: toIso(clock.now()),
+        fixes: sent.map(toWireFix),
+        heardEnd: (knewOfEnd && helpIn(id) !== 'own') || undefined,
+      });
       const reply = await parts.checkIn(id, body);
       attempt.failed = false;
       dropSent();
@@ -137,6 +142,8 @@ export const createReporter = (parts: ReporterParts) => {
         latest &&= correctFix(latest, correction);
       }
       change(id, outing => withReply(outing, reply, clock.now()));
+      // The teachers' phones stay on until this one says that it has heard.
+      if (reply.status === 'ended' && !knewOfEnd) prompted.add(id);
     } catch (error) {
       if (isRefusal(error)) dropSent();
       if (isRefusal(error) && [403, 404].includes(error.status)) outings.delete(id);
@@ -192,7 +199,7 @@ export const createReporter = (parts: ReporterParts) => {
         .map(position => ({ ...position, at: clock.ofFix(position.at) }))
         .sort((a, b) => a.at - b.at);
       for (const fix of fixes) {
-        if (!latest || fix.at >= latest.at) latest = fix;
+        if (!latest || (fix.at >= latest.at && !isMuchWorse(fix, latest))) latest = fix;
         await keep(fix, outing => wantsFix(outing, fix, isForeground()));
       }
     },

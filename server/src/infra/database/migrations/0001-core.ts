@@ -94,6 +94,7 @@ const createCourseTables = async (db: Kysely<unknown>): Promise<void> => {
     .addColumn('userId', 'text', partOf('users'))
     .addColumn('groupId', 'text', mentions('groups'))
     .addColumn('attendance', 'text', required)
+    .addColumn('markedAt', 'bigint')
     .addColumn('listedName', 'text')
     .addColumn('joinedAt', 'bigint', required)
     .addPrimaryKeyConstraint('memberships_key', ['courseId', 'userId'])

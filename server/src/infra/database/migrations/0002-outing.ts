@@ -14,6 +14,7 @@ const createHelpTables = async (db: Kysely<unknown>): Promise<void> => {
     .addColumn('accuracyM', 'double precision')
     .addColumn('fixAt', 'bigint')
     .addColumn('pressedAt', 'bigint', required)
+    .addColumn('lastPressId', 'text', required)
     .addColumn('createdAt', 'bigint', required)
     .addColumn('waitingSince', 'bigint', required)
     .addColumn('late', 'integer', required)
@@ -109,6 +110,7 @@ const createSafetyTables = async (db: Kysely<unknown>): Promise<void> => {
     .addColumn('id', 'text', primaryKey)
     .addColumn('courseId', 'text', partOf('courses'))
     .addColumn('displayName', 'text', required)
+    .addColumn('markedAt', 'bigint')
     .addColumn('attendance', 'text', required)
     .execute();
   await addIndex(db, 'listedPupils', ['courseId']);

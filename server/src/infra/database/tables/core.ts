@@ -65,6 +65,8 @@ export interface MembershipRow {
   userId: string;
   groupId: string | null;
   attendance: Attendance;
+  /** When `attendance` was last judged. */
+  markedAt: number | null;
   /** As a class list gave it, so that a pupil who renames themselves is not imported again. */
   listedName: string | null;
   joinedAt: number;

@@ -13,6 +13,7 @@ export interface HelpRequestRow {
   accuracyM: number | null;
   fixAt: number | null;
   pressedAt: number;
+  lastPressId: string;
   createdAt: number;
   waitingSince: number;
   late: number;
@@ -96,6 +97,7 @@ export interface ListedPupilRow {
   courseId: string;
   displayName: string;
   attendance: Attendance;
+  markedAt: number | null;
 }
 
 export interface RollCallRow {
