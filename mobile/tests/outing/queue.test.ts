@@ -9,6 +9,7 @@ import { memoryStorage } from '../support/memoryStorage';
 const launch = (storage = memoryStorage()) => {
   const world = {
     user: 'mei',
+    now: 0,
     online: true,
     sent: [] as string[],
     released: [] as string[],
@@ -16,7 +17,7 @@ const launch = (storage = memoryStorage()) => {
   };
   const queue = createSendQueue({
     storage,
-    now: () => 0,
+    now: () => world.now,
     newId: randomUUID,
     signedInId: () => world.user,
     rightOfWay: createRightOfWay(),
@@ -83,6 +84,20 @@ test('help cuts off an upload in flight, which then starts again', async () => {
   await help.add('help');
   await queue.flush();
   expect(world.sent).toEqual(['help', 'video']);
+});
+
+test('an upload that the server keeps failing rests between attempts, but not after Retry', async () => {
+  const { world, queue, upload } = launch();
+  const full = new ApiError(507, { code: 'storage_full', message: 'No room' });
+  const attempt = (world.answers.video = jest.fn(() => Promise.reject(full)));
+  const id = await upload.add('video');
+  for (; world.now < 3_600_000; world.now += 10_000) await queue.flush();
+  expect(attempt).toHaveBeenCalledTimes(12);
+
+  delete world.answers.video;
+  await queue.retry(id);
+  await queue.flush();
+  expect(world.sent).toEqual(['video']);
 });
 
 test('items of two tabs outlast a restart, and go only as their owner', async () => {

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isRefusal, messageOf, OfflineError } from '@/services/api/errors';
+import { ApiError, isRefusal, messageOf, OfflineError } from '@/services/api/errors';
 import { coalesced } from '@/utils/inTurn';
 import { logger } from '@/utils/logger';
+import { MINUTE } from '@outdoor/contract/time';
 
 import { createItemStore } from './itemStore';
 import type { RightOfWay } from './rightOfWay';
@@ -40,12 +41,15 @@ interface Flight {
   progress: number;
 }
 
+const LONGEST_REST_MS = 10 * MINUTE;
+
 export const createSendQueue = (parts: QueueParts) => {
   const { now, signedInId, rightOfWay, exclusively } = parts;
   const disk = createItemStore(parts.storage);
   const kinds = new Map<string, KindDefinition<unknown>>();
   const flights = new Map<string, Flight>();
   const failures = new Map<string, string>();
+  const setbacks = new Map<string, { count: number; at: number }>();
   const view = createStore<{ items: QueuedItem[] }>(() => ({ items: [] }));
 
   const mine = (): StoredItem[] => disk.of(signedInId());
@@ -76,8 +80,15 @@ export const createSendQueue = (parts: QueueParts) => {
     // A small request is left to finish, or it could land after the one that replaces it.
     if (flight?.lane === 'upload') flight.controller.abort();
     failures.delete(item.id);
+    setbacks.delete(item.id);
     const released = kinds.get(item.kind)?.release?.(item.payload);
     await released?.catch(error => logger.warn('A queued item was not cleaned up', error));
+  };
+
+  /** Each attempt sends the whole file, so a server that is full or failing is asked less often. */
+  const isResting = ({ id }: StoredItem): boolean => {
+    const { count = 1, at = 0 } = setbacks.get(id) ?? {};
+    return Math.abs(now() - at) < Math.min((count - 1) * MINUTE, LONGEST_REST_MS);
   };
 
   const readyIn = (lane: Lane): StoredItem[] => {
@@ -115,6 +126,9 @@ export const createSendQueue = (parts: QueueParts) => {
       if (isRefusal(error) || error instanceof UnsendableError) {
         await disk.change(item, { refusal: error.message });
       } else failures.set(item.id, messageOf(error));
+      if (lane === 'upload' && error instanceof ApiError) {
+        setbacks.set(item.id, { count: (setbacks.get(item.id)?.count ?? 0) + 1, at: now() });
+      }
       return !(error instanceof OfflineError);
     } finally {
       flights.delete(item.id);
@@ -127,7 +141,7 @@ export const createSendQueue = (parts: QueueParts) => {
     for (;;) {
       if (lane === 'upload') await rightOfWay.whenClear();
       await reload();
-      const item = readyIn(lane).find(({ id }) => !tried.has(id));
+      const item = readyIn(lane).find(ready => !tried.has(ready.id) && !isResting(ready));
       if (!item || (lane === 'upload' && readyIn('help').length > 0)) return;
       tried.add(item.id);
       // Small items keep their order through an outage. In the other lanes each gets its chance.
@@ -164,6 +178,7 @@ export const createSendQueue = (parts: QueueParts) => {
 
   const retry = async (id: string): Promise<void> => {
     const item = mine().find(queued => queued.id === id);
+    setbacks.delete(id);
     if (item) await disk.change(item, { refusal: undefined });
     publish();
     void flush();
