@@ -1,7 +1,7 @@
-import type { Db } from '../infra/database/tables';
-import { noAccess } from '../infra/errors';
 import type { Person, Roster, Rosters } from './rosters';
 import { isTeacher } from './visibility';
+import type { Db } from '../infra/database/tables';
+import { noAccess } from '../infra/errors';
 
 const PERMISSIONS = {
   view: () => true,

@@ -1,11 +1,11 @@
 import { accountEvents, type User } from '@outdoor/contract/accounts';
 
+import { updateUser } from './queries';
+import { userView, type AvatarUrlOf } from './views';
 import type { RosterChanges } from '../courses/roster-changes';
 import type { Db } from '../infra/database/tables';
 import type { UserRow } from '../infra/database/tables/core';
 import type { Realtime } from '../infra/realtime';
-import { updateUser } from './queries';
-import { userView, type AvatarUrlOf } from './views';
 
 interface Needs {
   db: Db;

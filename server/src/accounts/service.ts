@@ -1,13 +1,13 @@
 import type { ProfileChange, User } from '@outdoor/contract/accounts';
 
 import type { Core } from '../core';
+import { hashPassword, passwordMatches } from './passwords';
+import { findUser, ownedCourseTitles, updateUser } from './queries';
+import { userView } from './views';
 import type { Actor } from '../infra/actor';
 import { flag } from '../infra/database/columns';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict, invalid, unauthorized } from '../infra/errors';
-import { hashPassword, passwordMatches } from './passwords';
-import { findUser, ownedCourseTitles, updateUser } from './queries';
-import { userView } from './views';
 
 /** What a signed-in user does with their own account. */
 export class AccountService {

@@ -2,13 +2,13 @@ import type { Session, SignUp } from '@outdoor/contract/accounts';
 import { normaliseCode } from '@outdoor/contract/fields';
 
 import type { Core } from '../core';
+import { hashPassword, passwordMatches } from './passwords';
+import { findUser, insertUser } from './queries';
+import { userView } from './views';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict, HttpError, unauthorized } from '../infra/errors';
 import type { Caller } from '../infra/throttle';
 import type { ParentLinks } from '../parents/service';
-import { hashPassword, passwordMatches } from './passwords';
-import { findUser, insertUser } from './queries';
-import { userView } from './views';
 
 export class SignInService {
   constructor(

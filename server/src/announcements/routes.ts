@@ -2,8 +2,8 @@ import { announcementsApi } from '@outdoor/contract/announcements';
 import { DAY } from '@outdoor/contract/time';
 
 import type { Core } from '../core';
-import { justEnded } from '../courses/roster-changes';
 import { Announcements } from './service';
+import { justEnded } from '../courses/roster-changes';
 
 export const installAnnouncements = (core: Core): Announcements => {
   const { clock, notices, rosterChanges, route } = core;

@@ -3,11 +3,11 @@ import { DAY, MINUTE } from '@outdoor/contract/time';
 
 import { teacherIds } from '../access/visibility';
 import type { Core } from '../core';
+import { updateCourse } from './queries';
+import { autoEndOf } from './views';
 import type { Actor } from '../infra/actor';
 import type { CourseRow } from '../infra/database/tables/core';
 import { conflict } from '../infra/errors';
-import { updateCourse } from './queries';
-import { autoEndOf } from './views';
 
 const KEEP_FIXES_MS = DAY;
 

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { courseEvents } from '@outdoor/contract/courses';
 import { memberEvents } from '@outdoor/contract/members';
 
+import { courseView } from './views';
 import type { Access } from '../access/access';
 import type { Person, Roster, Rosters } from '../access/rosters';
 import { idsOf, peopleIn, seesMember } from '../access/visibility';
@@ -10,7 +11,6 @@ import type { AvatarUrlOf } from '../accounts/views';
 import { Hook } from '../infra/hook';
 import type { Realtime } from '../infra/realtime';
 import { memberView } from '../members/views';
-import { courseView } from './views';
 
 interface Needs {
   access: Access;

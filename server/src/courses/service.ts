@@ -4,15 +4,15 @@ import type { Course, CourseChange, GroupInput, NewCourse } from '@outdoor/contr
 import { roundCoordinate } from '@outdoor/contract/geo';
 
 import type { Core } from '../core';
+import { newJoinCode, replaceGroups, updateCourse } from './queries';
+import { defaultSchedule, reschedule } from './schedule';
+import { autoEndOf, courseView } from './views';
 import type { Actor } from '../infra/actor';
 import { flag } from '../infra/database/columns';
 import { newestFirst, type Page } from '../infra/database/paging';
 import type { CourseRow } from '../infra/database/tables/core';
 import { conflict, invalid, noAccess } from '../infra/errors';
 import { insertMember } from '../members/queries';
-import { newJoinCode, replaceGroups, updateCourse } from './queries';
-import { defaultSchedule, reschedule } from './schedule';
-import { autoEndOf, courseView } from './views';
 
 const columnsOf = ({ meetingPoint, ...change }: CourseChange): Partial<CourseRow> => ({
   title: change.title,

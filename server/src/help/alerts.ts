@@ -10,10 +10,10 @@ import { MINUTE } from '@outdoor/contract/time';
 import type { Roster } from '../access/rosters';
 import { looksAfter, peopleIn } from '../access/visibility';
 import type { Core } from '../core';
-import type { Db } from '../infra/database/tables';
-import type { NoticeRow } from '../infra/database/tables/core';
 import { addStep, readRequest, reviseRequest, type NamedRequest } from './queries';
 import { helpView, respondersTo } from './views';
+import type { Db } from '../infra/database/tables';
+import type { NoticeRow } from '../infra/database/tables/core';
 
 const wording = (roster: Roster, request: NamedRequest, now: number) => {
   const name = request.displayName ?? 'Someone';

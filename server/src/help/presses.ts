@@ -2,11 +2,11 @@ import { isNullIsland, roundCoordinate } from '@outdoor/contract/geo';
 import { HELP_REPEAT_MS, type HelpPress } from '@outdoor/contract/help';
 import { isMuchWorse } from '@outdoor/contract/reporting';
 
+import { addStep, reviseRequest } from './queries';
 import type { Grant } from '../access/access';
 import { correctTime } from '../infra/clock';
 import type { Db } from '../infra/database/tables';
 import type { HelpRequestRow } from '../infra/database/tables/outing';
-import { addStep, reviseRequest } from './queries';
 
 type Place = Pick<HelpRequestRow, 'lat' | 'lng' | 'accuracyM' | 'fixAt'>;
 

@@ -12,11 +12,6 @@ import {
 import type { Grant } from '../access/access';
 import { isTeacher, looksAfter } from '../access/visibility';
 import type { Core } from '../core';
-import type { Actor } from '../infra/actor';
-import { newestFirst, type Page } from '../infra/database/paging';
-import type { CourseRow } from '../infra/database/tables/core';
-import type { HelpRequestRow } from '../infra/database/tables/outing';
-import { conflict, idInUse, noAccess } from '../infra/errors';
 import type { HelpAlerts } from './alerts';
 import { storePress } from './presses';
 import {
@@ -29,6 +24,11 @@ import {
   type NamedRequest,
 } from './queries';
 import { helpView } from './views';
+import type { Actor } from '../infra/actor';
+import { newestFirst, type Page } from '../infra/database/paging';
+import type { CourseRow } from '../infra/database/tables/core';
+import type { HelpRequestRow } from '../infra/database/tables/outing';
+import { conflict, idInUse, noAccess } from '../infra/errors';
 
 const WHY_NOT: Record<HelpStatus, string> = {
   open: 'Acknowledge this request first.',

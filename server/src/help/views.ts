@@ -1,11 +1,11 @@
 import { isUnresolved, type HelpRequest } from '@outdoor/contract/help';
 import { toIso } from '@outdoor/contract/time';
 
+import type { NamedRequest } from './queries';
 import type { Grant } from '../access/access';
 import type { Roster } from '../access/rosters';
 import { isTeacher, seesHelpPosition, teacherIds } from '../access/visibility';
 import { DELETED_ACCOUNT_NAME, type AvatarUrlOf } from '../accounts/views';
-import type { NamedRequest } from './queries';
 
 /** A teacher's own request alerts the other teachers. */
 export const respondersTo = (roster: Roster, requesterId: string | null): string[] =>

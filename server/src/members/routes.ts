@@ -2,8 +2,8 @@ import { coursesApi } from '@outdoor/contract/courses';
 import { membersApi } from '@outdoor/contract/members';
 
 import type { Core } from '../core';
-import type { ParentLinks } from '../parents/service';
 import { MemberService } from './service';
+import type { ParentLinks } from '../parents/service';
 
 export const installMembers = (core: Core, parentLinks: ParentLinks): void => {
   const { route } = core;

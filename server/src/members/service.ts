@@ -3,18 +3,18 @@ import { LIMITS } from '@outdoor/contract/limits';
 import type { Member, MemberChange } from '@outdoor/contract/members';
 import { HOUR } from '@outdoor/contract/time';
 
+import { insertMember, removeMember, updateMember, wasRemoved } from './queries';
 import type { Grant } from '../access/access';
 import type { Person, Roster } from '../access/rosters';
 import { isTeacher, peopleIn, seesMember, teacherIds } from '../access/visibility';
 import { findUser } from '../accounts/queries';
 import type { Core } from '../core';
+import { memberView } from './views';
 import { findByJoinCode } from '../courses/queries';
 import { courseView } from '../courses/views';
 import type { Actor } from '../infra/actor';
 import { conflict, HttpError, invalid, noAccess } from '../infra/errors';
 import type { ParentLinks } from '../parents/service';
-import { insertMember, removeMember, updateMember, wasRemoved } from './queries';
-import { memberView } from './views';
 
 export const requireRoomFor = (roster: Roster, newcomers: number): void => {
   const members = peopleIn(roster, person => person.role !== 'parent');

@@ -5,6 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Notice, NoticeKind, PushSender } from '@outdoor/contract/notices';
 import { HOUR, SECOND, toIso } from '@outdoor/contract/time';
 
+import { recordReceipts, unconfirmedBySession } from './queries';
 import type { Access } from '../access/access';
 import type { Actor } from '../infra/actor';
 import type { Clock } from '../infra/clock';
@@ -13,7 +14,6 @@ import type { Db } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
 import { groupBy } from '../infra/group-by';
 import { Hook } from '../infra/hook';
-import { recordReceipts, unconfirmedBySession } from './queries';
 
 const RETRY_MS = 15 * SECOND;
 /** After this, a notice waits for the device to check in or reconnect. */

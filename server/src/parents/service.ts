@@ -8,10 +8,6 @@ import { toIso } from '@outdoor/contract/time';
 
 import { findUser, newLinkCode } from '../accounts/queries';
 import type { Core } from '../core';
-import type { Actor } from '../infra/actor';
-import type { UserRow } from '../infra/database/tables/core';
-import { conflict, HttpError, noAccess } from '../infra/errors';
-import type { Caller } from '../infra/throttle';
 import {
   confirmedLinksOfChild,
   findLink,
@@ -19,6 +15,10 @@ import {
   linksOfParent,
   type NamedLink,
 } from './queries';
+import type { Actor } from '../infra/actor';
+import type { UserRow } from '../infra/database/tables/core';
+import { conflict, HttpError, noAccess } from '../infra/errors';
+import type { Caller } from '../infra/throttle';
 
 const linkView = (link: NamedLink, role: Role): ParentLink => ({
   id: link.id,

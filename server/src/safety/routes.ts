@@ -1,10 +1,10 @@
 import { safetyApi } from '@outdoor/contract/safety';
 
 import type { Core } from '../core';
-import { justEnded } from '../courses/roster-changes';
 import { outingReport } from './report';
 import { SafetyService } from './service';
 import { Watch } from './watch';
+import { justEnded } from '../courses/roster-changes';
 
 export const installSafety = (core: Core): void => {
   const { access, db, rosterChanges, route, scheduler } = core;

@@ -5,11 +5,11 @@ import { safetyEvents, type RollCall, type Safety } from '@outdoor/contract/safe
 
 import { teacherIds } from '../access/visibility';
 import type { Core } from '../core';
+import { listedPupilsOf, readSafety } from './queries';
 import type { Actor } from '../infra/actor';
 import { correctTime } from '../infra/clock';
 import { insertable } from '../infra/database/insertable';
 import { conflict, invalid } from '../infra/errors';
-import { listedPupilsOf, readSafety } from './queries';
 
 export class SafetyService {
   constructor(private readonly core: Core) {}

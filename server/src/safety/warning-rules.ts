@@ -2,12 +2,12 @@ import { FAR_FROM_GROUP_M, type WarningKind } from '@outdoor/contract/safety';
 import { LOW_BATTERY, NO_SIGNAL_AFTER_MS, STALE_AFTER_MS } from '@outdoor/contract/signal';
 import { SECOND } from '@outdoor/contract/time';
 
+import { groupAt, hasStrayed, type Track, type Verdict } from './straying';
 import type { Person, Roster } from '../access/rosters';
 import { isTracked, isTrackedPupil, peopleIn } from '../access/visibility';
 import { meetingPointOf } from '../courses/views';
 import type { PositionRow } from '../infra/database/tables/outing';
 import { groupBy } from '../infra/group-by';
-import { groupAt, hasStrayed, type Track, type Verdict } from './straying';
 
 /** Phones report up to a minute apart, so a class that enters a valley goes silent over a minute. */
 const SILENT_TOGETHER_MS = 90 * SECOND;

@@ -5,18 +5,18 @@ import { WARNING_LABELS, type WarningKind } from '@outdoor/contract/safety';
 import { HOUR, MINUTE, SECOND } from '@outdoor/contract/time';
 import { trackingEvents } from '@outdoor/contract/tracking';
 
+import { activeWarnings } from './queries';
+import type { SafetyService } from './service';
 import type { Roster } from '../access/rosters';
 import { isTrackedPupil, peopleIn, teacherIds } from '../access/visibility';
 import { findUser } from '../accounts/queries';
 import type { Core } from '../core';
+import { reviewWarnings, type Cause } from './warning-rules';
 import { insertable } from '../infra/database/insertable';
 import { groupBy } from '../infra/group-by';
 import type { NewNotice } from '../notices/service';
 import { groupCentresFor } from '../tracking/group-centres';
 import { positionsIn, selectFixesSince } from '../tracking/queries';
-import { activeWarnings } from './queries';
-import type { SafetyService } from './service';
-import { reviewWarnings, type Cause } from './warning-rules';
 
 const WATCH_EVERY_MS = 10 * SECOND;
 /** Enough for four fixes from a phone that stands still in a pocket. */

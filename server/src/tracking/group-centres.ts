@@ -7,10 +7,10 @@ import {
 import { NO_SIGNAL_AFTER_MS } from '@outdoor/contract/signal';
 import type { GroupCentre } from '@outdoor/contract/tracking';
 
+import { fixOf } from './queries';
 import type { Grant } from '../access/access';
 import { isTracked } from '../access/visibility';
 import type { PositionRow } from '../infra/database/tables/outing';
-import { fixOf } from './queries';
 
 // With fewer members, or a finer grid, a parent could work out where another child is.
 const FEWEST_SHARING = 3;

@@ -1,11 +1,11 @@
 import type { CheckIn } from '@outdoor/contract/tracking';
 
+import { advance, timeFixes, type TimedFix } from './fix-rules';
+import { fixOf } from './queries';
 import type { Grant } from '../access/access';
 import { isTracked } from '../access/visibility';
 import { flag } from '../infra/database/columns';
 import type { FixRow, PositionRow } from '../infra/database/tables/outing';
-import { advance, timeFixes, type TimedFix } from './fix-rules';
-import { fixOf } from './queries';
 
 export interface Progress {
   position: PositionRow;

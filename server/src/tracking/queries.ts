@@ -1,7 +1,7 @@
+import type { TimedFix } from './fix-rules';
 import { insertable } from '../infra/database/insertable';
 import type { Db } from '../infra/database/tables';
 import type { FixRow, PositionRow } from '../infra/database/tables/outing';
-import type { TimedFix } from './fix-rules';
 
 export const fixOf = (row: PositionRow | undefined): TimedFix | undefined => {
   if (!row) return undefined;

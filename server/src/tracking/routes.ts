@@ -2,9 +2,9 @@ import { trackingApi } from '@outdoor/contract/tracking';
 
 import type { Announcements } from '../announcements/service';
 import type { Core } from '../core';
-import type { Help } from '../help/routes';
 import { CheckIns } from './check-ins';
 import { TrackingService } from './service';
+import type { Help } from '../help/routes';
 
 export const installTracking = (core: Core, help: Help, announcements: Announcements): void => {
   const { hooks, rosterChanges, route, scheduler } = core;

@@ -2,16 +2,16 @@ import { AFTER_END_MS } from '@outdoor/contract/reporting';
 import { MINUTE, toIso } from '@outdoor/contract/time';
 import type { Positions, TrailPoint } from '@outdoor/contract/tracking';
 
+import { groupCentresFor } from './group-centres';
+import { erasePositions, positionsIn, selectFixesSince } from './queries';
 import type { Roster } from '../access/rosters';
 import { idsOf, peopleIn, seesPosition } from '../access/visibility';
 import type { Core } from '../core';
+import { contactView, positionView } from './views';
 import type { Actor } from '../infra/actor';
 import type { Db } from '../infra/database/tables';
 import { conflict } from '../infra/errors';
 import { memberOf } from '../members/service';
-import { groupCentresFor } from './group-centres';
-import { erasePositions, positionsIn, selectFixesSince } from './queries';
-import { contactView, positionView } from './views';
 
 const TRAIL_MS = 30 * MINUTE;
 

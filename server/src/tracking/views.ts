@@ -1,8 +1,8 @@
 import { toIso } from '@outdoor/contract/time';
 import type { Contact, Position } from '@outdoor/contract/tracking';
 
-import type { PositionRow } from '../infra/database/tables/outing';
 import { fixOf } from './queries';
+import type { PositionRow } from '../infra/database/tables/outing';
 
 export const contactView = (row: PositionRow): Contact => ({
   courseId: row.courseId,

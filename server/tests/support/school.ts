@@ -4,12 +4,12 @@ import path from 'node:path';
 
 import type { Priority, PushPayload, PushSender } from '@outdoor/contract/notices';
 
+import { officeOf, STAFF_CODE } from './people';
 import { openDatabase } from '../../src/infra/database/open';
 import { socketPush } from '../../src/infra/push';
 import { readSettings } from '../../src/infra/settings';
 import { diskStorage, type Storage } from '../../src/infra/storage';
 import { startServer } from '../../src/server';
-import { officeOf, STAFF_CODE } from './people';
 
 export type School = Awaited<ReturnType<typeof openSchool>>;
 

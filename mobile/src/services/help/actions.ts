@@ -1,13 +1,11 @@
 import { call } from '@/services/api/client';
 import { isRefusal } from '@/services/api/errors';
 import { currentPosition } from '@/services/location/position';
-
 import { defineQueueKind, sendQueue } from '@/services/queue/queue';
 import { clock } from '@/services/tracking/clock';
 import type { OpenHelp } from '@/services/tracking/outings';
 import { useOutingStore } from '@/services/tracking/outingStore';
 import { currentUser } from '@/store/sessionStore';
-
 import { helpApi, isUnresolved } from '@outdoor/contract/help';
 
 import { createHelpSender } from './helpSender';
