@@ -145,7 +145,7 @@ test("a stream survives the host's outage and a restart, until pupils' streaming
   await expect(host.getByText(/A teacher stopped it/)).toBeVisible();
   expect(await openDevices()).toBe(0);
   await openTab(viewer, 'Feed');
-  await expect(viewer.getByTestId('post')).toContainText('Live ended');
+  await expect(viewer.getByTestId('post')).toContainText('Hidden');
   await button(host, 'Go Live again').click();
   await expect(host.getByText('Live unavailable, try recording instead')).toBeVisible();
   await screenshot(host, 'host-unavailable');

@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { HostStatus } from '@/components/live/HostStatus';
+import { liveKey } from '@/hooks/useLive';
+import { queryClient } from '@/services/api/queryClient';
 import { serverNow } from '@/store/connectionStore';
 import { commentsApi } from '@outdoor/contract/feed';
 import { helpApi } from '@outdoor/contract/help';
@@ -186,4 +188,20 @@ test('a viewer sees a stream upright, each of its states, and then its replay', 
   await press('Watch the replay');
   fireEvent(await screen.findByLabelText('Position in the replay'), 'slidingComplete', 3000);
   await waitFor(() => expect(player().currentTime).toBe(3));
+});
+
+test("after a teacher's stop, a classmate is told that it has ended, and gets no replay", async () => {
+  const { teacher, pupils, course } = await school.outing({ pupils: 2 });
+  await openApp(pupils[1], 'CourseDetail', { courseId: course.id, screen: 'Feed' });
+  const { id } = await startStream(school, pupils[0], course.id, clip);
+  fireEvent.press(await screen.findByTestId('live-item'));
+  await screen.findByText('Connecting…');
+
+  await teacher.call(liveApi.stop, { params: { id }, body: {} });
+  await screen.findByText('This stream has ended');
+  expect(screen.queryByText('Watch the replay')).toBeNull();
+
+  await act(() => queryClient.refetchQueries({ queryKey: liveKey(course.id) }));
+  await screen.findByText('This stream has ended.');
+  expect(screen.queryByText(/^Started at/)).toBeNull();
 });

@@ -10,12 +10,12 @@ import type { Lifecycle } from './lifecycle';
 import type { LiveParts } from './parts';
 import type { Playback } from './playback';
 import { reviseRunning } from './queries';
-import type { Live } from './service';
+import { streamEnded, type Live } from './service';
 import type { Viewers } from './viewers';
 import { announce } from './views';
 import type { Actor } from '../infra/actor';
 import type { LiveRow } from '../infra/database/tables/live';
-import { conflict, invalid, noAccess } from '../infra/errors';
+import { invalid, noAccess } from '../infra/errors';
 
 /** The host's clock starts after ours, so only drift can put it ahead. */
 const CLOCK_SLACK_MS = 3 * SECOND;
@@ -91,7 +91,7 @@ export class Ingest {
   private async requireRunning(actor: Actor, id: string): Promise<LiveRow> {
     const { row } = await this.live.require(actor, id);
     if (row.hostId !== actor.userId) throw noAccess();
-    if (!isRunning(row)) throw conflict('stream_ended', 'This stream has ended.');
+    if (!isRunning(row)) throw streamEnded();
     return row;
   }
 

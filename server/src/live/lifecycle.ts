@@ -114,9 +114,11 @@ export class Lifecycle {
   }
 
   /** Safe to repeat. The host's slot is freed last, so due work finishes what a crash left. */
-  private async settle({ id, mediaId, replayStartsHidden }: LiveRow): Promise<void> {
+  private async settle({ id, mediaId, replayStartsHidden, endReason }: LiveRow): Promise<void> {
     const { db, feed, media, notices } = this.parts;
-    if (await findPost(db, id)) await feed.finishStreamPost(id, { hidden: !!replayStartsHidden });
+    // A teacher's stop would be no use if everyone could replay its cause a moment later.
+    const hidden = !!replayStartsHidden || endReason === 'stopped_by_teacher';
+    if (await findPost(db, id)) await feed.finishStreamPost(id, { hidden });
     else if (mediaId) await media.remove(mediaId);
     await this.viewers.forget(id);
     await notices.withdraw(db, id, ['live']);

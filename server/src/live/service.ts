@@ -17,7 +17,8 @@ import { PLAYLIST_FILE } from './playlist';
 import { findSession, pupilsMayStream, reviseRunning, selectSessions } from './queries';
 import { presenterOf } from './views';
 import type { Grant } from '../access/access';
-import { isTeacher } from '../access/visibility';
+import { isTeacher, isTracked } from '../access/visibility';
+import { findPost } from '../feed/queries';
 import type { Actor } from '../infra/actor';
 import type { LiveRow } from '../infra/database/tables/live';
 import { conflict, HttpError, idInUse, noAccess } from '../infra/errors';
@@ -29,6 +30,8 @@ const ABANDONED_MS = 5 * SECOND;
 const MOST_STREAMS = 40;
 /** An hour at the best quality. */
 const STREAM_BYTES = 400 * 1024 * 1024;
+
+export const streamEnded = (): HttpError => conflict('stream_ended', 'This stream has ended.');
 
 /** Starting, stopping and listing streams. */
 export class Live {
@@ -49,6 +52,7 @@ export class Live {
     await this.freeAbandonedSlot(hostId, id);
 
     const now = clock.now();
+    const onOuting = grant.roster.course.status === 'active' && isTracked(grant.viewer);
     const { hostState, clipMs } = heartbeatSchema.parse({});
     const created = await db
       .insertInto('liveSessions')
@@ -56,7 +60,7 @@ export class Live {
         ...{ id, courseId, hostId, slot: hostId, status: 'starting', hostState, clipMs },
         ...{ startedAt: now, contactAt: now, turns: '[]' },
         // Outside an outing, a pupil is probably at home.
-        replayStartsHidden: Number(isPupil && grant.roster.course.status !== 'active'),
+        replayStartsHidden: Number(isPupil && !onOuting),
       })
       .onConflict(clash => clash.doNothing())
       .returning('id')
@@ -72,8 +76,13 @@ export class Live {
     throw conflict('already_live', 'You are already live, perhaps on another device.');
   }
 
+  /** Once its post is hidden or deleted, others learn only that the stream is over. */
   async get(actor: Actor, id: string): Promise<LiveSession> {
     const { row, grant } = await this.require(actor, id);
+    if (!isRunning(row) && row.hostId !== actor.userId && !isTeacher(grant.viewer)) {
+      const post = await findPost(this.parts.db, id);
+      if (!post || post.hidden) throw streamEnded();
+    }
     return this.present(row, grant);
   }
 

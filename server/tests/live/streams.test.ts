@@ -272,6 +272,18 @@ describe('ending', () => {
     await act(id);
     expect(await read(id)).toMatchObject({ status: 'ended', endReason: 'stopped_by_teacher' });
     expect((await send()).ok).toBe(false);
+    expect(await posts()).toEqual([]);
+    await expect(read(id, classmate)).rejects.toMatchObject({ body: { code: 'stream_ended' } });
+  });
+
+  test('a teacher can show the replay of a stream that they stopped', async () => {
+    const { id } = await goLive();
+    const url = await playlistUrl(id);
+    await stop(id, teacher);
+    expect(await statusOf(url)).toBe(403);
+    expect(await read(id, host)).toMatchObject({ hidden: true });
+    await teacher.call(postsApi.setHidden, { params: { id }, body: { hidden: false } });
+    expect(await statusOf(await playlistUrl(id))).toBe(200);
   });
 
   test("only a teacher can switch pupils' streaming off, and teachers still stream", async () => {
@@ -283,12 +295,23 @@ describe('ending', () => {
     expect(await read(id)).toMatchObject({ status: 'live' });
   });
 
-  test("hides the replay of a pupil's stream from outside an outing", async () => {
-    await teacher.call(coursesApi.end, { params: { id: course.id } });
+  test.each([
+    ['after the outing', () => teacher.call(coursesApi.end, { params: { id: course.id } })],
+    [
+      'while not attending',
+      () =>
+        teacher.call(membersApi.update, {
+          params: { id: course.id, userId: host.id },
+          body: { attendance: 'not_attending' },
+        }),
+    ],
+  ])('hides the replay of a stream that a pupil made %s', async (_name, arrange) => {
+    await arrange();
     const { id } = await goLive();
+    const url = await playlistUrl(id);
     expect(await stop(id)).toMatchObject({ hidden: true });
     expect(await posts()).toEqual([]);
-    expect(await statusOf(await playlistUrl(id))).toBe(403);
+    expect(await statusOf(url)).toBe(403);
     expect(await statusOf(await playlistUrl(id, teacher))).toBe(200);
   });
 

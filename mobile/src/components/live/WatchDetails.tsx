@@ -21,7 +21,10 @@ export const WatchDetails = ({ session }: { session: LiveSession }) => {
   const stop = useAction(async () => {
     const agreed = await confirm({
       title: `Stop ${hostName}'s stream?`,
-      message: 'It ends for everyone at once.',
+      message:
+        user.id === session.hostId
+          ? 'It ends for everyone at once.'
+          : 'It ends for everyone at once. Its replay stays hidden until a teacher shows it.',
       action: 'Stop now',
       destructive: true,
     });
