@@ -1,5 +1,6 @@
 import type { Person, Roster, Rosters } from './rosters';
 import { isTeacher } from './visibility';
+import type { Actor } from '../infra/actor';
 import type { Db } from '../infra/database/tables';
 import { noAccess } from '../infra/errors';
 
@@ -20,6 +21,11 @@ export interface Grant {
 interface Asker {
   userId: string;
 }
+
+/** For what belongs to no course. */
+export const requireTeacher = ({ role }: Actor): void => {
+  if (role !== 'teacher') throw noAccess();
+};
 
 /** Answers "may this user do that". Every service method opens with one of these checks. */
 export class Access {

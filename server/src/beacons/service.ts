@@ -7,13 +7,10 @@ import {
   type BeaconResource,
 } from '@outdoor/contract/beacons';
 
+import { requireTeacher } from '../access/access';
 import type { Core } from '../core';
 import type { Actor } from '../infra/actor';
 import { conflict, noAccess } from '../infra/errors';
-
-const requireTeacher = (actor: Actor): void => {
-  if (actor.role !== 'teacher') throw noAccess();
-};
 
 /** Android opens a link only when its scheme is in lower case. */
 const resourceOf = (id: string, { url, ...input }: BeaconInput): BeaconResource => ({

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Course, CourseChange, GroupInput, NewCourse } from '@outdoor/contract/courses';
 import { roundCoordinate } from '@outdoor/contract/geo';
 
+import { requireTeacher } from '../access/access';
 import type { Core } from '../core';
 import { newJoinCode, replaceGroups, updateCourse } from './queries';
 import { defaultSchedule, reschedule } from './schedule';
@@ -11,7 +12,7 @@ import type { Actor } from '../infra/actor';
 import { flag } from '../infra/database/columns';
 import { newestFirst, type Page } from '../infra/database/paging';
 import type { CourseRow } from '../infra/database/tables/core';
-import { conflict, invalid, noAccess } from '../infra/errors';
+import { conflict, invalid } from '../infra/errors';
 import { insertMember } from '../members/queries';
 
 const columnsOf = ({ meetingPoint, ...change }: CourseChange): Partial<CourseRow> => ({
@@ -58,7 +59,7 @@ export class CourseService {
 
   async create(actor: Actor, { id = randomUUID(), ...details }: NewCourse): Promise<Course> {
     const { clock, db, rosterChanges, rosters } = this.core;
-    if (actor.role !== 'teacher') throw noAccess();
+    requireTeacher(actor);
     if (await rosters.get(id)) return this.get(actor, id);
     requireDistinctNames(details.groups);
     const createdAt = clock.now();

@@ -6,14 +6,11 @@ import { PLACE_LIMITS, type Place } from '@outdoor/contract/places';
 import { placeNameAt } from './names';
 import { readPlaces } from './table';
 import type { Access } from '../access/access';
+import { requireTeacher } from '../access/access';
 import type { Actor } from '../infra/actor';
 import { insertable } from '../infra/database/insertable';
 import type { Db } from '../infra/database/tables';
-import { conflict, noAccess } from '../infra/errors';
-
-const requireTeacher = (actor: Actor): void => {
-  if (actor.role !== 'teacher') throw noAccess();
-};
+import { conflict } from '../infra/errors';
 
 /** Place tags, and the school's own list, which all its teachers keep together. */
 export class Places {
