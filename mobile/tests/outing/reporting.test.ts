@@ -158,6 +158,31 @@ test('with no signal and after a restart, the task stops at the automatic end', 
   expect(system.locationTask).toBeNull();
 });
 
+test("a teacher's phone with no signal listens for 30 minutes past the automatic end", async () => {
+  const { teacher, course } = await setOut();
+  await pocket.open(teacher);
+  await eventually(() => expect(system.locationTask).not.toBeNull());
+  pocket.setAppState('background');
+  pocket.network.state = 'down';
+  await pocket.wait(Date.parse(course.autoEndAt) - pocket.serverNow());
+  await pocket.walk(29 * 60, { every: 60 });
+  expect(system.locationTask).not.toBeNull();
+  expect(pocket.outing().outings[0].sharing).toBe(false);
+
+  await pocket.walk(3 * 60, { every: 60 });
+  expect(system.locationTask).toBeNull();
+});
+
+test("a pupil's phone says that it has heard of the end, which lets the teacher's stop", async () => {
+  const { teacher, params } = await inPocket();
+  const body = { sentAt: new Date().toISOString() };
+  const staysOn = async () =>
+    (await teacher.call(trackingApi.checkIn, { params, body })).keepCheckingIn;
+  await teacher.call(coursesApi.end, { params });
+  await pocket.walk(70, { every: 10 });
+  expect(await staysOn()).toBe(false);
+});
+
 test('signing out stops the task and erases the stored positions', async () => {
   await inPocket();
   pocket.network.state = 'down';
