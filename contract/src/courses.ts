@@ -46,7 +46,6 @@ export const meetingPointSchema = z.object({
   lng: longitude,
   label: optionalText('Meeting point', LIMITS.meetingPointLabel).default(''),
 });
-export type MeetingPoint = z.infer<typeof meetingPointSchema>;
 
 export const courseSchema = z.object({
   id,

@@ -37,7 +37,6 @@ export const listedPupilSchema = z.object({
   displayName: z.string(),
   attendance: attendanceSchema,
 });
-export type ListedPupil = z.infer<typeof listedPupilSchema>;
 
 export const rollCallSummarySchema = z.object({
   id,
