@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { normaliseLogin } from '@outdoor/contract/fields';
 
-import { databaseFileOf } from './run-server';
+import { databaseFileOf } from './stores';
 import { issuePassword } from '../accounts/passwords';
 import { findUser, updateUser } from '../accounts/queries';
 import { openDatabase } from '../infra/database/open';

@@ -14,7 +14,9 @@ const settingsSchema = z
     PORT: wholeNumber(0, 65535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default('data'),
-    DATABASE_URL: z.never('is not supported: data lives in SQLite under DATA_DIR').optional(),
+    DATABASE_URL: z
+      .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
+      .optional(),
     STAFF_CODE: z.string().max(100, 'can have at most 100 characters').optional(),
     MAP_STYLE_URL: z
       .string()
@@ -28,6 +30,7 @@ const settingsSchema = z
     port: env.PORT,
     host: env.HOST,
     dataDir: path.resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
     staffCode: env.STAFF_CODE,
     mapStyleUrl: env.MAP_STYLE_URL === 'none' ? null : env.MAP_STYLE_URL,
     rateLimits: env.RATE_LIMITS === 'on',

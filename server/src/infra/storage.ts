@@ -7,6 +7,8 @@ import { pipeline } from 'node:stream/promises';
 
 import { MEGABYTE } from '@outdoor/contract/media';
 
+import type { Settings } from './settings';
+
 /** Both ends are included, as in HTTP. */
 export interface ByteRange {
   start: number;
@@ -82,3 +84,6 @@ export const diskStorage = (root: string): Storage => {
     hasRoomFor: bytes => diskHasRoomFor(root, bytes),
   };
 };
+
+export const storageOf = (settings: Settings): Storage =>
+  diskStorage(join(settings.dataDir, 'media'));
