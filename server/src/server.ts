@@ -1,3 +1,5 @@
+import { SECOND } from '@outdoor/contract/time';
+
 import { installAccounts } from './accounts/routes';
 import { staffCodeOf } from './accounts/staff-code';
 import { installActivities } from './activities/routes';
@@ -7,6 +9,7 @@ import { createCore, type Core, type Environment } from './core';
 import { installCourses } from './courses/routes';
 import { installFeed } from './feed/routes';
 import { installHelp } from './help/routes';
+import { Connections } from './infra/connections';
 import { installServerInfo } from './infra/server-info';
 import { serveWebApp } from './infra/web-app';
 import { installLive } from './live/routes';
@@ -17,6 +20,9 @@ import { installParents } from './parents/routes';
 import { installSafety } from './safety/routes';
 import { installSchoolAccounts } from './school-accounts/routes';
 import { installTracking } from './tracking/routes';
+
+const REQUESTS_LIMIT_MS = 5 * SECOND;
+const SOCKETS_LIMIT_MS = 0.5 * SECOND;
 
 export interface RunningServer {
   url: string;
@@ -44,21 +50,29 @@ const installSubjects = async (core: Core, staffCode: string): Promise<void> => 
   installBeacons(core);
 };
 
+const stop = async ({ app, realtime, scheduler }: Core, connections: Connections): Promise<void> => {
+  const drain = async (): Promise<void> => {
+    const cut = await connections.finishRequests(REQUESTS_LIMIT_MS);
+    if (cut > 0) app.log.warn({ cut }, 'Some requests did not finish in time');
+    // Sockets go last, so that a help press that was in flight still reaches its teachers.
+    realtime.close();
+    await connections.cutAfter(SOCKETS_LIMIT_MS);
+  };
+  await Promise.all([app.close(), scheduler.stop(), drain()]);
+};
+
 export const startServer = async (
   environment: Environment,
   webRoot?: string
 ): Promise<RunningServer> => {
   const core = await createCore(environment);
-  const { app, db, realtime, scheduler, settings } = core;
+  const { app, db, scheduler, settings } = core;
   const staffCode = await staffCodeOf(db, settings);
   await installSubjects(core, staffCode);
-  if (webRoot) await serveWebApp(app, webRoot);
-  app.addHook('preClose', async () => {
-    realtime.close();
-    await scheduler.stop();
-  });
+  if (webRoot) await serveWebApp(app, webRoot, settings);
+  const connections = new Connections(app.server);
 
   const url = await app.listen({ port: settings.port, host: settings.host });
   scheduler.start();
-  return { url, staffCode, core, close: () => app.close() };
+  return { url, staffCode, core, close: () => stop(core, connections) };
 };

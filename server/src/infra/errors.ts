@@ -24,3 +24,9 @@ export const conflict = (code: string, message: string, field?: string): HttpErr
 
 export const idInUse = (): HttpError =>
   conflict('id_in_use', 'This id belongs to another record. Send a new one.', 'id');
+
+export const unavailable = (): HttpError =>
+  new HttpError(503, 'unavailable', 'The server cannot do this just now. Please try again.');
+
+/** A failure whose message quotes no data, so that the log may show it. */
+export class Fault extends Error {}

@@ -1,83 +1,53 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 
-import type { ErrorReply } from '@outdoor/contract/endpoint';
 import { LIMITS } from '@outdoor/contract/limits';
+import { MINUTE, SECOND } from '@outdoor/contract/time';
 
 import { HttpError } from './errors';
+import { failureHandler, routeOf } from './failures';
+import { installHeaders } from './headers';
+import { createLog } from './log';
 import type { Settings } from './settings';
 
-const describeError = (error: FastifyError | HttpError): [status: number, reply: ErrorReply] => {
-  if (error instanceof HttpError) {
-    return [error.status, { code: error.code, message: error.message, field: error.field }];
-  }
-  const [issue] = error.validation ?? [];
-  if (issue) {
-    const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
-    const message = issue.message ?? 'Invalid input';
-    // Zod's stock messages do not say which field they mean.
-    const named = field && /^(Invalid|Too|Not a)/.test(message) ? `${field}: ${message}` : message;
-    return [400, { code: 'invalid_input', message: named, field }];
-  }
-  const status = error.statusCode ?? 500;
-  if (status >= 500) {
-    return [500, { code: 'server_error', message: 'The server had a problem. Please try again.' }];
-  }
-  return [status, { code: status === 413 ? 'too_large' : 'bad_request', message: error.message }];
-};
+/** Only silence is limited: a video on a weak signal may take an hour. */
+const SILENCE_LIMIT_MS = 2 * MINUTE;
+const HEADERS_LIMIT_MS = 30 * SECOND;
 
-const contentSecurityPolicy = ({ mapStyleUrl }: Settings): Record<string, string[] | null> => {
-  // A style names its own hosts for tiles, fonts and sprites.
-  const mapSources = mapStyleUrl ? [new URL(mapStyleUrl).origin, 'https:'] : [];
-  const local = ["'self'", 'blob:', 'data:'];
-  return {
-    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    fontSrc: local,
-    workerSrc: ["'self'", 'blob:'],
-    mediaSrc: local,
-    imgSrc: [...local, ...mapSources],
-    connectSrc: [...local, ...mapSources],
-    upgradeInsecureRequests: null,
-  };
-};
-
-/** Fastify with our validation, error format, security headers and OpenAPI page. */
+/** Fastify with our validation, error format, log, security headers and OpenAPI page. */
 export const createHttpApp = async (settings: Settings): Promise<FastifyInstance> => {
+  const log = createLog(settings);
+  const handleFailure = failureHandler(log);
   const app = fastify({
-    // Request lines are not logged: media URLs carry signatures.
-    logger: { level: 'warn' },
     bodyLimit: LIMITS.jsonBodyBytes,
-    forceCloseConnections: true,
-    frameworkErrors: (error, _request, reply) => {
-      const [status, body] = describeError(error);
-      reply.raw.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
-    },
+    connectionTimeout: SILENCE_LIMIT_MS,
+    http: { headersTimeout: HEADERS_LIMIT_MS },
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    // What reaches a stopping server is still answered: it may be a call for help.
+    forceCloseConnections: false,
+    return503OnClosing: false,
+    frameworkErrors: handleFailure,
   });
+  // Fastify itself gets no logger: its own lines quote URLs, and it would make one for each request.
+  app.log = log;
+  if (log.isLevelEnabled('debug')) {
+    app.addHook('onResponse', async (request, { statusCode: status, elapsedTime }) =>
+      log.debug({ route: routeOf(request), status, ms: Math.round(elapsedTime) }, 'Answered')
+    );
+  }
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const [status, body] = describeError(error);
-    if (status === 500) request.log.error({ err: error, route: request.routeOptions.url });
-    return reply.code(status).send(body);
+  app.setErrorHandler(handleFailure);
+  app.setNotFoundHandler(async () => {
+    throw new HttpError(404, 'not_found', 'There is no such route.');
   });
-  app.setNotFoundHandler((_request, reply) =>
-    reply.code(404).send({ code: 'not_found', message: 'There is no such route.' })
-  );
-  // Positions must not linger in a browser or proxy. Routes that may be cached say so themselves.
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-  });
+  installHeaders(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: contentSecurityPolicy(settings) },
-  });
   await app.register(swagger, {
     openapi: {
       info: { title: 'Outdoor Learning Social', version: '1' },

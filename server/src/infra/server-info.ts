@@ -1,12 +1,14 @@
-import { sql } from 'kysely';
-
 import { serverInfoApi } from '@outdoor/contract/server-info';
-import { toIso } from '@outdoor/contract/time';
+import { SECOND, toIso } from '@outdoor/contract/time';
 
 import type { Clock } from './clock';
 import type { Db } from './database/tables';
+import { doneWithin } from './deadline';
+import { unavailable } from './errors';
 import type { Router } from './router';
 import type { Settings } from './settings';
+
+const HEALTH_LIMIT_MS = 2 * SECOND;
 
 interface Needs extends Router {
   clock: Clock;
@@ -16,7 +18,11 @@ interface Needs extends Router {
 
 export const installServerInfo = ({ clock, db, publicRoute, settings }: Needs): void => {
   publicRoute(serverInfoApi.health, async () => {
-    await sql`select 1`.execute(db);
+    const reading = db.selectFrom('secrets').select('name').limit(1).execute();
+    const answers = await doneWithin(HEALTH_LIMIT_MS, reading).catch((cause: unknown) => {
+      throw Object.assign(unavailable(), { cause });
+    });
+    if (!answers) throw unavailable();
     return { status: 'ok' as const, serverTime: toIso(clock.now()) };
   });
   publicRoute(serverInfoApi.config, async () => ({ mapStyleUrl: settings.mapStyleUrl }));

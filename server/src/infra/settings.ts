@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -8,6 +9,29 @@ const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
+
+/** Values with commas or spaces between them. */
+const listOf = (isValid: (value: string) => boolean, error: string) =>
+  z
+    .string()
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .refine(values => values.every(isValid), error)
+    .default([]);
+
+/** A range of /0 is everyone, and would let any client name its own address. */
+const isAddressOrRange = (value: string): boolean => {
+  const [, address = '', bits] = /^([^/%]+)(?:\/([1-9]\d*))?$/.exec(value) ?? [];
+  const version = isIP(address);
+  return version > 0 && Number(bits ?? 0) <= (version === 4 ? 32 : 128);
+};
+
+const isOrigin = (value: string): boolean =>
+  /^https?:\/\/(\*\.)?[a-z\d.-]+(:\d+)?\/?$/i.test(value);
+
+const isBucket = (value: string): boolean =>
+  /^https?:\/\/[^/@?#]+(\/[^/?#]+)?\/?$/.test(value) && URL.canParse(value);
+
+const S3_REQUIRED = ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 const settingsSchema = z
   .object({
@@ -23,8 +47,38 @@ const settingsSchema = z
       .regex(/^none$|^https?:\/\//, 'must be an http(s) address or "none"')
       .refine(value => value === 'none' || URL.canParse(value), 'is not a valid address')
       .default(OPEN_FREE_MAP),
+    MAP_HOSTS: listOf(isOrigin, 'must be a list of origins, such as https://tiles.example.org'),
+    TRUSTED_PROXIES: listOf(
+      isAddressOrRange,
+      'must be a list of IP addresses or ranges, such as 127.0.0.1,10.0.0.0/24'
+    ),
+    LOG_LEVEL: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug'))
+      .default('info'),
     RATE_LIMITS: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
     COORDINATE_RETENTION_DAYS: wholeNumber(1, 3650).default(90),
+    S3_BUCKET_URL: z
+      .string()
+      .refine(isBucket, 'must be the address of a bucket, such as https://s3.example.org/outings')
+      .optional(),
+    S3_ACCESS_KEY_ID: z
+      .string()
+      .regex(/^[\x21-\x7e]+$/, 'can have only ASCII letters, digits and signs')
+      .optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    S3_REGION: z
+      .string()
+      .regex(/^[\w-]+$/, 'must be the name of a region, such as us-east-1')
+      .optional(),
+  })
+  // With half of these, media would go to the disk unnoticed.
+  .superRefine((env, context) => {
+    const given = [...S3_REQUIRED, 'S3_REGION' as const].find(name => env[name]);
+    const missing = S3_REQUIRED.find(name => !env[name]);
+    if (given && missing)
+      context.addIssue({ code: 'custom', path: [missing], message: `must be set with ${given}` });
   })
   .transform(env => ({
     port: env.PORT,
@@ -33,8 +87,20 @@ const settingsSchema = z
     databaseUrl: env.DATABASE_URL,
     staffCode: env.STAFF_CODE,
     mapStyleUrl: env.MAP_STYLE_URL === 'none' ? null : env.MAP_STYLE_URL,
+    mapHosts: env.MAP_HOSTS,
+    trustedProxies: env.TRUSTED_PROXIES,
+    logLevel: env.LOG_LEVEL,
     rateLimits: env.RATE_LIMITS === 'on',
     coordinateRetentionDays: env.COORDINATE_RETENTION_DAYS,
+    s3:
+      env.S3_BUCKET_URL && env.S3_ACCESS_KEY_ID && env.S3_SECRET_ACCESS_KEY
+        ? {
+            bucketUrl: env.S3_BUCKET_URL,
+            accessKeyId: env.S3_ACCESS_KEY_ID,
+            secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+            region: env.S3_REGION ?? 'us-east-1',
+          }
+        : undefined,
   }));
 
 export type Settings = z.infer<typeof settingsSchema>;

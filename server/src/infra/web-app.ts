@@ -1,16 +1,44 @@
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+import { inlineSources, pageHeaders, SELF } from './headers';
+import type { Settings } from './settings';
+
+const policyOf = (page: string, { mapStyleUrl, mapHosts }: Settings): Record<string, string[]> => {
+  const map = mapStyleUrl ? [new URL(mapStyleUrl).origin, ...mapHosts] : [];
+  // A picked or recorded file is read through a blob or data address.
+  const local = [SELF, 'blob:', 'data:'];
+  return {
+    scriptSrc: [SELF, ...inlineSources(page, 'script')],
+    styleSrc: [SELF, "'unsafe-inline'"],
+    fontSrc: [SELF],
+    workerSrc: [SELF],
+    frameSrc: [SELF],
+    mediaSrc: [SELF, 'blob:'],
+    imgSrc: [...local, ...map],
+    connectSrc: [...local, ...map],
+  };
+};
+
 /** Serves the built web app under /app/, and its page for every address within it. */
-export const serveWebApp = async (app: FastifyInstance, directory: string): Promise<void> => {
+export const serveWebApp = async (
+  app: FastifyInstance,
+  directory: string,
+  settings: Settings
+): Promise<void> => {
+  // The API does not depend on the web app having been built.
+  const page = await readFile(path.join(directory, 'index.html'), 'utf8').catch(() => '');
+  const onRequest = pageHeaders(policyOf(page, settings));
+
   await app.register(async scope => {
     await scope.register(fastifyStatic, { root: directory, serve: false, preCompressed: true });
 
     scope.get('/', (_request, reply) => reply.redirect('/app/'));
     scope.get('/app', (_request, reply) => reply.redirect('/app/'));
-    scope.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
+    scope.get<{ Params: { '*': string } }>('/app/*', { onRequest }, (request, reply) => {
       const file = path.extname(request.params['*']) ? request.params['*'] : 'index.html';
       const hasHashInName = /[-.][0-9a-f]{32}[.@]/.test(file);
       return reply.sendFile(file, hasHashInName ? { maxAge: '1y', immutable: true } : {});
