@@ -10,6 +10,7 @@ import { prepareVideo } from './video';
 import type { Actor } from '../infra/actor';
 import type { Db } from '../infra/database/tables';
 import { HttpError, idInUse } from '../infra/errors';
+import { fileContent } from '../infra/storage';
 
 type Sender = Pick<MediaRecord, 'ownerId' | 'uploadId'>;
 
@@ -66,7 +67,7 @@ export class PostUploads {
     const fileName = `video.${extension}`;
     return this.media.create(
       { ...sender, type: 'video', fileName, width, height, durationMs },
-      { [fileName]: path, [THUMB_FILE]: poster || (await plainThumb(width, height)) }
+      { [fileName]: await fileContent(path), [THUMB_FILE]: poster || (await plainThumb(width, height)) }
     );
   }
 

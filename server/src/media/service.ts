@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
 
 import type { FastifyRequest } from 'fastify';
 
@@ -15,7 +13,7 @@ import type { Db } from '../infra/database/tables';
 import type { MediaRecord } from '../infra/database/tables/media';
 import { HttpError, noAccess } from '../infra/errors';
 import { bearerToken } from '../infra/router';
-import type { Storage } from '../infra/storage';
+import { sizeOf, type Content, type Storage } from '../infra/storage';
 
 export type { MediaRecord };
 
@@ -23,9 +21,6 @@ export type AccessRule = (viewerId: string, record: MediaRecord) => Promise<bool
 
 type NewMedia = Pick<MediaRecord, 'ownerId' | 'type' | 'fileName'> &
   Partial<Pick<MediaRecord, 'width' | 'height' | 'durationMs' | 'uploadId'>>;
-
-/** Bytes, or the path of a local file. */
-type Content = Uint8Array | string;
 
 interface Attachment {
   rule: string;
@@ -46,9 +41,6 @@ interface MediaParts {
 const UNATTACHED_LIFETIME_MS = DAY;
 const FILLING_MS = HOUR;
 const FOLDERS_PER_SWEEP = 500;
-
-const sizeOf = async (content: Content): Promise<number> =>
-  typeof content === 'string' ? (await stat(content)).size : content.length;
 
 /** Private files for every subject: who owns them, who may read them, and when they go. */
 export class Media {
@@ -122,7 +114,7 @@ export class Media {
       // Cleaning up while another write is under way could miss its file.
       await Promise.allSettled(writes);
       await Promise.all(writes);
-      const sizeBytes = await sizeOf(files[details.fileName] ?? new Uint8Array());
+      const sizeBytes = sizeOf(files[details.fileName] ?? new Uint8Array());
       return await this.db.transaction().execute(async trx => {
         const record = await trx
           .insertInto('media')
@@ -200,12 +192,10 @@ export class Media {
   }
 
   private async put(id: string, name: string, content: Content): Promise<void> {
-    if (!(await this.storage.hasRoomFor(await sizeOf(content)))) throw storageFull();
-    const body = typeof content === 'string' ? createReadStream(content) : content;
+    if (!(await this.storage.hasRoomFor(sizeOf(content)))) throw storageFull();
     try {
-      await this.storage.put(`${id}/${name}`, body);
+      await this.storage.put(`${id}/${name}`, content);
     } catch (error) {
-      if (!(body instanceof Uint8Array)) body.on('error', () => undefined).destroy();
       throw explainFullDisk(error);
     }
   }

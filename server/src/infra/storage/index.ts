@@ -1,0 +1,13 @@
+import { join } from 'node:path';
+
+import { diskStorage } from './disk';
+import { s3Storage } from './s3';
+import type { Storage } from './types';
+import type { Settings } from '../settings';
+
+export { diskHasRoomFor, diskStorage } from './disk';
+export { fileContent, sizeOf } from './files';
+export { StorageError, type ByteRange, type Content, type Storage } from './types';
+
+export const storageOf = ({ s3, dataDir }: Settings): Storage =>
+  s3 ? s3Storage(s3) : diskStorage(join(dataDir, 'media'));
