@@ -10,6 +10,7 @@ import type { FeedParts } from '../feed/parts';
 import type { Actor } from '../infra/actor';
 import type { Db } from '../infra/database/tables';
 import { conflict, idInUse, invalid, noAccess } from '../infra/errors';
+import { fileContent } from '../infra/storage';
 import { unsupportedType } from '../media/errors';
 import { isPicture, makePhoto } from '../media/pictures';
 import type { Upload } from '../media/upload';
@@ -45,7 +46,7 @@ const shownName = (sent: string): string => {
 
 /** A picture is drawn anew, which leaves behind its location and anything hidden inside it. */
 const contentOf = async ({ mime, path }: Upload) => {
-  if (mime === PDF_MIME) return { mime, fileName: 'file.pdf', content: path };
+  if (mime === PDF_MIME) return { mime, fileName: 'file.pdf', content: await fileContent(path) };
   if (!isPicture(mime)) {
     throw unsupportedType('Only PDFs and pictures (JPEG, PNG, HEIC, WebP or GIF) can be added.');
   }

@@ -11,7 +11,8 @@ import { AwsClient } from 'aws4fetch';
 
 const KEYS = { accessKeyId: 'outings', secretAccessKey: 'only-for-tests' };
 const client = new AwsClient({ ...KEYS, service: 's3', region: 'us-east-1', retries: 0 });
-const PORTS = ['master', 'volume', 'filer', 's3'].flatMap(part => [
+const PARTS = ['master', 'volume', 'filer', 's3'];
+const PORTS = PARTS.flatMap(part => [
   `-${part}.port`,
   `-${part}.port.grpc`,
 ]);
@@ -52,7 +53,7 @@ export const startSeaweed = async (program: string) => {
   const ports = await freePorts(PORTS.length);
   const url = `http://127.0.0.1:${ports[PORTS.indexOf('-s3.port')]}`;
   const options = [
-    ...['-dir=.', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false'],
+    ...['-dir=.', '-master.dir=master', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false'],
     ...['-master.raftHashicorp', '-master.electionTimeout=300ms', '-master.heartbeatInterval=100ms'],
     ...['-master.volumeSizeLimitMB=1024', '-volume.max=5000', '-volume.minFreeSpace=100MiB'],
     ...['-s3', '-s3.config=s3.json', '-s3.port.iceberg=0', '-s3.localSocket=s3.sock'],
@@ -64,6 +65,8 @@ export const startSeaweed = async (program: string) => {
   const kill = () => child.kill('SIGKILL');
 
   const start = async () => {
+    // With the record of an earlier election, it would wait 15 seconds for that leader.
+    await rm(path.join(dir, 'master'), { recursive: true, force: true });
     child = spawn(program, ['-logtostderr', 'server', ...options], {
       cwd: dir,
       env: {},
@@ -97,7 +100,11 @@ export const startSeaweed = async (program: string) => {
     stop,
     close: async () => {
       await stop();
-      await rm(dir, { recursive: true, force: true });
+      // It puts these in /tmp whatever it is told, and a killed one leaves them there.
+      const sockets = PARTS.map(
+        part => `/tmp/seaweedfs-${part}-grpc-${ports[PORTS.indexOf(`-${part}.port.grpc`)]}.sock`
+      );
+      for (const left of [dir, ...sockets]) await rm(left, { recursive: true, force: true });
     },
   };
 };
