@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -67,6 +67,7 @@ export const startSeaweed = async (program: string) => {
   const start = async () => {
     // With the record of an earlier election, it would wait 15 seconds for that leader.
     await rm(path.join(dir, 'master'), { recursive: true, force: true });
+    await mkdir(path.join(dir, 'master'));
     child = spawn(program, ['-logtostderr', 'server', ...options], {
       cwd: dir,
       env: {},
