@@ -67,7 +67,10 @@ export class PostUploads {
     const fileName = `video.${extension}`;
     return this.media.create(
       { ...sender, type: 'video', fileName, width, height, durationMs },
-      { [fileName]: await fileContent(path), [THUMB_FILE]: poster || (await plainThumb(width, height)) }
+      {
+        [fileName]: await fileContent(path),
+        [THUMB_FILE]: poster || (await plainThumb(width, height)),
+      }
     );
   }
 

@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,10 +12,7 @@ import { AwsClient } from 'aws4fetch';
 const KEYS = { accessKeyId: 'outings', secretAccessKey: 'only-for-tests' };
 const client = new AwsClient({ ...KEYS, service: 's3', region: 'us-east-1', retries: 0 });
 const PARTS = ['master', 'volume', 'filer', 's3'];
-const PORTS = PARTS.flatMap(part => [
-  `-${part}.port`,
-  `-${part}.port.grpc`,
-]);
+const PORTS = PARTS.flatMap(part => [`-${part}.port`, `-${part}.port.grpc`]);
 
 const freePorts = async (count: number) => {
   const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
@@ -53,8 +50,12 @@ export const startSeaweed = async (program: string) => {
   const ports = await freePorts(PORTS.length);
   const url = `http://127.0.0.1:${ports[PORTS.indexOf('-s3.port')]}`;
   const options = [
-    ...['-dir=.', '-master.dir=master', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false'],
-    ...['-master.raftHashicorp', '-master.electionTimeout=300ms', '-master.heartbeatInterval=100ms'],
+    ...['-dir=.', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false'],
+    ...[
+      '-master.raftHashicorp',
+      '-master.electionTimeout=300ms',
+      '-master.heartbeatInterval=100ms',
+    ],
     ...['-master.volumeSizeLimitMB=1024', '-volume.max=5000', '-volume.minFreeSpace=100MiB'],
     ...['-s3', '-s3.config=s3.json', '-s3.port.iceberg=0', '-s3.localSocket=s3.sock'],
     '-filer.localSocket=filer.sock',
@@ -65,9 +66,6 @@ export const startSeaweed = async (program: string) => {
   const kill = () => child.kill('SIGKILL');
 
   const start = async () => {
-    // With the record of an earlier election, it would wait 15 seconds for that leader.
-    await rm(path.join(dir, 'master'), { recursive: true, force: true });
-    await mkdir(path.join(dir, 'master'));
     child = spawn(program, ['-logtostderr', 'server', ...options], {
       cwd: dir,
       env: {},
@@ -88,7 +86,7 @@ export const startSeaweed = async (program: string) => {
     }
   };
 
-  /** As a crash does. `start` brings it back at the same address, with its files. */
+  /** As a crash does. `start` brings it back at the same address with its files, in about 15 s. */
   const stop = async () => {
     process.off('exit', kill);
     if (kill()) await once(child, 'exit');

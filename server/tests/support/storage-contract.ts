@@ -87,6 +87,8 @@ export const testStorage = (open: () => Promise<Storage>) => {
     const storage = await open();
     await expect(storage.put(key, Buffer.from('x'))).rejects.toThrow('Not a storage key');
     await expect(storage.get(key)).rejects.toThrow('Not a storage key');
-    await expect(storage.removeFolder(key.replace(/^a$/, '.'))).rejects.toThrow('Not a storage key');
+    await expect(storage.removeFolder(key.replace(/^a$/, '.'))).rejects.toThrow(
+      'Not a storage key'
+    );
   });
 };

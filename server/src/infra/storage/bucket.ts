@@ -85,7 +85,9 @@ export class Bucket {
       const response = await this.attempt(request).catch((error: NodeJS.ErrnoException) => {
         if (error instanceof StorageError) throw error;
         if (delayMs) return undefined;
-        throw new StorageError(`The media store at S3_BUCKET_URL cannot be reached (${error.code})`);
+        throw new StorageError(
+          `The media store at S3_BUCKET_URL cannot be reached (${error.code})`
+        );
       });
       if (response) {
         const status = response.statusCode ?? 0;
