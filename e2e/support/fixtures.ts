@@ -6,6 +6,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import type { Point } from '@outdoor/contract/geo';
 
 import { storageOf } from './chromium';
+import { openLink, type Link, type LinkSpeed } from './link';
 import { launchSchool, type LaunchedSchool } from '../../server/tests/support/launch';
 
 export type School = LaunchedSchool;
@@ -16,6 +17,8 @@ interface PhoneOptions extends BrowserContextOptions {
   path?: string;
   /** Where the phone is. With no position, location is denied. */
   at?: Point;
+  /** Reaches the server through this link. */
+  link?: Link;
 }
 
 interface Fixtures {
@@ -23,6 +26,8 @@ interface Fixtures {
   school: School;
   /** Opens the app in a browser of its own, signed in as the person, or signed out with null. */
   phone: (person: Person | null, options?: PhoneOptions) => Promise<Page>;
+  /** Opens a slow link to the server, which the test can drop. */
+  weakLink: (speed?: LinkSpeed) => Promise<Link>;
   /** Moves the clocks of the server and of every phone forward. Time then runs on. */
   advance: (ms: number) => Promise<void>;
 }
@@ -56,10 +61,11 @@ export const test = base.extend<Fixtures & { clock: { aheadMs: number; pages: Pa
 
   phone: async ({ browser, school, clock }, provide) => {
     const errors: string[] = [];
-    await provide(async (person, { path = '', at, ...options } = {}) => {
+    await provide(async (person, { path = '', at, link, ...options } = {}) => {
+      const { url } = link ?? school;
       const context = await browser.newContext({
-        baseURL: `${school.url}/app/`,
-        storageState: person ? storageOf(school.url, person) : undefined,
+        baseURL: `${url}/app/`,
+        storageState: person ? storageOf(url, person) : undefined,
         permissions: ['camera', 'microphone', 'notifications', ...(at ? ['geolocation'] : [])],
         ...options,
       });
@@ -79,6 +85,16 @@ export const test = base.extend<Fixtures & { clock: { aheadMs: number; pages: Pa
     });
     await Promise.all(clock.pages.map(page => page.context().close()));
     expect(errors, 'errors on the pages').toEqual([]);
+  },
+
+  weakLink: async ({ school }, provide) => {
+    const links: Link[] = [];
+    await provide(async speed => {
+      const link = await openLink(school.url, speed);
+      links.push(link);
+      return link;
+    });
+    await Promise.all(links.map(link => link.close()));
   },
 
   advance: ({ school, clock }, provide) =>
