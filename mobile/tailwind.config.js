@@ -29,7 +29,7 @@ module.exports = {
         regular: [FONTS.regular, 'system-ui', 'sans-serif'],
         strong: [FONTS.bold, 'system-ui', 'sans-serif'],
       },
-      maxWidth: { content: '640px' },
+      maxWidth: { content: '640px', wide: '1080px' },
     },
   },
   plugins: [

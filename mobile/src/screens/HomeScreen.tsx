@@ -8,7 +8,7 @@ import { CourseList } from '@/components/courses/CourseList';
 import { JoinCard } from '@/components/courses/JoinCard';
 import { MyChildren } from '@/components/family/MyChildren';
 import { MyParents } from '@/components/family/MyParents';
-import { Button, EmptyState, Screen, Text } from '@/components/ui';
+import { Button, EmptyState, Screen } from '@/components/ui';
 import { useCourses } from '@/hooks/useCourses';
 import { useUser } from '@/hooks/useUser';
 import { refreshFamilies } from '@/services/courses/cache';
@@ -27,11 +27,7 @@ export const HomeScreen = () => {
     <>
       <Header
         title="My courses"
-        subtitle={
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {schoolName ? `${displayName} · ${schoolName}` : displayName}
-          </Text>
-        }
+        subtitle={schoolName ? `${displayName} · ${schoolName}` : displayName}
         right={
           <Pressable
             role="button"

@@ -12,7 +12,7 @@ import type { CourseTabProps } from '@/navigation/types';
 const INSET = 'm-2';
 
 const MapSkeleton = () => (
-  <View aria-label="Loading" aria-busy className="gap-3 p-4">
+  <View role="progressbar" aria-label="Loading" aria-busy className="gap-3 p-4">
     <Skeleton className="h-11 w-2/3 rounded-full" />
     <Skeleton className="h-96 w-full rounded-2xl" />
   </View>

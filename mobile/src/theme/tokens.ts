@@ -60,3 +60,9 @@ export const FONTS = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' };
 
 /** The room that scrolling content leaves at its end for the floating help button. */
 export const HELP_CLEARANCE = 156;
+
+/** From this width up, which the `md:` classes share, pages have columns and sheets are centred. */
+export const TABLET_WIDTH = 768;
+
+/** How far text grows in what never scrolls away, so that large text leaves room for the page. */
+export const BAR_TEXT_GROWTH = 1.4;

@@ -32,6 +32,7 @@ const sourceFor = (avatarUrl: string, size: number): ImageSource =>
 export const Avatar = ({ name, avatarUrl, localUri, size = 40, ringColor }: AvatarProps) => (
   <View
     aria-hidden
+    testID="avatar"
     className="rounded-full"
     style={[
       { width: size, height: size },

@@ -35,7 +35,7 @@ export const EditorScreen = <Values extends FieldValues, Parsed>({
     navigation.setOptions({
       title,
       headerRight: () => (
-        <Button title="Save" size="small" className="mr-2 min-w-20" busy={busy} onPress={submit} />
+        <Button title="Save" size="bar" className="mr-2 min-w-20" busy={busy} onPress={submit} />
       ),
     });
   });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text } from '@/components/ui';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 
 interface HeaderProps {
   title: string;
@@ -21,16 +22,30 @@ export const Header = ({ title, subtitle, onBack, right }: HeaderProps) => {
     >
       <View
         className={clsx(
-          'min-h-14 flex-row items-center gap-1 py-1.5 pr-2',
-          onBack ? 'pl-1' : 'pl-4'
+          'min-h-14 flex-row items-center gap-1 py-1.5 pr-2 md:gap-2 md:pr-4',
+          onBack ? 'pl-1 md:pl-3' : 'pl-4 md:pl-6'
         )}
       >
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         <View className="flex-1">
-          <Text variant="heading" role="heading" numberOfLines={1}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          >
             {title}
           </Text>
-          {subtitle}
+          {!!subtitle && (
+            <Text
+              variant="small"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            >
+              {subtitle}
+            </Text>
+          )}
         </View>
         {right}
       </View>

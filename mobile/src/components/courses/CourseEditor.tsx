@@ -34,7 +34,7 @@ export const CourseEditor = ({ course }: { course?: Course }) => {
     navigation.setOptions({
       title: course ? 'Edit course' : 'New course',
       headerRight: () => (
-        <Button title="Save" size="small" className="mr-2 min-w-20" busy={busy} onPress={onSave} />
+        <Button title="Save" size="bar" className="mr-2 min-w-20" busy={busy} onPress={onSave} />
       ),
     });
   });

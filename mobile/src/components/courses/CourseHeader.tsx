@@ -47,12 +47,12 @@ export const CourseHeader = ({ course }: { course: Course }) => {
         onBack={navigation.goBack}
         right={actions}
         subtitle={
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <>
             <Text variant="small" bold color={tone === 'neutral' ? 'muted' : tone}>
               {label}
             </Text>
             {` · ${when}`}
-          </Text>
+          </>
         }
       />
       <Sheet visible={showingAbout} title={course.title} onClose={() => setShowingAbout(false)}>

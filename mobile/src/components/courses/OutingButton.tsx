@@ -66,7 +66,7 @@ export const OutingButton = ({ course, compact, beforeStart, onStarted }: Outing
   });
   const end = useAction(async () => (await agreesToEnd(course.id)) && endOuting(course.id));
 
-  const size = compact ? 'small' : 'medium';
+  const size = compact ? 'bar' : 'medium';
   return (
     <>
       {course.status === 'draft' && (

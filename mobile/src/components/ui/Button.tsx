@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { ActivityIndicator, Pressable } from 'react-native';
 
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { Gradient } from './Gradient';
@@ -17,6 +18,8 @@ const VARIANTS = {
 } as const;
 
 const SIZES = {
+  /** In a header or a strip, where its text grows only a little. */
+  bar: { box: 'min-h-11 rounded-lg px-3', text: 'small' },
   small: { box: 'min-h-11 rounded-lg px-3', text: 'small' },
   medium: { box: 'min-h-[52px] rounded-xl px-4', text: 'body' },
   large: { box: 'min-h-[60px] rounded-xl px-6', text: 'heading' },
@@ -68,11 +71,17 @@ export const Button = ({
     >
       {variant === 'gradient' && <Gradient />}
       {busy ? (
-        <ActivityIndicator color={colors[color]} />
+        <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} color={color} size={size === 'small' ? 18 : 20} />
+        icon && <Icon name={icon} color={color} size={SIZES[size].text === 'small' ? 18 : 20} />
       )}
-      <Text variant={SIZES[size].text} color={color} bold className="shrink text-center">
+      <Text
+        variant={SIZES[size].text}
+        color={color}
+        bold
+        maxFontSizeMultiplier={size === 'bar' ? BAR_TEXT_GROWTH : undefined}
+        className="shrink text-center"
+      >
         {title}
       </Text>
     </Pressable>

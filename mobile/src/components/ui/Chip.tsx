@@ -19,20 +19,26 @@ export const Chip = ({ label, selected, onPress, icon, dot, role = 'button' }: C
     role={role}
     aria-label={label}
     aria-checked={role === 'radio' ? !!selected : undefined}
-    aria-selected={role === 'button' ? selected : undefined}
+    // A browser's button is pressed, where a phone's is selected.
+    aria-pressed={role === 'button' ? selected : undefined}
+    accessibilityState={role === 'button' ? { selected } : undefined}
     onPress={() => onPress()}
     className={clsx(
-      'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border-[1.5px] px-3.5 active:opacity-70',
+      'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-[22px] border-[1.5px] px-3.5 py-1 active:opacity-70',
       selected ? 'border-brand bg-brand-soft' : 'border-line bg-card'
     )}
   >
     {!!dot && (
       <View
-        className="h-3.5 w-3.5 rounded-full border border-white"
+        className="h-[18px] w-[18px] items-center justify-center rounded-full border border-white"
         style={{ backgroundColor: dot }}
-      />
+      >
+        {selected && <Icon name="checkmark" size={14} color="white" />}
+      </View>
     )}
-    {icon && <Icon name={icon} size={18} color={selected ? 'brand' : 'muted'} />}
+    {icon && (
+      <Icon name={selected ? 'checkmark' : icon} size={18} color={selected ? 'brand' : 'muted'} />
+    )}
     <Text variant="small" bold={selected} color={selected ? 'brand' : 'ink'} className="shrink">
       {label}
     </Text>

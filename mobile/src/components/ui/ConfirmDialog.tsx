@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { dismissQuestion, useOverlayStore } from '@/store/overlayStore';
 
 import { Button } from './Button';
+import { KEYBOARD_STOP } from './keyboardStop';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -17,11 +18,15 @@ export const ConfirmDialog = () => {
         aria-label={title}
         className="max-h-full w-full max-w-[380px] gap-2 rounded-3xl bg-card p-5"
       >
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        <ScrollView className="mb-2 grow-0">
-          {!!message && <Text color="muted">{message}</Text>}
+        <ScrollView tabIndex={KEYBOARD_STOP} className="mb-2 grow-0">
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {!!message && (
+            <Text color="muted" className="pt-2">
+              {message}
+            </Text>
+          )}
         </ScrollView>
         <Button
           title={action}

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HELP_CLEARANCE } from '@/theme/tokens';
 
+import { KEYBOARD_STOP } from './keyboardStop';
+
 /** Room under the focused field for its error message. */
 const KEYBOARD_GAP = 48;
 
@@ -14,11 +16,13 @@ interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** No gutter or gaps, for a screen that starts with a full-width banner. */
   flush?: boolean;
+  /** Room for `Columns`. */
+  wide?: boolean;
   className?: string;
 }
 
 /** A scrolling page. The app's root makes room for the keyboard; this keeps the field in view. */
-export const Screen = ({ children, onRefresh, flush, className }: ScreenProps) => {
+export const Screen = ({ children, onRefresh, flush, wide, className }: ScreenProps) => {
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
   const scroller = useRef<ScrollView>(null);
@@ -45,6 +49,7 @@ export const Screen = ({ children, onRefresh, flush, className }: ScreenProps) =
       ref={scroller}
       className="flex-1 bg-page"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + HELP_CLEARANCE }}
+      tabIndex={KEYBOARD_STOP}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
@@ -55,7 +60,12 @@ export const Screen = ({ children, onRefresh, flush, className }: ScreenProps) =
       }
     >
       <View
-        className={clsx('w-full max-w-content grow self-center', !flush && 'gap-4 p-4', className)}
+        className={clsx(
+          'w-full grow self-center',
+          wide ? 'max-w-content md:max-w-wide' : 'max-w-content',
+          !flush && 'gap-4 p-4 md:p-6',
+          className
+        )}
       >
         {children}
       </View>

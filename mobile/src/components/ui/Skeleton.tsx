@@ -22,7 +22,12 @@ export const Skeleton = ({ className }: { className: string }) => {
 };
 
 export const SkeletonCards = () => (
-  <View aria-label="Loading" aria-busy className="w-full max-w-content gap-3 self-center">
+  <View
+    role="progressbar"
+    aria-label="Loading"
+    aria-busy
+    className="w-full max-w-content gap-3 self-center"
+  >
     {[0, 1, 2].map(index => (
       <Card key={index} className="flex-row gap-3">
         <Skeleton className="h-11 w-11 rounded-xl" />

@@ -32,7 +32,8 @@ export const SwitchRow = ({
     onChange(!value);
   };
   return (
-    <View className="min-h-14 flex-row items-center gap-3">
+    // A browser's switch is drawn 20 points high, so the input over it is stretched for a thumb.
+    <View className="min-h-14 flex-row items-center gap-3 web:[&_input]:!-inset-3 web:[&_input]:!h-11 web:[&_input]:!w-16">
       <Pressable
         accessible={false}
         tabIndex={-1}

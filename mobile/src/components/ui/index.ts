@@ -2,9 +2,11 @@ export { confirm, toast } from '@/store/overlayStore';
 
 export { Banner } from './Banner';
 export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { Choice, type ChoiceOption } from './Choice';
+export { Column, Columns } from './Columns';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FormField } from './FormField';
