@@ -9,6 +9,9 @@ import { Sessions } from './accounts/sessions';
 import type { AvatarUrlOf } from './accounts/views';
 import { RosterChanges } from './courses/roster-changes';
 import type { Clock } from './infra/clock';
+import { singleNode, type Cluster } from './infra/cluster/cluster';
+import { joinCluster } from './infra/cluster/postgres-cluster';
+import { createPool, databaseOn } from './infra/database/postgres';
 import type { Db } from './infra/database/tables';
 import { Hook } from './infra/hook';
 import { createHttpApp } from './infra/http';
@@ -35,6 +38,9 @@ export interface Environment {
 /** What every subject is built on. */
 export interface Core extends Router, Omit<Environment, 'createPush'> {
   app: FastifyInstance;
+  /** The same database, on connections kept for help requests and the access checks they pass. */
+  urgentDb: Db;
+  cluster: Cluster;
   access: Access;
   rosters: Rosters;
   rosterChanges: RosterChanges;
@@ -54,14 +60,29 @@ export interface Core extends Router, Omit<Environment, 'createPush'> {
   };
 }
 
+const URGENT_CONNECTIONS = 6;
+
+/** What a node needs besides `db` when it may be one of several. It closes with the app. */
+const connectNode = async (
+  { db, settings: { databaseUrl } }: Pick<Environment, 'db' | 'settings'>,
+  app: FastifyInstance
+): Promise<Pick<Core, 'cluster' | 'urgentDb'>> => {
+  if (!databaseUrl) return { cluster: singleNode(), urgentDb: db };
+  const cluster = await joinCluster(databaseUrl, app.log);
+  const urgentDb = databaseOn(createPool(databaseUrl, URGENT_CONNECTIONS));
+  app.addHook('onClose', () => Promise.all([cluster.close(), urgentDb.destroy()]));
+  return { cluster, urgentDb };
+};
+
 export const createCore = async ({
   createPush = socketPush,
   ...given
 }: Environment): Promise<Core> => {
   const { clock, db, settings } = given;
   const app = await createHttpApp(settings);
+  const { cluster, urgentDb } = await connectNode(given, app);
   const sessions = new Sessions(db, clock, await keptSecret(db, 'access-tokens'));
-  const realtime = new Realtime(app.server, sessions.authenticate);
+  const realtime = new Realtime(app.server, sessions.authenticate, cluster);
   sessions.revoked.add(sessionId => realtime.disconnectSession(sessionId));
 
   const rosters = new Rosters(db);
@@ -73,6 +94,8 @@ export const createCore = async ({
     ...given,
     ...createRouter(app, sessions.authenticate),
     app,
+    urgentDb,
+    cluster,
     access,
     rosters,
     rosterChanges,

@@ -11,6 +11,9 @@ export interface NamedRequest extends HelpRequestRow {
   ackByName: string | null;
 }
 
+/** Held while one person's requests are read and then changed. */
+export const helpLock = (userId: string | null): string => `help ${userId}`;
+
 export const selectRequests = (db: Db) =>
   db
     .selectFrom('helpRequests')

@@ -17,6 +17,7 @@ import { storePress } from './presses';
 import {
   addStep,
   findByPress,
+  helpLock,
   readRequest,
   reviseRequest,
   selectRequests,
@@ -25,6 +26,7 @@ import {
 } from './queries';
 import { helpView } from './views';
 import type { Actor } from '../infra/actor';
+import { exclusively } from '../infra/database/locks';
 import { newestFirst, type Page } from '../infra/database/paging';
 import type { CourseRow } from '../infra/database/tables/core';
 import type { HelpRequestRow } from '../infra/database/tables/outing';
@@ -47,11 +49,11 @@ export class HelpService {
   ) {}
 
   async raise(actor: Actor, courseId: string, press: HelpPress): Promise<HelpRequest> {
-    const { access, clock, db } = this.core;
+    const { access, clock, urgentDb } = this.core;
     const grant = await access.require(actor, courseId, 'takePart');
     const now = clock.now();
 
-    const { request, deliver } = await db.transaction().execute(async trx => {
+    const { request, deliver } = await exclusively(urgentDb, helpLock(actor.userId), async trx => {
       const known = await findByPress(trx, press.id);
       if (known && (known.userId !== actor.userId || known.courseId !== courseId)) throw idInUse();
       if (known) return { request: known };

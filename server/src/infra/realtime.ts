@@ -7,7 +7,15 @@ import { SECOND } from '@outdoor/contract/time';
 import { POCKETED } from '@outdoor/contract/tracking';
 
 import type { Actor, Authenticate } from './actor';
+import type { Cluster, Topic } from './cluster/cluster';
 import { HttpError } from './errors';
+
+interface Delivery {
+  name: string;
+  userIds: string[];
+  payload: unknown;
+  except: string[];
+}
 
 /**
  * Sockets belong to no course. Each event is addressed to the users who may see
@@ -15,8 +23,12 @@ import { HttpError } from './errors';
  */
 export class Realtime {
   private readonly io: Server;
+  private readonly otherNodes: Topic<Delivery>;
 
-  constructor(httpServer: HttpServer, authenticate: Authenticate) {
+  constructor(httpServer: HttpServer, authenticate: Authenticate, cluster: Cluster) {
+    this.otherNodes = cluster.topic('event', delivery => this.deliver(delivery));
+    // A client signs in again and reads everything afresh whenever it reconnects.
+    cluster.missed.add(() => this.io.sockets.sockets.forEach(socket => socket.conn.close()));
     this.io = new Server(httpServer, {
       transports: ['websocket'],
       serveClient: false,
@@ -48,8 +60,7 @@ export class Realtime {
   }
 
   publish<Payload>(event: ServerEvent<Payload>, userIds: string[], payload: Payload): void {
-    // To socket.io, no rooms means everyone.
-    if (userIds.length > 0) this.io.to(userIds).emit(event.name, payload);
+    this.send({ name: event.name, userIds, payload, except: [] });
   }
 
   /** For what only a screen needs, which a phone in a pocket should not spend data on. */
@@ -58,7 +69,7 @@ export class Realtime {
     userIds: string[],
     payload: Payload
   ): void {
-    if (userIds.length > 0) this.io.to(userIds).except(POCKETED).emit(event.name, payload);
+    this.send({ name: event.name, userIds, payload, except: [POCKETED] });
   }
 
   /** For a record that reads differently to each viewer. */
@@ -70,6 +81,7 @@ export class Realtime {
     for (const viewer of viewers) this.publish(event, [viewer.userId], payloadFor(viewer));
   }
 
+  /** On this node: each one is told of a sign-out. */
   disconnectSession(sessionId: string): void {
     this.io.in(sessionId).disconnectSockets(true);
   }
@@ -77,5 +89,16 @@ export class Realtime {
   /** Drops the links without a goodbye, so that every client reconnects by itself. */
   close(): void {
     this.io.engine.close();
+  }
+
+  private send(delivery: Delivery): void {
+    // To socket.io, no rooms means everyone.
+    if (delivery.userIds.length === 0) return;
+    this.deliver(delivery);
+    this.otherNodes.tell(delivery);
+  }
+
+  private deliver({ name, userIds, payload, except }: Delivery): void {
+    this.io.to(userIds).except(except).emit(name, payload);
   }
 }

@@ -5,10 +5,11 @@ import path from 'node:path';
 import type { Priority, PushPayload, PushSender } from '@outdoor/contract/notices';
 
 import { officeOf, STAFF_CODE } from './people';
+import { databaseForTest } from './postgres';
 import { openDatabase } from '../../src/infra/database/open';
 import { socketPush } from '../../src/infra/push';
 import { readSettings } from '../../src/infra/settings';
-import { diskStorage, type Storage } from '../../src/infra/storage';
+import { storageOf, type Storage } from '../../src/infra/storage';
 import { startServer } from '../../src/server';
 
 export type School = Awaited<ReturnType<typeof openSchool>>;
@@ -45,17 +46,20 @@ interface Options {
   wrapStorage?: (storage: Storage) => Storage;
 }
 
-/** The real server in this process, on in-memory SQLite and a temporary media folder. */
+/** The real server in this process, on a database and a media store of its own. */
 export const openSchool = async ({
   env,
   frozenClock,
   wrapStorage = same => same,
 }: Options = {}) => {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'school-'));
+  const database = await databaseForTest();
   const settings = readSettings({
+    DATABASE_URL: database?.url,
     PORT: '0',
     DATA_DIR: dataDir,
     MAP_STYLE_URL: 'none',
+    LOG_LEVEL: 'error',
     STAFF_CODE,
     ...env,
   });
@@ -63,8 +67,8 @@ export const openSchool = async ({
   let skippedMs = 0;
   const clock = { now: () => (frozenClock ? openedAt : Date.now()) + skippedMs };
   const pushes = new PushRecorder();
-  const db = await openDatabase(':memory:');
-  const storage = wrapStorage(diskStorage(path.join(dataDir, 'media')));
+  const db = await openDatabase(settings.databaseUrl ?? ':memory:');
+  const storage = wrapStorage(storageOf(settings));
 
   const start = (port: number) =>
     startServer({
@@ -98,6 +102,7 @@ export const openSchool = async ({
     close: async () => {
       await server.close();
       await db.destroy();
+      await database?.drop();
       await rm(dataDir, { recursive: true, force: true });
     },
   };

@@ -1,58 +1,16 @@
-import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { connectPostgres, openPostgres } from './postgres';
+import { connectSqlite, openSqlite } from './sqlite';
+import type { Db } from './tables';
 
-import { MINUTE } from '@outdoor/contract/time';
-
-import { MIGRATIONS } from './migrations';
-import type { Db, Tables } from './tables';
-
-const EMPTY_LOG_EVERY_MS = 10 * MINUTE;
-
-const connect = (file: string): SqliteDatabase => {
-  const sqlite = new Sqlite(file);
-  sqlite.pragma('journal_mode = WAL');
-  // Every commit reaches the disk before its reply is sent.
-  sqlite.pragma('synchronous = FULL');
-  sqlite.pragma('foreign_keys = ON');
-  // Purged positions must not stay readable in the file's free pages.
-  sqlite.pragma('secure_delete = ON');
-  // Nor in the write-ahead log, which a quiet server would not overwrite for weeks.
-  const emptyLog = setInterval(() => {
-    try {
-      sqlite.pragma('wal_checkpoint(TRUNCATE)');
-    } catch {
-      // A transaction is open or the disk is full. Neither may stop the server, and we come back.
-    }
-  }, EMPTY_LOG_EVERY_MS).unref();
-
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: source => sqlite.prepare(source),
-  });
-  return {
-    prepare: source => statements.memo(source),
-    close: () => {
-      clearInterval(emptyLog);
-      sqlite.close();
-    },
-  };
-};
+const isPostgresUrl = (target: string): boolean => /^postgres(ql)?:\/\//i.test(target);
 
 /**
- * Opens a SQLite file, or `:memory:`, and brings it up to date. There is one connection: inside a
- * transaction, use only that transaction, or the query will wait for it for ever.
+ * Opens a postgres:// address, a SQLite file or `:memory:`, and brings it up to date. Inside a
+ * transaction, use only that transaction: any other query may wait for its connection.
  */
-export const openDatabase = async (file: string): Promise<Db> => {
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: connect(file) }) });
-  // Kysely does not wrap SQLite migrations in a transaction, and a cut one must leave no trace.
-  await sql`begin immediate`.execute(db);
-  const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
-    await db.destroy();
-    throw error;
-  }
-  await sql`commit`.execute(db);
-  return db;
-};
+export const openDatabase = (target: string): Promise<Db> =>
+  isPostgresUrl(target) ? openPostgres(target) : openSqlite(target);
+
+/** For long work beside the server: it migrates nothing, and sets no time limit on a query. */
+export const connectDatabase = async (target: string): Promise<Db> =>
+  isPostgresUrl(target) ? connectPostgres(target) : connectSqlite(target);
