@@ -8,6 +8,7 @@ import { installBeacons } from './beacons/routes';
 import { createCore, type Core, type Environment } from './core';
 import { installCourses } from './courses/routes';
 import { installFeed } from './feed/routes';
+import { installViewerPolicy } from './files/viewer-policy';
 import { installHelp } from './help/routes';
 import { Connections } from './infra/connections';
 import { installServerInfo } from './infra/server-info';
@@ -43,6 +44,7 @@ const installSubjects = async (core: Core, staffCode: string): Promise<void> => 
   installTracking(core, installHelp(core), installAnnouncements(core));
   installSafety(core);
 
+  installViewerPolicy(core.app);
   const media = await installMedia(core);
   const feed = await installFeed(core, media);
   await installLive(core, media, feed);
@@ -50,7 +52,10 @@ const installSubjects = async (core: Core, staffCode: string): Promise<void> => 
   installBeacons(core);
 };
 
-const stop = async ({ app, realtime, scheduler }: Core, connections: Connections): Promise<void> => {
+const stop = async (
+  { app, realtime, scheduler }: Core,
+  connections: Connections
+): Promise<void> => {
   const drain = async (): Promise<void> => {
     const cut = await connections.finishRequests(REQUESTS_LIMIT_MS);
     if (cut > 0) app.log.warn({ cut }, 'Some requests did not finish in time');

@@ -24,7 +24,12 @@ export const inlineSources = (html: string, tag: 'style' | 'script'): string[] =
 
 /** Security headers, with a content security policy that forbids all but what is `allowed`. */
 export const pageHeaders = (allowed: Record<string, string[]> = {}): onRequestHookHandler => {
-  const closed = { defaultSrc: [NONE], baseUri: [NONE], formAction: [NONE], frameAncestors: [NONE] };
+  const closed = {
+    defaultSrc: [NONE],
+    baseUri: [NONE],
+    formAction: [NONE],
+    frameAncestors: [NONE],
+  };
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { ...closed, ...allowed } },
     // A school's other sites under the same name are not ours to force onto HTTPS.

@@ -8,13 +8,12 @@ import { doneWithin } from './deadline';
 const STOP_LIMIT_MS = 9 * SECOND;
 
 interface Service {
-  url: string;
   core: { app: { log: FastifyBaseLogger } };
   close(): Promise<void>;
 }
 
 /** Gives the process to a started server: a signal stops it in good order, and a crash is logged. */
-export const runUntilStopped = ({ url, core, close }: Service): void => {
+export const runUntilStopped = ({ core, close }: Service): void => {
   const { log } = core.app;
   let stopping = false;
 
@@ -35,5 +34,4 @@ export const runUntilStopped = ({ url, core, close }: Service): void => {
     log.fatal({ err }, 'Crashed');
     process.exit(1);
   });
-  log.info({ url, node: process.version }, 'Started');
 };
