@@ -8,7 +8,6 @@ import { installBeacons } from './beacons/routes';
 import { createCore, type Core, type Environment } from './core';
 import { installCourses } from './courses/routes';
 import { installFeed } from './feed/routes';
-import { installViewerPolicy } from './files/viewer-policy';
 import { installHelp } from './help/routes';
 import { Connections } from './infra/connections';
 import { installServerInfo } from './infra/server-info';
@@ -44,7 +43,6 @@ const installSubjects = async (core: Core, staffCode: string): Promise<void> => 
   installTracking(core, installHelp(core), installAnnouncements(core));
   installSafety(core);
 
-  installViewerPolicy(core.app);
   const media = await installMedia(core);
   const feed = await installFeed(core, media);
   await installLive(core, media, feed);
