@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { coursesApi } from '@outdoor/contract/courses';
 import { helpApi, helpEvents } from '@outdoor/contract/help';
@@ -41,6 +42,8 @@ export const runOuting = async (url: string) => {
   const stream = await teacher.call(liveApi.start, { body: { courseId: params.id } });
   const ingest = ingestAt(teacher, stream.ingestUrl);
   const clip = await phoneClip('ios', SMALL);
+  // The server refuses what is stamped over 3 seconds ahead of its clock.
+  await setTimeout(1500);
   for (const fromMs of [0, 2000]) {
     await ingest.sound(tone(fromMs, fromMs + 2000), fromMs);
     await ingest.clip(clip, fromMs + 2000);
