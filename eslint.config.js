@@ -9,7 +9,7 @@ const forbidImports = (files, group, message) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'test-results', 'data']),
+  globalIgnores(['**/dist', '**/.expo', 'test-results', 'data', '.cache']),
   expo,
   {
     settings: {

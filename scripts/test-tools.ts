@@ -1,6 +1,8 @@
 import { execSync, spawnSync } from 'node:child_process';
 
 import { findChromium } from '../e2e/support/chromium';
+import { findSeaweed, SEAWEED_FOLDER } from '../server/tests/support/buckets';
+import { findPostgres } from '../server/tests/support/postgres';
 
 // Tests need Chromium, and ffmpeg to make and check videos. The product needs neither.
 
@@ -25,4 +27,12 @@ if (!runs('ffprobe -version')) {
   else if (runs('brew --version')) run('brew install ffmpeg');
   else
     throw new Error('The video tests need ffmpeg 5.1 or newer on PATH. Install it and try again.');
+}
+
+// Elsewhere, the tests that need these two say that they were skipped. In CI a skip fails.
+if (process.env.CI) {
+  if (!findPostgres() && hasApt) aptInstall('--no-install-recommends postgresql');
+  if (!findSeaweed() && runs('micromamba --version')) {
+    run(`micromamba create -y -q -p "$PWD/${SEAWEED_FOLDER}" -c conda-forge seaweedfs`);
+  }
 }

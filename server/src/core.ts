@@ -3,11 +3,12 @@ import type { FastifyInstance } from 'fastify';
 import type { PushSender } from '@outdoor/contract/notices';
 
 import { Access } from './access/access';
-import { Rosters } from './access/rosters';
+import { Rosters, type RosterSource } from './access/rosters';
 import { profileChanger, type ChangeProfile } from './accounts/profiles';
 import { Sessions } from './accounts/sessions';
 import type { AvatarUrlOf } from './accounts/views';
 import { RosterChanges } from './courses/roster-changes';
+import type { Authenticate } from './infra/actor';
 import type { Clock } from './infra/clock';
 import { singleNode, type Cluster } from './infra/cluster/cluster';
 import { joinCluster } from './infra/cluster/postgres-cluster';
@@ -35,11 +36,18 @@ export interface Environment {
   createPush?: (realtime: Realtime) => PushSender;
 }
 
+/** For help requests alone: on PostgreSQL, these have connections that nothing else can use up. */
+export interface UrgentLane {
+  db: Db;
+  rosters: RosterSource;
+  access: Access;
+  authenticate: Authenticate;
+}
+
 /** What every subject is built on. */
 export interface Core extends Router, Omit<Environment, 'createPush'> {
   app: FastifyInstance;
-  /** The same database, on connections kept for help requests and the access checks they pass. */
-  urgentDb: Db;
+  urgent: UrgentLane;
   cluster: Cluster;
   access: Access;
   rosters: Rosters;
@@ -66,7 +74,7 @@ const URGENT_CONNECTIONS = 6;
 const connectNode = async (
   { db, settings: { databaseUrl } }: Pick<Environment, 'db' | 'settings'>,
   app: FastifyInstance
-): Promise<Pick<Core, 'cluster' | 'urgentDb'>> => {
+): Promise<{ cluster: Cluster; urgentDb: Db }> => {
   if (!databaseUrl) return { cluster: singleNode(), urgentDb: db };
   const cluster = await joinCluster(databaseUrl, app.log);
   const urgentDb = databaseOn(createPool(databaseUrl, URGENT_CONNECTIONS));
@@ -81,20 +89,26 @@ export const createCore = async ({
   const { clock, db, settings } = given;
   const app = await createHttpApp(settings);
   const { cluster, urgentDb } = await connectNode(given, app);
-  const sessions = new Sessions(db, clock, await keptSecret(db, 'access-tokens'));
+  const sessions = new Sessions(db, clock, cluster, await keptSecret(db, 'access-tokens'));
   const realtime = new Realtime(app.server, sessions.authenticate, cluster);
   sessions.revoked.add(sessionId => realtime.disconnectSession(sessionId));
 
-  const rosters = new Rosters(db);
+  const rosters = new Rosters(db, cluster);
+  const urgentRosters = rosters.through(urgentDb);
   const access = new Access(db, rosters);
   const avatarUrlOf = await createAvatarUrls(db, clock);
-  const rosterChanges = new RosterChanges({ access, rosters, realtime, avatarUrlOf });
+  const rosterChanges = new RosterChanges({ db, rosters, realtime, avatarUrlOf });
 
   return {
     ...given,
     ...createRouter(app, sessions.authenticate),
     app,
-    urgentDb,
+    urgent: {
+      db: urgentDb,
+      rosters: urgentRosters,
+      access: new Access(urgentDb, urgentRosters),
+      authenticate: token => sessions.actorOf(token, urgentDb),
+    },
     cluster,
     access,
     rosters,
@@ -104,8 +118,8 @@ export const createCore = async ({
     avatarUrlOf,
     notices: new Notices({ access, clock, db, log: app.log, push: createPush(realtime) }),
     scheduler: new Scheduler(clock, app.log),
-    throttle: new Throttle(settings.rateLimits),
-    changeProfile: profileChanger({ db, realtime, rosterChanges, avatarUrlOf }),
+    throttle: new Throttle(db, clock, settings.rateLimits),
+    changeProfile: profileChanger({ realtime, rosterChanges, avatarUrlOf }),
     hooks: { deletingUser: new Hook(), deletingCourse: new Hook(), deleted: new Hook() },
   };
 };

@@ -1,4 +1,4 @@
-import type { Person, Roster, Rosters } from './rosters';
+import type { Person, Roster, RosterSource } from './rosters';
 import { isTeacher } from './visibility';
 import type { Actor } from '../infra/actor';
 import type { Db } from '../infra/database/tables';
@@ -27,11 +27,29 @@ export const requireTeacher = ({ role }: Actor): void => {
   if (role !== 'teacher') throw noAccess();
 };
 
+const coursesOf = (db: Db, userIds: string[]) =>
+  db
+    .selectFrom('memberships')
+    .select('courseId')
+    .where('userId', 'in', userIds)
+    .union(
+      db
+        .selectFrom('parentLinks')
+        .innerJoin('memberships', 'memberships.userId', 'parentLinks.childId')
+        .select('courseId')
+        .where('parentId', 'in', userIds)
+        .where('confirmedAt', 'is not', null)
+    );
+
+/** The courses that any of these users may view. */
+export const courseIdsOf = async (db: Db, userIds: string[]): Promise<string[]> =>
+  (await coursesOf(db, userIds).execute()).map(row => row.courseId);
+
 /** Answers "may this user do that". Every service method opens with one of these checks. */
 export class Access {
   constructor(
     private readonly db: Db,
-    private readonly rosters: Rosters
+    private readonly rosters: RosterSource
   ) {}
 
   async find(asker: Asker, courseId: string, permission: Permission): Promise<Grant | undefined> {
@@ -55,22 +73,11 @@ export class Access {
 
   /** A subquery for the ids of the courses that a user may view. */
   coursesOf(userId: string) {
-    return this.db
-      .selectFrom('memberships')
-      .select('courseId')
-      .where('userId', '=', userId)
-      .union(
-        this.db
-          .selectFrom('parentLinks')
-          .innerJoin('memberships', 'memberships.userId', 'parentLinks.childId')
-          .select('courseId')
-          .where('parentId', '=', userId)
-          .where('confirmedAt', 'is not', null)
-      );
+    return coursesOf(this.db, [userId]);
   }
 
-  async courseIdsOf(userId: string): Promise<string[]> {
-    return (await this.coursesOf(userId).execute()).map(row => row.courseId);
+  courseIdsOf(userId: string): Promise<string[]> {
+    return courseIdsOf(this.db, [userId]);
   }
 
   async shareACourse(userId: string, otherId: string): Promise<boolean> {

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Role } from '@outdoor/contract/accounts';
 import type { Attendance } from '@outdoor/contract/members';
 
+import type { Cluster, Topic } from '../infra/cluster/cluster';
 import type { Db } from '../infra/database/tables';
 import type { CourseRow, GroupRow } from '../infra/database/tables/core';
 
@@ -37,7 +38,7 @@ const USER_COLUMNS = [
   'users.linkCode',
 ] as const;
 
-const loadRoster = async (db: Db, courseId: string): Promise<Roster | undefined> => {
+export const loadRoster = async (db: Db, courseId: string): Promise<Roster | undefined> => {
   const [course, groups, members, links] = await Promise.all([
     db.selectFrom('courses').selectAll().where('id', '=', courseId).executeTakeFirst(),
     db
@@ -74,25 +75,56 @@ const loadRoster = async (db: Db, courseId: string): Promise<Roster | undefined>
   return { course, groups, people };
 };
 
-/** Rosters are read for every fix and event, so they are cached until `drop` is called. */
-export class Rosters {
-  private readonly cache = new LRUCache<string, Promise<Roster | undefined>>({ max: 2000 });
+export interface RosterSource {
+  get(courseId: string): Promise<Roster | undefined>;
+}
 
-  constructor(private readonly db: Db) {}
+interface Entry {
+  loading: Promise<Roster | undefined>;
+  loaded?: Roster;
+}
 
-  get(courseId: string): Promise<Roster | undefined> {
-    const cached = this.cache.get(courseId);
-    if (cached) return cached;
+/** Rosters are read for every fix and event, so they are cached until any node drops them. */
+export class Rosters implements RosterSource {
+  private readonly cache = new LRUCache<string, Entry>({ max: 2000 });
+  private readonly otherNodes: Topic<string[]>;
 
-    const loading = loadRoster(this.db, courseId);
-    this.cache.set(courseId, loading);
-    // Unknown ids must not push real courses out, and a failed read must be tried again.
-    const forget = (): void => this.drop(courseId);
-    loading.then(roster => roster ?? forget(), forget);
-    return loading;
+  constructor(
+    private readonly db: Db,
+    private readonly cluster: Cluster
+  ) {
+    this.otherNodes = cluster.topic('rosters changed', courseIds => this.forget(courseIds));
+    cluster.missed.add(() => this.cache.clear());
   }
 
-  drop(courseId: string): void {
-    this.cache.delete(courseId);
+  get(courseId: string): Promise<Roster | undefined> {
+    if (!this.cluster.inTouch) return loadRoster(this.db, courseId);
+    const cached = this.cache.get(courseId);
+    if (cached) return cached.loading;
+
+    const entry: Entry = { loading: loadRoster(this.db, courseId) };
+    this.cache.set(courseId, entry);
+    // Unknown ids must not push real courses out, and a failed read must be tried again.
+    const forget = (): void => this.forget([courseId]);
+    entry.loading.then(roster => (roster ? (entry.loaded = roster) : forget()), forget);
+    return entry.loading;
+  }
+
+  /** Reads what is not at hand from `db`, rather than wait for a read that may be in a queue. */
+  through(db: Db): RosterSource {
+    return {
+      get: async courseId =>
+        (this.cluster.inTouch && this.cache.get(courseId)?.loaded) || loadRoster(db, courseId),
+    };
+  }
+
+  /** Resolves once no node will use its copy of these again. */
+  async drop(courseIds: string[]): Promise<void> {
+    this.forget(courseIds);
+    if (courseIds.length > 0) await this.otherNodes.ask(courseIds);
+  }
+
+  private forget(courseIds: string[]): void {
+    for (const courseId of courseIds) this.cache.delete(courseId);
   }
 }

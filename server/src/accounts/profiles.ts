@@ -8,7 +8,6 @@ import type { UserRow } from '../infra/database/tables/core';
 import type { Realtime } from '../infra/realtime';
 
 interface Needs {
-  db: Db;
   realtime: Realtime;
   rosterChanges: RosterChanges;
   avatarUrlOf: AvatarUrlOf;
@@ -21,10 +20,10 @@ export type ChangeProfile = (
 ) => Promise<User>;
 
 export const profileChanger =
-  ({ db, realtime, rosterChanges, avatarUrlOf }: Needs): ChangeProfile =>
+  ({ realtime, rosterChanges, avatarUrlOf }: Needs): ChangeProfile =>
   async (userId, write) => {
-    const row = await rosterChanges.forUser(userId, () =>
-      typeof write === 'function' ? db.transaction().execute(write) : updateUser(db, userId, write)
+    const row = await rosterChanges.forUsers([userId], trx =>
+      typeof write === 'function' ? write(trx) : updateUser(trx, userId, write)
     );
     const user = userView(row, avatarUrlOf);
     realtime.publish(accountEvents.update, [userId], user);

@@ -1,4 +1,5 @@
 import { accountsApi } from '@outdoor/contract/accounts';
+import { MINUTE } from '@outdoor/contract/time';
 
 import type { Core } from '../core';
 import { AccountService } from './service';
@@ -6,7 +7,7 @@ import { SignInService } from './sign-in';
 import type { ParentLinks } from '../parents/service';
 
 export const installAccounts = (core: Core, parentLinks: ParentLinks, staffCode: string): void => {
-  const { route, publicRoute, scheduler, sessions } = core;
+  const { route, publicRoute, scheduler, sessions, throttle } = core;
   const entry = new SignInService(core, parentLinks, staffCode);
   const accounts = new AccountService(core);
 
@@ -25,4 +26,5 @@ export const installAccounts = (core: Core, parentLinks: ParentLinks, staffCode:
   );
 
   scheduler.add('end expired sessions', now => sessions.endExpired(now));
+  scheduler.add('forget old tries', now => throttle.forgetOld(now), MINUTE);
 };

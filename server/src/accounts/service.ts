@@ -6,8 +6,16 @@ import { findUser, ownedCourseTitles, updateUser } from './queries';
 import { userView } from './views';
 import type { Actor } from '../infra/actor';
 import { flag } from '../infra/database/columns';
+import type { Db } from '../infra/database/tables';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict, invalid, unauthorized } from '../infra/errors';
+
+const requireNoCourses = async (db: Db, userId: string): Promise<void> => {
+  const [title, ...others] = await ownedCourseTitles(db, userId);
+  if (title === undefined) return;
+  const more = others.length > 0 ? ` and ${others.length} more` : '';
+  throw conflict('owns_courses', `First hand over or delete your courses: "${title}"${more}.`);
+};
 
 /** What a signed-in user does with their own account. */
 export class AccountService {
@@ -46,18 +54,13 @@ export class AccountService {
   /** Foreign keys erase or anonymise what the user left; `deletingUser` covers what they cannot. */
   async delete({ userId }: Actor): Promise<void> {
     const { db, hooks, rosterChanges, sessions } = this.core;
-    const [title, ...others] = await ownedCourseTitles(db, userId);
-    if (title !== undefined) {
-      const more = others.length > 0 ? ` and ${others.length} more` : '';
-      throw conflict('owns_courses', `First hand over or delete your courses: "${title}"${more}.`);
-    }
+    await requireNoCourses(db, userId);
     await sessions.endAllOf(userId);
-    await rosterChanges.forUser(userId, () =>
-      db.transaction().execute(async trx => {
-        await hooks.deletingUser.run(trx, userId);
-        await trx.deleteFrom('users').where('id', '=', userId).execute();
-      })
-    );
+    await rosterChanges.forUsers([userId], async trx => {
+      await requireNoCourses(trx, userId);
+      await hooks.deletingUser.run(trx, userId);
+      await trx.deleteFrom('users').where('id', '=', userId).execute();
+    });
     await hooks.deleted.run();
   }
 

@@ -7,6 +7,7 @@ import { DAY, HOUR, SECOND } from '@outdoor/contract/time';
 
 import type { Actor, Authenticate } from '../infra/actor';
 import type { Clock } from '../infra/clock';
+import type { Cluster, Topic } from '../infra/cluster/cluster';
 import type { Db } from '../infra/database/tables';
 import { unauthorized } from '../infra/errors';
 import { Hook } from '../infra/hook';
@@ -33,18 +34,27 @@ const digest = (token: string): string => createHash('sha256').update(token).dig
  * refreshes from the app and its background task at once, must stay signed in.
  */
 export class Sessions {
+  /** Runs on every node. */
   readonly revoked = new Hook<[sessionId: string]>();
 
   private readonly key: KeyObject;
   private readonly claims = new LRUCache<string, Claims>({ max: CACHED_SESSIONS });
   private readonly actors = new LRUCache<string, Actor>({ max: CACHED_SESSIONS });
+  private readonly otherNodes: Topic<string[]>;
+  private timesForgotten = 0;
 
   constructor(
     private readonly db: Db,
     private readonly clock: Clock,
+    private readonly cluster: Cluster,
     secret: string
   ) {
     this.key = createSecretKey(secret, 'utf8');
+    this.otherNodes = cluster.topic('sessions ended', sessionIds => this.forget(sessionIds));
+    cluster.missed.add(() => {
+      this.timesForgotten++;
+      this.actors.clear();
+    });
   }
 
   async begin(userId: string): Promise<Tokens> {
@@ -77,12 +87,15 @@ export class Sessions {
     return { accessToken: await this.issue(session.id), refreshToken, userId: session.userId };
   }
 
-  readonly authenticate: Authenticate = async token => {
+  readonly authenticate: Authenticate = token => this.actorOf(token, this.db);
+
+  /** A session that is not cached is read from `db`. */
+  async actorOf(token: unknown, db: Db): Promise<Actor> {
     if (typeof token !== 'string') throw unauthorized();
     const { sessionId, expiresAt } = this.claims.get(token) ?? (await this.verify(token));
     if (expiresAt <= this.clock.now()) throw unauthorized();
-    return this.actors.get(sessionId) ?? this.loadActor(sessionId);
-  };
+    return (this.cluster.inTouch && this.actors.get(sessionId)) || this.loadActor(db, sessionId);
+  }
 
   end(refreshToken: string): Promise<void> {
     return this.revoke(this.sessions().where('refreshTokenHash', '=', digest(refreshToken)));
@@ -103,10 +116,15 @@ export class Sessions {
   }
 
   private async revoke(deletion: ReturnType<Sessions['sessions']>): Promise<void> {
-    for (const { id } of await deletion.execute()) {
-      this.actors.delete(id);
-      await this.revoked.run(id);
-    }
+    const sessionIds = (await deletion.execute()).map(session => session.id);
+    if (sessionIds.length === 0) return;
+    await Promise.all([this.forget(sessionIds), this.otherNodes.ask(sessionIds)]);
+  }
+
+  private async forget(sessionIds: string[]): Promise<void> {
+    this.timesForgotten++;
+    for (const id of sessionIds) this.actors.delete(id);
+    for (const id of sessionIds) await this.revoked.run(id);
   }
 
   private async issue(sessionId: string): Promise<string> {
@@ -131,8 +149,9 @@ export class Sessions {
     return claims;
   }
 
-  private async loadActor(sessionId: string): Promise<Actor> {
-    const actor = await this.db
+  private async loadActor(db: Db, sessionId: string): Promise<Actor> {
+    const { timesForgotten } = this;
+    const actor = await db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['sessions.id as sessionId', 'userId', 'role'])
@@ -140,6 +159,8 @@ export class Sessions {
       .where('expiresAt', '>', this.clock.now())
       .executeTakeFirst();
     if (!actor) throw unauthorized();
+    // A sign-out may have overtaken this read.
+    if (timesForgotten !== this.timesForgotten) return this.loadActor(db, sessionId);
     this.actors.set(sessionId, actor);
     return actor;
   }

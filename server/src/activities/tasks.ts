@@ -7,7 +7,9 @@ import { announceChange, type ActivityParts } from './parts';
 import { activityOf, findTask, tasksIn } from './queries';
 import { tasksFor } from './views';
 import type { Grant } from '../access/access';
+import { courseLock } from '../courses/roster-changes';
 import type { Actor } from '../infra/actor';
+import { exclusively } from '../infra/database/locks';
 import { conflict, idInUse, invalid, noAccess } from '../infra/errors';
 
 const contentOf = (input: TaskInput) => ({
@@ -33,7 +35,7 @@ export class Tasks {
   async create(actor: Actor, courseId: string, input: TaskInput): Promise<Task> {
     const grant = await this.requireDesigner(actor, courseId);
     const id = input.id ?? randomUUID();
-    await this.parts.db.transaction().execute(async trx => {
+    await exclusively(this.parts.db, courseLock(courseId), async trx => {
       const first = await findTask(trx, id);
       if (first && first.courseId !== courseId) throw idInUse();
       if (first) return;
@@ -68,7 +70,7 @@ export class Tasks {
 
   async reorder(actor: Actor, courseId: string, taskIds: string[]): Promise<void> {
     await this.requireDesigner(actor, courseId);
-    await this.parts.db.transaction().execute(async trx => {
+    await exclusively(this.parts.db, courseLock(courseId), async trx => {
       const tasks = await tasksIn(trx, courseId);
       if (tasks.length !== taskIds.length || tasks.some(task => !taskIds.includes(task.id))) {
         throw conflict('tasks_changed', 'The tasks have changed meanwhile. Try again.');

@@ -10,6 +10,7 @@ import {
 import { requireTeacher } from '../access/access';
 import type { Core } from '../core';
 import type { Actor } from '../infra/actor';
+import { exclusively } from '../infra/database/locks';
 import { conflict, noAccess } from '../infra/errors';
 
 /** Android opens a link only when its scheme is in lower case. */
@@ -30,18 +31,18 @@ export class BeaconResources {
   async create(actor: Actor, input: BeaconInput): Promise<BeaconResource> {
     requireTeacher(actor);
     const resource = resourceOf(input.id ?? randomUUID(), input);
-    const known = await this.list();
-    const first = known.find(({ id }) => id === resource.id);
+    const first = await exclusively(this.core.db, 'beacon resources', async trx => {
+      const known = await trx.selectFrom('beaconResources').selectAll().execute();
+      const repeated = known.find(({ id }) => id === resource.id);
+      if (repeated) return repeated;
+      if (known.length >= BEACON_LIMITS.resources) {
+        const message = `There can be at most ${BEACON_LIMITS.resources} beacon resources.`;
+        throw conflict('too_many_resources', message);
+      }
+      await trx.insertInto('beaconResources').values(resource).execute();
+      return undefined;
+    });
     if (first) return first;
-    if (known.length >= BEACON_LIMITS.resources) {
-      const message = `There can be at most ${BEACON_LIMITS.resources} beacon resources.`;
-      throw conflict('too_many_resources', message);
-    }
-    await this.core.db
-      .insertInto('beaconResources')
-      .values(resource)
-      .onConflict(clash => clash.doNothing())
-      .execute();
     await this.announceChange();
     return resource;
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CourseStatus, GroupInput } from '@outdoor/contract/courses';
+import type { GroupInput } from '@outdoor/contract/courses';
 
 import { unusedCode } from '../infra/codes';
 import type { Db } from '../infra/database/tables';
@@ -14,15 +14,12 @@ export const findByJoinCode = (db: Db, code: string): Promise<CourseRow | undefi
 export const newJoinCode = (db: Db): Promise<string> =>
   unusedCode(JOIN_CODE_LENGTH, code => findByJoinCode(db, code));
 
-/** With `whileStatus`, a course in any other state is left alone. */
 export const updateCourse = async (
   db: Db,
   id: string,
-  change: Partial<CourseRow>,
-  whileStatus?: CourseStatus
+  change: Partial<CourseRow>
 ): Promise<void> => {
-  const update = db.updateTable('courses').set(change).where('id', '=', id);
-  await (whileStatus ? update.where('status', '=', whileStatus) : update).execute();
+  await db.updateTable('courses').set(change).where('id', '=', id).execute();
 };
 
 /** Makes the course's groups those of the list. An id that is not one of its own is a new group. */

@@ -4,51 +4,104 @@ import { courseEvents } from '@outdoor/contract/courses';
 import { memberEvents } from '@outdoor/contract/members';
 
 import { courseView } from './views';
-import type { Access } from '../access/access';
-import type { Person, Roster, Rosters } from '../access/rosters';
+import { courseIdsOf } from '../access/access';
+import { loadRoster, type Person, type Roster, type Rosters } from '../access/rosters';
 import { idsOf, peopleIn, seesMember } from '../access/visibility';
 import type { AvatarUrlOf } from '../accounts/views';
+import { lock } from '../infra/database/locks';
+import type { Db } from '../infra/database/tables';
+import { noAccess } from '../infra/errors';
 import { Hook } from '../infra/hook';
 import type { Realtime } from '../infra/realtime';
 import { memberView } from '../members/views';
 
 interface Needs {
-  access: Access;
+  db: Db;
   rosters: Rosters;
   realtime: Realtime;
   avatarUrlOf: AvatarUrlOf;
 }
 
+type Write<Result, Given> = (trx: Db, given: Given) => Promise<Result>;
+
+/** Held while a course, or what hangs on it, is read and then changed. */
+export const courseLock = (courseId: string): string => `course ${courseId}`;
+
+/** Held while a user's courses must stay the same. It is always taken before any course's. */
+export const userLock = (userId: string): string => `user ${userId}`;
+
 /**
- * Every write that touches a roster goes through here. The cached roster is dropped before the
- * write is confirmed, and the difference is published to those who may see it.
+ * Every write that touches a roster goes through here, as a transaction that has the course to
+ * itself. The cached roster is dropped on every node before the write is confirmed, and the
+ * difference is published to those who may see it.
  */
 export class RosterChanges {
-  /** A roster is undefined before its course is created and after it is deleted. */
+  /**
+   * Runs once, on the node that wrote. A roster is undefined before its course is created and
+   * after it is deleted.
+   */
   readonly changed = new Hook<[before: Roster | undefined, after: Roster | undefined]>();
 
   constructor(private readonly needs: Needs) {}
 
-  forCourse<Result>(courseId: string, write: () => Promise<Result>): Promise<Result> {
-    return this.forCourses([courseId], write);
+  /** Does nothing when the course exists already. */
+  forNewCourse(courseId: string, write: (trx: Db) => Promise<void>): Promise<void> {
+    return this.change([], [courseId], async (trx, [existing]) => {
+      if (!existing) await write(trx);
+    });
   }
 
-  async forUser<Result>(userId: string, write: () => Promise<Result>): Promise<Result> {
-    return this.forCourses(await this.needs.access.courseIdsOf(userId), write);
+  /** `write` is given the roster as it is now. Name a `newcomerId` whom it may add. */
+  forCourse<Result>(
+    courseId: string,
+    write: Write<Result, Roster>,
+    newcomerId?: string
+  ): Promise<Result> {
+    return this.change(newcomerId ? [newcomerId] : [], [courseId], (trx, [roster]) => {
+      if (!roster) throw noAccess();
+      return write(trx, roster);
+    });
   }
 
-  private async forCourses<Result>(ids: string[], write: () => Promise<Result>): Promise<Result> {
-    const { rosters } = this.needs;
-    const befores = await Promise.all(ids.map(id => rosters.get(id)));
-    const result = await write().finally(() => ids.forEach(id => rosters.drop(id)));
+  /** For a write that shows in every course of these users. */
+  forUsers<Result>(userIds: string[], write: (trx: Db) => Promise<Result>): Promise<Result> {
+    return this.change(userIds, undefined, trx => write(trx));
+  }
 
-    for (const [index, courseId] of ids.entries()) {
-      const [before, after] = [befores[index], await rosters.get(courseId)];
+  private async change<Result>(
+    userIds: string[],
+    courseIds: string[] | undefined,
+    write: Write<Result, (Roster | undefined)[]>
+  ): Promise<Result> {
+    const { db, rosters } = this.needs;
+    let written: string[] = [];
+    const { result, befores, afters } = await db
+      .transaction()
+      .execute(async trx => {
+        await lock(trx, userIds.map(userLock));
+        const ids = courseIds ?? (await courseIdsOf(trx, userIds));
+        await lock(trx, ids.map(courseLock));
+        const load = () => Promise.all(ids.map(id => loadRoster(trx, id)));
+        const found = await load();
+        const change = { befores: found, result: await write(trx, found), afters: await load() };
+        written = ids;
+        return change;
+      })
+      .catch((error: unknown) => {
+        // A commit whose answer was lost may have been stored all the same.
+        void rosters.drop(written);
+        throw error;
+      });
+
+    const dropped = rosters.drop(written);
+    const pairs = befores.map((before, index) => [before, afters[index]] as const);
+    for (const [before, after] of pairs) {
       if (before) this.publishDepartures(before, after);
       if (after) this.publishCourse(before, after);
       if (before && after) this.publishMembers(before, after);
-      await this.changed.run(before, after);
     }
+    await dropped;
+    for (const [before, after] of pairs) await this.changed.run(before, after);
     return result;
   }
 

@@ -58,53 +58,52 @@ export class CourseService {
   }
 
   async create(actor: Actor, { id = randomUUID(), ...details }: NewCourse): Promise<Course> {
-    const { clock, db, rosterChanges, rosters } = this.core;
+    const { clock, rosterChanges, rosters } = this.core;
     requireTeacher(actor);
     if (await rosters.get(id)) return this.get(actor, id);
     requireDistinctNames(details.groups);
     const createdAt = clock.now();
     const schedule = reschedule(defaultSchedule(createdAt), details);
 
-    await rosterChanges.forCourse(id, () =>
-      db.transaction().execute(async trx => {
-        await trx
-          .insertInto('courses')
-          .values({
-            ...columnsOf(details),
-            ...schedule,
-            id,
-            ownerId: actor.userId,
-            title: details.title,
-            description: details.description ?? '',
-            activityType: details.activityType ?? 'free',
-            joiningOpen: flag(details.joiningOpen) ?? 1,
-            status: 'draft',
-            joinCode: await newJoinCode(trx),
-            createdAt,
-          })
-          .execute();
-        await insertMember(trx, { courseId: id, userId: actor.userId, joinedAt: createdAt });
-        await replaceGroups(trx, id, [], details.groups ?? []);
-      })
-    );
+    await rosterChanges.forNewCourse(id, async trx => {
+      await trx
+        .insertInto('courses')
+        .values({
+          ...columnsOf(details),
+          ...schedule,
+          id,
+          ownerId: actor.userId,
+          title: details.title,
+          description: details.description ?? '',
+          activityType: details.activityType ?? 'free',
+          joiningOpen: flag(details.joiningOpen) ?? 1,
+          status: 'draft',
+          joinCode: await newJoinCode(trx),
+          createdAt,
+        })
+        .execute();
+      await insertMember(trx, { courseId: id, userId: actor.userId, joinedAt: createdAt });
+      await replaceGroups(trx, id, [], details.groups ?? []);
+    });
     return this.get(actor, id);
   }
 
   async update(actor: Actor, id: string, change: CourseChange): Promise<Course> {
-    const { access, clock, db, rosterChanges } = this.core;
-    const { roster } = await access.require(actor, id, 'teach');
+    const { access, clock, rosterChanges } = this.core;
+    await access.require(actor, id, 'teach');
     requireDistinctNames(change.groups);
-    const schedule = reschedule(roster.course, change);
-    if (roster.course.status === 'active' && autoEndOf(schedule) <= clock.now()) {
-      throw invalid('endAt', 'This time would end the running outing at once. Choose a later one.');
-    }
 
-    await rosterChanges.forCourse(id, () =>
-      db.transaction().execute(async trx => {
-        await updateCourse(trx, id, { ...columnsOf(change), ...schedule });
-        if (change.groups) await replaceGroups(trx, id, roster.groups, change.groups);
-      })
-    );
+    await rosterChanges.forCourse(id, async (trx, { course, groups }) => {
+      const schedule = reschedule(course, change);
+      if (course.status === 'active' && autoEndOf(schedule) <= clock.now()) {
+        throw invalid(
+          'endAt',
+          'This time would end the running outing at once. Choose a later one.'
+        );
+      }
+      await updateCourse(trx, id, { ...columnsOf(change), ...schedule });
+      if (change.groups) await replaceGroups(trx, id, groups, change.groups);
+    });
     return this.get(actor, id);
   }
 
@@ -112,32 +111,32 @@ export class CourseService {
     const { access, db, rosterChanges } = this.core;
     await access.require(actor, id, 'teach');
     const joinCode = await newJoinCode(db);
-    await rosterChanges.forCourse(id, () => updateCourse(db, id, { joinCode }));
+    await rosterChanges.forCourse(id, trx => updateCourse(trx, id, { joinCode }));
     return this.get(actor, id);
   }
 
   async handOver(actor: Actor, id: string, ownerId: string): Promise<Course> {
-    const { access, db, rosterChanges } = this.core;
-    const { roster } = await access.require(actor, id, 'own');
-    if (roster.people.get(ownerId)?.role !== 'teacher') {
-      throw invalid('userId', 'Only a teacher of this course can own it.');
-    }
-    await rosterChanges.forCourse(id, () => updateCourse(db, id, { ownerId }));
+    const { access, rosterChanges } = this.core;
+    await access.require(actor, id, 'own');
+    await rosterChanges.forCourse(id, (trx, roster) => {
+      if (roster.people.get(ownerId)?.role !== 'teacher') {
+        throw invalid('userId', 'Only a teacher of this course can own it.');
+      }
+      return updateCourse(trx, id, { ownerId });
+    });
     return this.get(actor, id);
   }
 
   async remove(actor: Actor, id: string): Promise<void> {
-    const { access, db, hooks, rosterChanges } = this.core;
-    const { roster } = await access.require(actor, id, 'own');
-    if (roster.course.status === 'active') {
-      throw conflict('outing_active', 'End the outing before deleting its course.');
-    }
-    await rosterChanges.forCourse(id, () =>
-      db.transaction().execute(async trx => {
-        await hooks.deletingCourse.run(trx, id);
-        await trx.deleteFrom('courses').where('id', '=', id).execute();
-      })
-    );
+    const { access, hooks, rosterChanges } = this.core;
+    await access.require(actor, id, 'own');
+    await rosterChanges.forCourse(id, async (trx, { course }) => {
+      if (course.status === 'active') {
+        throw conflict('outing_active', 'End the outing before deleting its course.');
+      }
+      await hooks.deletingCourse.run(trx, id);
+      await trx.deleteFrom('courses').where('id', '=', id).execute();
+    });
     await hooks.deleted.run();
   }
 }

@@ -10,8 +10,9 @@ import { MINUTE } from '@outdoor/contract/time';
 import type { Roster } from '../access/rosters';
 import { looksAfter, peopleIn } from '../access/visibility';
 import type { Core } from '../core';
-import { addStep, readRequest, reviseRequest, type NamedRequest } from './queries';
+import { addStep, helpLock, readRequest, reviseRequest, type NamedRequest } from './queries';
 import { helpView, respondersTo } from './views';
+import { exclusively } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
 
@@ -57,8 +58,8 @@ export class HelpAlerts {
     request: NamedRequest,
     event: ServerEvent<HelpRequest> = helpEvents.update
   ): Promise<void> {
-    const { avatarUrlOf, realtime, rosters } = this.core;
-    const roster = await rosters.get(request.courseId);
+    const { avatarUrlOf, realtime, urgent } = this.core;
+    const roster = await urgent.rosters.get(request.courseId);
     if (!roster) return;
     const viewers = peopleIn(roster, viewer => looksAfter(viewer, request.userId));
     realtime.publishEach(event, viewers, viewer =>
@@ -67,9 +68,9 @@ export class HelpAlerts {
   }
 
   async repeatDue(now: number): Promise<void> {
-    const due = await this.core.db
+    const due = await this.core.urgent.db
       .selectFrom('helpRequests')
-      .select(['id', 'courseId', 'status'])
+      .select(['id', 'courseId', 'userId', 'status'])
       .where('nextAlertAt', '<=', now)
       .execute();
     for (const request of due) await this.repeat(request, now);
@@ -93,13 +94,14 @@ export class HelpAlerts {
   }
 
   private async repeat(
-    { id, courseId, status }: Pick<NamedRequest, 'id' | 'courseId' | 'status'>,
+    { id, courseId, userId, status }: Pick<NamedRequest, 'id' | 'courseId' | 'userId' | 'status'>,
     now: number
   ): Promise<void> {
-    const roster = await this.core.rosters.get(courseId);
+    const { db, rosters } = this.core.urgent;
+    const roster = await rosters.get(courseId);
     if (!roster) return;
     const isOpen = status === 'open';
-    const repeated = await this.core.db.transaction().execute(async trx => {
+    const repeated = await exclusively(db, helpLock(userId), async trx => {
       const claimed = await reviseRequest(trx, id, {
         nextAlertAt: now + (isOpen ? HELP_REPEAT_MS : HELP_REMINDER_MS),
         alertCount: eb => eb('alertCount', '+', 1),

@@ -1,6 +1,8 @@
 import { DAY, HOUR } from '@outdoor/contract/time';
 
 import type { Core } from '../core';
+import { helpLock } from './queries';
+import { heldRows, lock } from '../infra/database/locks';
 import { conflict } from '../infra/errors';
 
 const NO_PLACE = { lat: null, lng: null, accuracyM: null, fixAt: null };
@@ -19,15 +21,21 @@ export const installHelpRetention = ({ db, hooks, scheduler, settings }: Core): 
     HOUR
   );
 
-  hooks.deletingUser.add((trx, userId) =>
-    trx
+  hooks.deletingUser.add(async (trx, userId) => {
+    await lock(trx, [helpLock(userId)]);
+    await trx
       .updateTable('helpRequests')
       .set({ ...NO_PLACE, note: null })
       .where('userId', '=', userId)
-      .execute()
-  );
+      .execute();
+  });
 
   hooks.deletingCourse.add(async (trx, courseId) => {
+    // Otherwise a late request could be confirmed after this check, and go with the course.
+    await heldRows(
+      trx,
+      trx.selectFrom('courses').select('id').where('id', '=', courseId)
+    ).execute();
     const unresolved = await trx
       .selectFrom('helpRequests')
       .select('id')

@@ -49,11 +49,11 @@ export class HelpService {
   ) {}
 
   async raise(actor: Actor, courseId: string, press: HelpPress): Promise<HelpRequest> {
-    const { access, clock, urgentDb } = this.core;
+    const { access, db } = this.core.urgent;
     const grant = await access.require(actor, courseId, 'takePart');
-    const now = clock.now();
+    const now = this.core.clock.now();
 
-    const { request, deliver } = await exclusively(urgentDb, helpLock(actor.userId), async trx => {
+    const { request, deliver } = await exclusively(db, helpLock(actor.userId), async trx => {
       const known = await findByPress(trx, press.id);
       if (known && (known.userId !== actor.userId || known.courseId !== courseId)) throw idInUse();
       if (known) return { request: known };
@@ -93,7 +93,7 @@ export class HelpService {
   }
 
   async unresolved(actor: Actor): Promise<HelpRequest[]> {
-    const { access, db } = this.core;
+    const { access, db } = this.core.urgent;
     const requests = await selectUnresolved(db)
       .where('courseId', 'in', access.coursesOf(actor.userId))
       .execute();
@@ -117,7 +117,7 @@ export class HelpService {
     action: HelpAction,
     { note, ifLastPress }: { note?: string | null; ifLastPress?: string } = {}
   ): Promise<HelpRequest> {
-    const { access, clock, db } = this.core;
+    const { access, db } = this.core.urgent;
     const found = await findByPress(db, id);
     const grant = await access.require(
       actor,
@@ -131,13 +131,13 @@ export class HelpService {
     }
 
     const { from, to } = HELP_TRANSITIONS[action];
-    const now = clock.now();
+    const now = this.core.clock.now();
     const columns: Partial<HelpRequestRow> =
       action === 'acknowledge'
         ? { ackBy: actor.userId, ackAt: now, nextAlertAt: now + HELP_REMINDER_MS }
         : { resolvedAt: now, nextAlertAt: null, note: note || null };
 
-    const { request, changed } = await db.transaction().execute(async trx => {
+    const { request, changed } = await exclusively(db, helpLock(found.userId), async trx => {
       const claimed = await reviseRequest(trx, found.id, { ...columns, status: to })
         .where('status', '=', from)
         .$if(ifLastPress !== undefined, update => update.where('lastPressId', '=', id))

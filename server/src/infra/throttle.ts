@@ -1,5 +1,10 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { createHash } from 'node:crypto';
 
+import { MINUTE } from '@outdoor/contract/time';
+
+import type { Clock } from './clock';
+import { unheldRows } from './database/locks';
+import type { Db } from './database/tables';
 import { HttpError } from './errors';
 
 const WINDOW_MINUTES = 10;
@@ -20,39 +25,70 @@ export interface Caller {
 
 const SCOPES = ['account', 'address'] as const;
 
-export class Throttle {
-  private readonly limiters = new Map<string, RateLimiterMemory>();
+/** Hashed, since what is typed as a login is sometimes a password. */
+const keyOf = (kind: Kind, scope: keyof Caller, caller: Caller): string =>
+  createHash('sha256').update(`${kind} ${scope} ${caller[scope]}`).digest('base64url');
 
-  constructor(private readonly enabled: boolean) {}
+/** Gives false, and writes nothing, when the allowance is used up. */
+const takeTry = async (trx: Db, key: string, allowance: number, now: number): Promise<boolean> => {
+  await trx.deleteFrom('tries').where('key', '=', key).where('resetAt', '<=', now).execute();
+  const taken = await trx
+    .insertInto('tries')
+    .values({ key, count: 1, resetAt: now + WINDOW_MINUTES * MINUTE })
+    .onConflict(known =>
+      known
+        .column('key')
+        .doUpdateSet(eb => ({ count: eb('tries.count', '+', 1) }))
+        .where('tries.count', '<', allowance)
+    )
+    .returning('key')
+    .executeTakeFirst();
+  return taken !== undefined;
+};
+
+/** Tries are counted in the database, so that neither another node nor a restart gives more. */
+export class Throttle {
+  constructor(
+    private readonly db: Db,
+    private readonly clock: Clock,
+    private readonly enabled: boolean
+  ) {}
 
   async count(kind: Kind, caller: Caller): Promise<void> {
     if (!this.enabled) return;
-    for (const scope of SCOPES) {
-      await this.limiter(kind, scope)
-        .consume(caller[scope])
-        .catch(() => {
-          const message = `Too many tries. Wait ${WINDOW_MINUTES} minutes and try again.`;
-          throw new HttpError(429, 'too_many_tries', message);
-        });
-    }
+    const now = this.clock.now();
+    await this.db.transaction().execute(async trx => {
+      for (const scope of SCOPES) {
+        if (await takeTry(trx, keyOf(kind, scope, caller), ALLOWANCES[kind][scope], now)) continue;
+        const message = `Too many tries. Wait ${WINDOW_MINUTES} minutes and try again.`;
+        throw new HttpError(429, 'too_many_tries', message);
+      }
+    });
   }
 
   /** Only wrong guesses use up tries, but each is counted first so that parallel ones are too. */
   async guess<Found>(kind: Kind, caller: Caller, check: () => Promise<Found>): Promise<Found> {
     await this.count(kind, caller);
     const found = await check();
-    if (found && this.enabled) {
-      for (const scope of SCOPES) await this.limiter(kind, scope).reward(caller[scope]);
-    }
+    if (found && this.enabled) await this.giveBack(kind, caller);
     return found;
   }
 
-  private limiter(kind: Kind, scope: keyof Caller): RateLimiterMemory {
-    const name = `${kind}:${scope}`;
-    const limiter =
-      this.limiters.get(name) ??
-      new RateLimiterMemory({ points: ALLOWANCES[kind][scope], duration: WINDOW_MINUTES * 60 });
-    this.limiters.set(name, limiter);
-    return limiter;
+  async forgetOld(now: number): Promise<void> {
+    const old = this.db.selectFrom('tries').select('key').where('resetAt', '<=', now);
+    await this.db.deleteFrom('tries').where('key', 'in', unheldRows(this.db, old)).execute();
+  }
+
+  private giveBack(kind: Kind, caller: Caller): Promise<void> {
+    return this.db.transaction().execute(async trx => {
+      for (const scope of SCOPES) {
+        await trx
+          .updateTable('tries')
+          .set(eb => ({ count: eb('count', '-', 1) }))
+          .where('key', '=', keyOf(kind, scope, caller))
+          .where('count', '>', 0)
+          .execute();
+      }
+    });
   }
 }

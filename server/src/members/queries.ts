@@ -30,18 +30,17 @@ export const updateMember = async (
     .execute();
 };
 
-export const removeMember = (db: Db, key: MemberKey): Promise<void> =>
-  db.transaction().execute(async trx => {
-    await trx
-      .deleteFrom('memberships')
-      .where(eb => eb.and(key))
-      .execute();
-    await trx
-      .insertInto('removals')
-      .values(key)
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  });
+export const removeMember = async (trx: Db, key: MemberKey): Promise<void> => {
+  await trx
+    .deleteFrom('memberships')
+    .where(eb => eb.and(key))
+    .execute();
+  await trx
+    .insertInto('removals')
+    .values(key)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+};
 
 export const wasRemoved = async (db: Db, key: MemberKey): Promise<boolean> =>
   (

@@ -3,7 +3,7 @@ import { LIMITS } from '@outdoor/contract/limits';
 import type { Member, MemberChange } from '@outdoor/contract/members';
 import { HOUR } from '@outdoor/contract/time';
 
-import { insertMember, removeMember, updateMember, wasRemoved } from './queries';
+import { insertMember, removeMember, updateMember, wasRemoved, type MemberKey } from './queries';
 import type { Grant } from '../access/access';
 import type { Person, Roster } from '../access/rosters';
 import { isTeacher, peopleIn, seesMember, teacherIds } from '../access/visibility';
@@ -13,6 +13,8 @@ import { memberView } from './views';
 import { findByJoinCode } from '../courses/queries';
 import { courseView } from '../courses/views';
 import type { Actor } from '../infra/actor';
+import type { Db } from '../infra/database/tables';
+import type { CourseRow } from '../infra/database/tables/core';
 import { conflict, HttpError, invalid, noAccess } from '../infra/errors';
 import type { ParentLinks } from '../parents/service';
 
@@ -53,18 +55,19 @@ export class MemberService {
     const course = await throttle.guess('code', caller, () => findByJoinCode(db, code));
     if (!course) throw new HttpError(404, 'unknown_code', 'No course has this code.', 'code');
 
-    if (!(await access.find(actor, course.id, 'view'))) {
-      if (await wasRemoved(db, { courseId: course.id, userId: actor.userId })) {
+    const key = { courseId: course.id, userId: actor.userId };
+    const isNew = await this.admit(key, async (trx, { status, joiningOpen }) => {
+      if (await wasRemoved(trx, key)) {
         throw new HttpError(403, 'removed', 'A teacher removed you from this course.', 'code');
       }
-      if (course.status === 'ended')
-        throw conflict('outing_ended', 'This course has ended.', 'code');
-      if (!course.joiningOpen)
+      if (status === 'ended') throw conflict('outing_ended', 'This course has ended.', 'code');
+      if (!joiningOpen) {
         throw conflict('joining_closed', 'Joining is closed. Ask your teacher.', 'code');
-      await this.admit(course.id, actor.userId);
-      await this.announceJoin(await access.require(actor, course.id, 'view'));
-    }
-    return courseView(await access.require(actor, course.id, 'view'));
+      }
+    });
+    const grant = await access.require(actor, course.id, 'view');
+    if (isNew) await this.announceJoin(grant);
+    return courseView(grant);
   }
 
   async add(actor: Actor, courseId: string, login: string): Promise<Member> {
@@ -81,7 +84,7 @@ export class MemberService {
         'No teacher, and no pupil removed from this course, signs in with this.'
       );
     }
-    await this.admit(courseId, user.id);
+    await this.admit({ courseId, userId: user.id });
     return this.read(actor, courseId, user.id);
   }
 
@@ -91,37 +94,36 @@ export class MemberService {
     userId: string,
     change: MemberChange
   ): Promise<Member> {
-    const { access, db, rosterChanges } = this.core;
-    const grant = await access.require(actor, courseId, 'teach');
-    const member = memberOf(grant, userId);
+    const { access, clock, rosterChanges } = this.core;
+    const member = memberOf(await access.require(actor, courseId, 'teach'), userId);
     if (change.groupId && member.role === 'parent') {
       throw invalid('groupId', 'A parent cannot be in a group.');
-    }
-    if (change.groupId && !grant.roster.groups.some(group => group.id === change.groupId)) {
-      throw invalid('groupId', 'This group is not in the course.');
     }
     if (change.attendance && member.role !== 'pupil') {
       throw invalid('attendance', 'Only pupils have attendance.');
     }
     if (Object.keys(change).length > 0) {
-      const markedAt = change.attendance && this.core.clock.now();
-      await rosterChanges.forCourse(courseId, () =>
-        updateMember(db, { courseId, userId }, { ...change, markedAt })
-      );
+      await rosterChanges.forCourse(courseId, (trx, { groups }) => {
+        if (change.groupId && !groups.some(group => group.id === change.groupId)) {
+          throw invalid('groupId', 'This group is not in the course.');
+        }
+        const markedAt = change.attendance && clock.now();
+        return updateMember(trx, { courseId, userId }, { ...change, markedAt });
+      });
     }
     return this.read(actor, courseId, userId);
   }
 
   async remove(actor: Actor, courseId: string, userId: string): Promise<void> {
-    const { access, db, rosterChanges } = this.core;
-    const grant = await access.require(actor, courseId, 'teach');
-    const member = memberOf(grant, userId);
-    const { ownerId } = grant.roster.course;
-    if (isTeacher(member) && actor.userId !== ownerId && actor.userId !== userId) throw noAccess();
-    if (userId === ownerId) throw conflict('is_owner', 'Hand the course over before leaving it.');
+    const { access, rosterChanges } = this.core;
+    const member = memberOf(await access.require(actor, courseId, 'teach'), userId);
+    if (member.role === 'parent') return this.parentLinks.unlink(userId, member.childIds);
 
-    if (member.role === 'parent') await this.parentLinks.unlink(userId, member.childIds);
-    else await rosterChanges.forCourse(courseId, () => removeMember(db, { courseId, userId }));
+    await rosterChanges.forCourse(courseId, (trx, { course: { ownerId } }) => {
+      if (isTeacher(member) && ![ownerId, userId].includes(actor.userId)) throw noAccess();
+      if (userId === ownerId) throw conflict('is_owner', 'Hand the course over before leaving it.');
+      return removeMember(trx, { courseId, userId });
+    });
   }
 
   private async read(actor: Actor, courseId: string, userId: string): Promise<Member> {
@@ -129,13 +131,20 @@ export class MemberService {
     return memberView(grant, memberOf(grant, userId), this.core.avatarUrlOf);
   }
 
-  private async admit(courseId: string, userId: string): Promise<void> {
-    const { clock, db, rosterChanges, rosters } = this.core;
-    const roster = await rosters.get(courseId);
-    if (roster) requireRoomFor(roster, 1);
-    await rosterChanges.forCourse(courseId, () =>
-      insertMember(db, { courseId, userId, joinedAt: clock.now() })
-    );
+  /** Gives false for someone who is a member already. `vet` refuses a newcomer by throwing. */
+  private admit(
+    key: MemberKey,
+    vet?: (trx: Db, course: CourseRow) => Promise<void>
+  ): Promise<boolean> {
+    const { clock, rosterChanges } = this.core;
+    const write = async (trx: Db, roster: Roster): Promise<boolean> => {
+      if (roster.people.has(key.userId)) return false;
+      await vet?.(trx, roster.course);
+      requireRoomFor(roster, 1);
+      await insertMember(trx, { ...key, joinedAt: clock.now() });
+      return true;
+    };
+    return rosterChanges.forCourse(key.courseId, write, key.userId);
   }
 
   private announceJoin({ roster, viewer: pupil }: Grant): Promise<void> {

@@ -1,5 +1,8 @@
+import type { ExpressionBuilder } from 'kysely';
+
 import type { Actor } from '../infra/actor';
-import type { Db } from '../infra/database/tables';
+import { heldRows, unheldRows } from '../infra/database/locks';
+import type { Db, Tables } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
 
 /**
@@ -43,16 +46,13 @@ export const recordReceipts = (
   now: number
 ): Promise<NoticeRow[]> =>
   db.transaction().execute(async trx => {
+    // Held, so that none is withdrawn between this and its receipt.
+    const mine = trx.selectFrom('notices').select('id').where('userId', '=', userId);
+    const held = await heldRows(trx, mine.where('id', 'in', ids).orderBy('id')).execute();
+    if (held.length === 0) return [];
     await trx
       .insertInto('noticeReceipts')
-      .columns(['userId', 'noticeId', 'sessionId'])
-      .expression(
-        trx
-          .selectFrom('notices')
-          .select(({ val }) => ['userId', 'id', val(sessionId).as('sessionId')])
-          .where('userId', '=', userId)
-          .where('id', 'in', ids)
-      )
+      .values(held.map(({ id }) => ({ userId, noticeId: id, sessionId })))
       .onConflict(conflict => conflict.doNothing())
       .execute();
     return trx
@@ -64,3 +64,11 @@ export const recordReceipts = (
       .returningAll()
       .execute();
   });
+
+/** Matches the notices whose time has come, but none that a help request is replacing just now. */
+export const isDue =
+  (db: Db, time: 'expiresAt' | 'nextTryAt', now: number) =>
+  (eb: ExpressionBuilder<Tables, 'notices'>) => {
+    const due = db.selectFrom('notices').select(['userId', 'id']).where(time, '<=', now);
+    return eb(eb.refTuple('userId', 'id'), 'in', unheldRows(db, due).$asTuple('userId', 'id'));
+  };

@@ -5,7 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Notice, NoticeKind, PushSender } from '@outdoor/contract/notices';
 import { HOUR, SECOND, toIso } from '@outdoor/contract/time';
 
-import { recordReceipts, unconfirmedBySession } from './queries';
+import { isDue, recordReceipts, unconfirmedBySession } from './queries';
 import type { Access } from '../access/access';
 import type { Actor } from '../infra/actor';
 import type { Clock } from '../infra/clock';
@@ -133,7 +133,10 @@ export class Notices {
 
   async retryDue(now: number): Promise<void> {
     const { db } = this.needs;
-    await db.deleteFrom('notices').where('expiresAt', '<=', now).execute();
+    await db
+      .deleteFrom('notices')
+      .where(isDue(db, 'expiresAt', now))
+      .execute();
     const due = await db
       .updateTable('notices')
       .set(eb => ({
@@ -143,7 +146,7 @@ export class Notices {
           .then(now + RETRY_MS)
           .end(),
       }))
-      .where('nextTryAt', '<=', now)
+      .where(isDue(db, 'nextTryAt', now))
       .returningAll()
       .execute();
     for (const row of due) {

@@ -15,7 +15,9 @@ import {
   linksOfParent,
   type NamedLink,
 } from './queries';
+import { userLock } from '../courses/roster-changes';
 import type { Actor } from '../infra/actor';
+import { exclusively } from '../infra/database/locks';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict, HttpError, noAccess } from '../infra/errors';
 import type { Caller } from '../infra/throttle';
@@ -54,21 +56,21 @@ export class ParentLinks {
   /** Makes a pending link, unless the two are linked already. */
   async link(parentId: string, childId: string): Promise<NamedLink> {
     const { clock, db } = this.core;
-    const links = await linksOfParent(db, parentId);
-    const known = links.find(link => link.childId === childId);
-    if (known) return known;
-    if (links.length >= LIMITS.linksPerParent) {
-      const message = `A parent can link to at most ${LIMITS.linksPerParent} children.`;
-      throw conflict('too_many_links', message, 'childCode');
-    }
-    const id = randomUUID();
-    await db
-      .insertInto('parentLinks')
-      .values({ id, parentId, childId, createdAt: clock.now() })
-      .onConflict(duplicate => duplicate.doNothing())
-      .execute();
-    await this.publish({ id, parentId, childId });
-    return this.link(parentId, childId);
+    const newId = randomUUID();
+    const id = await exclusively(db, userLock(parentId), async trx => {
+      const links = await linksOfParent(trx, parentId);
+      const known = links.find(link => link.childId === childId);
+      if (known) return known.id;
+      if (links.length >= LIMITS.linksPerParent) {
+        const message = `A parent can link to at most ${LIMITS.linksPerParent} children.`;
+        throw conflict('too_many_links', message, 'childCode');
+      }
+      const row = { id: newId, parentId, childId, createdAt: clock.now() };
+      await trx.insertInto('parentLinks').values(row).execute();
+      return newId;
+    });
+    if (id === newId) await this.publish({ id, parentId, childId });
+    return this.load(id);
   }
 
   async mine({ userId, role }: Actor): Promise<ParentLink[]> {
@@ -86,11 +88,11 @@ export class ParentLinks {
   }
 
   async confirm(actor: Actor, id: string): Promise<ParentLink> {
-    const { access, clock, db, rosterChanges } = this.core;
+    const { access, clock, rosterChanges } = this.core;
     const link = await this.load(id);
     await access.requireTeacherOf(actor, link.childId);
-    await rosterChanges.forUser(link.childId, () =>
-      db
+    await rosterChanges.forUsers([link.childId], trx =>
+      trx
         .updateTable('parentLinks')
         .set({ confirmedBy: actor.userId, confirmedAt: clock.now() })
         .where('id', '=', id)
@@ -108,9 +110,8 @@ export class ParentLinks {
   }
 
   async unlink(parentId: string, childIds: string[]): Promise<void> {
-    const { db, rosterChanges } = this.core;
-    const links = await rosterChanges.forUser(parentId, () =>
-      db
+    const links = await this.core.rosterChanges.forUsers(childIds, trx =>
+      trx
         .deleteFrom('parentLinks')
         .where('parentId', '=', parentId)
         .where('childId', 'in', childIds)

@@ -6,9 +6,11 @@ import { safetyEvents, type RollCall, type Safety } from '@outdoor/contract/safe
 import { teacherIds } from '../access/visibility';
 import type { Core } from '../core';
 import { listedPupilsOf, readSafety } from './queries';
+import { courseLock } from '../courses/roster-changes';
 import type { Actor } from '../infra/actor';
 import { correctTime } from '../infra/clock';
 import { insertable } from '../infra/database/insertable';
+import { exclusively } from '../infra/database/locks';
 import { conflict, invalid } from '../infra/errors';
 
 export class SafetyService {
@@ -33,40 +35,38 @@ export class SafetyService {
       ? Math.max(0, correctTime(rollCall.takenAt, rollCall.sentAt, now))
       : now;
 
-    await rosterChanges.forCourse(courseId, () =>
-      db.transaction().execute(async trx => {
-        const isNew = await trx
-          .insertInto('rollCalls')
-          .values({ id: rollCall.id, courseId, takenBy: actor.userId, takenAt })
-          .onConflict(duplicate => duplicate.doNothing())
-          .returning('id')
-          .executeTakeFirst();
-        if (!isNew) return;
+    await rosterChanges.forCourse(courseId, async trx => {
+      const isNew = await trx
+        .insertInto('rollCalls')
+        .values({ id: rollCall.id, courseId, takenBy: actor.userId, takenAt })
+        .onConflict(duplicate => duplicate.doNothing())
+        .returning('id')
+        .executeTakeFirst();
+      if (!isNew) return;
 
-        const rows = marks.map(({ pupilId, attendance }) => ({
-          rollCallId: rollCall.id,
-          userId: listed.has(pupilId) ? null : pupilId,
-          listedName: listed.get(pupilId)?.displayName ?? null,
-          attendance,
-        }));
-        for (const some of insertable(rows))
-          await trx.insertInto('rollCallMarks').values(some).execute();
+      const rows = marks.map(({ pupilId, attendance }) => ({
+        rollCallId: rollCall.id,
+        userId: listed.has(pupilId) ? null : pupilId,
+        listedName: listed.get(pupilId)?.displayName ?? null,
+        attendance,
+      }));
+      for (const some of insertable(rows))
+        await trx.insertInto('rollCallMarks').values(some).execute();
 
-        // A roll call that waited for a signal must not undo a later word on the same pupil.
-        const isLatest = sql<SqlBool>`coalesce("markedAt", 0) <= ${takenAt}`;
-        for (const { pupilId, attendance } of marks) {
-          const mark = { attendance, markedAt: takenAt };
-          const update = listed.has(pupilId)
-            ? trx.updateTable('listedPupils').set(mark).where('id', '=', pupilId).where(isLatest)
-            : trx
-                .updateTable('memberships')
-                .set(mark)
-                .where(eb => eb.and({ courseId, userId: pupilId }))
-                .where(isLatest);
-          await update.execute();
-        }
-      })
-    );
+      // A roll call that waited for a signal must not undo a later word on the same pupil.
+      const isLatest = sql<SqlBool>`coalesce("markedAt", 0) <= ${takenAt}`;
+      for (const { pupilId, attendance } of marks) {
+        const mark = { attendance, markedAt: takenAt };
+        const update = listed.has(pupilId)
+          ? trx.updateTable('listedPupils').set(mark).where('id', '=', pupilId).where(isLatest)
+          : trx
+              .updateTable('memberships')
+              .set(mark)
+              .where(eb => eb.and({ courseId, userId: pupilId }))
+              .where(isLatest);
+        await update.execute();
+      }
+    });
     return this.publish(courseId);
   }
 
@@ -78,14 +78,16 @@ export class SafetyService {
   ): Promise<Safety> {
     const { access, db } = this.core;
     await access.require(actor, courseId, 'teach');
-    if ((await listedPupilsOf(db, courseId)).length >= LIMITS.membersPerCourse) {
-      throw conflict('course_full', `A course lists at most ${LIMITS.membersPerCourse} pupils.`);
-    }
-    await db
-      .insertInto('listedPupils')
-      .values({ id, courseId, displayName, attendance: 'expected' })
-      .onConflict(duplicate => duplicate.doNothing())
-      .execute();
+    await exclusively(db, courseLock(courseId), async trx => {
+      if ((await listedPupilsOf(trx, courseId)).length >= LIMITS.membersPerCourse) {
+        throw conflict('course_full', `A course lists at most ${LIMITS.membersPerCourse} pupils.`);
+      }
+      await trx
+        .insertInto('listedPupils')
+        .values({ id, courseId, displayName, attendance: 'expected' })
+        .onConflict(duplicate => duplicate.doNothing())
+        .execute();
+    });
     return this.publish(courseId);
   }
 

@@ -12,7 +12,11 @@ import { isTrackedPupil, peopleIn, teacherIds } from '../access/visibility';
 import { findUser } from '../accounts/queries';
 import type { Core } from '../core';
 import { reviewWarnings, type Cause } from './warning-rules';
+import { courseLock } from '../courses/roster-changes';
 import { insertable } from '../infra/database/insertable';
+import { exclusively, unheldRows } from '../infra/database/locks';
+import type { Db } from '../infra/database/tables';
+import type { WarningRow } from '../infra/database/tables/outing';
 import { groupBy } from '../infra/group-by';
 import type { NewNotice } from '../notices/service';
 import { groupCentresFor } from '../tracking/group-centres';
@@ -41,6 +45,22 @@ const noticeOf = (roster: Roster, kind: WarningKind, causes: Cause[], now: numbe
   };
 };
 
+/** The outing may have ended meanwhile, or another node's later look may have overtaken ours. */
+const isAsReviewed = async (trx: Db, courseId: string, seen: WarningRow[]): Promise<boolean> => {
+  const course = await trx
+    .selectFrom('courses')
+    .select('status')
+    .where('id', '=', courseId)
+    .executeTakeFirst();
+  const active = await activeWarnings(trx, courseId);
+  const seenIds = new Set(seen.map(warning => warning.id));
+  return (
+    course?.status === 'active' &&
+    active.length === seen.length &&
+    active.every(warning => seenIds.has(warning.id))
+  );
+};
+
 /** Looks over every running outing: warnings for its teachers, and group centres for its parents. */
 export class Watch {
   constructor(
@@ -49,11 +69,16 @@ export class Watch {
   ) {}
 
   async watchDue(now: number): Promise<void> {
-    const due = await this.core.db
+    const { db } = this.core;
+    const unwatched = db
+      .selectFrom('courses')
+      .select('id')
+      .where('status', '=', 'active')
+      .where('nextWatchAt', '<=', now);
+    const due = await db
       .updateTable('courses')
       .set({ nextWatchAt: now + WATCH_EVERY_MS })
-      .where('status', '=', 'active')
-      .where('nextWatchAt', '<=', now)
+      .where('id', 'in', unheldRows(db, unwatched))
       .returning('id')
       .execute();
     for (const { id } of due) {
@@ -66,13 +91,15 @@ export class Watch {
   /** Nothing is watched after the end, so no warning is left standing. */
   async clearAll(courseId: string): Promise<void> {
     const { clock, db, notices } = this.core;
-    await db
-      .updateTable('warnings')
-      .set({ clearedAt: clock.now() })
-      .where('courseId', '=', courseId)
-      .where('clearedAt', 'is', null)
-      .execute();
-    await notices.withdraw(db, courseId, ['warning']);
+    await exclusively(db, courseLock(courseId), async trx => {
+      await trx
+        .updateTable('warnings')
+        .set({ clearedAt: clock.now() })
+        .where('courseId', '=', courseId)
+        .where('clearedAt', 'is', null)
+        .execute();
+      await notices.withdraw(trx, courseId, ['warning']);
+    });
     await this.safety.publish(courseId);
   }
 
@@ -113,7 +140,8 @@ export class Watch {
     const { raised, cleared } = reviewWarnings({ roster, positions, tracks, now }, active);
     if (raised.length + cleared.length === 0) return;
 
-    const deliveries = await db.transaction().execute(async trx => {
+    const deliveries = await exclusively(db, courseLock(courseId), async trx => {
+      if (!(await isAsReviewed(trx, courseId, active))) return [];
       for (const { id } of cleared) {
         await trx.updateTable('warnings').set({ clearedAt: now }).where('id', '=', id).execute();
       }

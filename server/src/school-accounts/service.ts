@@ -65,40 +65,38 @@ export class SchoolAccounts {
     const schoolName = (await findUser(db, 'id', actor.userId))?.schoolName ?? null;
     const createdAt = clock.now();
 
-    return rosterChanges.forCourse(courseId, () =>
-      db.transaction().execute(async trx => {
-        // Planned again, since the same list may have been imported while we were hashing.
-        const plan = await planImport(trx, courseId, readClassList(text));
-        const groups = await replaceGroups(trx, courseId, plan.groups, [
-          ...plan.groups,
-          ...plan.newGroups,
-        ]);
-        const issued: Credentials[] = [];
+    return rosterChanges.forCourse(courseId, async (trx, roster) => {
+      // Planned again, since the same list may have been imported while we were hashing.
+      const plan = await planImport(trx, courseId, readClassList(text));
+      requireRoomFor(roster, plan.pupils.filter(pupil => !pupil.known).length);
+      const groups = await replaceGroups(trx, courseId, plan.groups, [
+        ...plan.groups,
+        ...plan.newGroups,
+      ]);
+      const issued: Credentials[] = [];
 
-        for (const { displayName, groupName, known } of plan.pupils) {
-          const group = groups.find(({ name }) => sameName(name, groupName));
-          if (known) {
-            const key = { courseId, userId: known.userId };
-            if (group && !known.groupName) await updateMember(trx, key, { groupId: group.id });
-            continue;
-          }
-          const secret = secrets.pop();
-          if (!secret)
-            throw conflict('course_changed', 'The members changed meanwhile. Try again.');
-          const { password, passwordHash } = secret;
-          const user = await insertPupil(trx, { displayName, passwordHash, schoolName, createdAt });
-          await insertMember(trx, {
-            courseId,
-            userId: user.id,
-            groupId: group?.id,
-            listedName: displayName,
-            joinedAt: createdAt,
-          });
-          issued.push(credentialsOf(user, password, group?.name));
+      for (const { displayName, groupName, known } of plan.pupils) {
+        const group = groups.find(({ name }) => sameName(name, groupName));
+        if (known) {
+          const key = { courseId, userId: known.userId };
+          if (group && !known.groupName) await updateMember(trx, key, { groupId: group.id });
+          continue;
         }
-        return issued;
-      })
-    );
+        const secret = secrets.pop();
+        if (!secret) throw conflict('course_changed', 'The members changed meanwhile. Try again.');
+        const { password, passwordHash } = secret;
+        const user = await insertPupil(trx, { displayName, passwordHash, schoolName, createdAt });
+        await insertMember(trx, {
+          courseId,
+          userId: user.id,
+          groupId: group?.id,
+          listedName: displayName,
+          joinedAt: createdAt,
+        });
+        issued.push(credentialsOf(user, password, group?.name));
+      }
+      return issued;
+    });
   }
 
   async resetPassword(actor: Actor, courseId: string, userId: string): Promise<Credentials> {

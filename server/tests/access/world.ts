@@ -154,7 +154,7 @@ export const buildWorld = async (school: School) => {
           .execute();
     }
     await sql`pragma foreign_keys = on`.execute(school.db);
-    for (const { id } of [course, elsewhere.course]) school.core.rosters.drop(id);
+    await school.core.rosters.drop([course.id, elsewhere.course.id]);
     cpSync(mediaCopy, media, { recursive: true });
   };
 

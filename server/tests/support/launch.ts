@@ -5,6 +5,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { bucketForTest } from './buckets';
 import { officeOf, STAFF_CODE } from './people';
 import { databaseForTest } from './postgres';
 
@@ -65,6 +66,7 @@ export const launchSchool = async (env: Record<string, string> = {}) => {
     PATH: process.env.PATH,
     DATA_DIR: dataDir,
     DATABASE_URL: database?.url,
+    ...(await bucketForTest()),
     MAP_STYLE_URL: 'none',
     LOG_LEVEL: 'error',
     STAFF_CODE,
@@ -79,6 +81,8 @@ export const launchSchool = async (env: Record<string, string> = {}) => {
     ...first,
     dataDir,
     databaseUrl: settings.DATABASE_URL,
+    /** The environment of its nodes. */
+    settings,
     /** Another process on the same PostgreSQL database, media store and clock. */
     addNode: async (ownEnv: Record<string, string> = {}) => {
       const node = await launchNode({ ...settings, ...ownEnv }, clock);

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import type { Priority, PushPayload, PushSender } from '@outdoor/contract/notices';
 
+import { bucketForTest } from './buckets';
 import { officeOf, STAFF_CODE } from './people';
 import { databaseForTest } from './postgres';
 import { openDatabase } from '../../src/infra/database/open';
@@ -56,6 +57,7 @@ export const openSchool = async ({
   const database = await databaseForTest();
   const settings = readSettings({
     DATABASE_URL: database?.url,
+    ...(await bucketForTest()),
     PORT: '0',
     DATA_DIR: dataDir,
     MAP_STYLE_URL: 'none',
@@ -85,6 +87,7 @@ export const openSchool = async ({
     db,
     clock,
     dataDir,
+    storage,
     pushes,
     get core() {
       return server.core;

@@ -26,7 +26,7 @@ const TIME_LIMITS: pg.PoolConfig = {
   stream: () => {
     const socket = new Socket();
     return socket.setTimeout(SILENCE_MS, () =>
-      socket.destroy(new Error('PostgreSQL did not answer'))
+      socket.destroy(Object.assign(new Error('PostgreSQL did not answer'), { code: 'ETIMEDOUT' }))
     );
   },
 };

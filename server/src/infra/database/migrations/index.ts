@@ -6,6 +6,7 @@ import { createMediaTables } from './0003-media';
 import { createFeedTables } from './0004-feed';
 import { createLiveTables } from './0005-live';
 import { createActivitiesTables } from './0006-activities';
+import { createTriesTable } from './0007-tries';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-feed': { up: createFeedTables },
   '0005-live': { up: createLiveTables },
   '0006-activities': { up: createActivitiesTables },
+  '0007-tries': { up: createTriesTable },
 };

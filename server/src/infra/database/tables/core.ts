@@ -100,6 +100,7 @@ export interface NoticeRow {
 }
 
 export interface CoreTables {
+  tries: { key: string; count: number; resetAt: number };
   secrets: { name: string; value: string };
   users: UserRow;
   sessions: SessionRow;
