@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { call } from '@/services/api/client';
+import { holdsAll } from '@/utils/holdsAll';
 import { typedNumber } from '@/utils/typedNumber';
 import {
   DEFAULT_RADIUS_M,
@@ -52,7 +53,14 @@ export const taskFormOf = (task?: Task): z.input<typeof taskFormSchema> => ({
 });
 
 export const addTask = async (courseId: string, body: TaskInput): Promise<void> => {
-  await call(tasksApi.create, { params: { id: courseId }, body });
+  const stored = await call(tasksApi.create, { params: { id: courseId }, body });
+  const params = { id: stored.id };
+  // An earlier Save whose reply was lost may have stored something else, and a task keeps its kind.
+  if (stored.kind !== body.kind) {
+    await call(tasksApi.remove, { params });
+    return addTask(courseId, body);
+  }
+  if (!holdsAll(stored, body)) await call(tasksApi.update, { params, body });
   await refreshActivity(courseId);
 };
 

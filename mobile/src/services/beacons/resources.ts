@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { beaconsQuery } from '@/hooks/useBeacons';
 import { call } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
+import { holdsAll } from '@/utils/holdsAll';
 import { typedNumber } from '@/utils/typedNumber';
 import {
   beaconInputSchema,
@@ -30,11 +31,13 @@ export const resourceFormOf = (resource?: BeaconResource): z.input<typeof resour
 export const refreshResources = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: beaconsQuery.queryKey });
 
-export const addResource = (body: BeaconInput): Promise<void> =>
-  call(beaconsApi.create, { body }).then(refreshResources);
-
 export const rewriteResource = (id: string, body: BeaconInput): Promise<void> =>
   call(beaconsApi.update, { params: { id }, body }).then(refreshResources);
+
+export const addResource = async (body: BeaconInput): Promise<void> => {
+  const stored = await call(beaconsApi.create, { body });
+  await (holdsAll(stored, body) ? refreshResources() : rewriteResource(stored.id, body));
+};
 
 export const removeResource = (id: string): Promise<void> =>
   call(beaconsApi.remove, { params: { id } }).then(refreshResources);
