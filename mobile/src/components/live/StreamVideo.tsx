@@ -14,10 +14,8 @@ export const StreamVideo = (props: StreamVideoProps) => {
   const [{ url, live }] = useState(props);
   const player = useVideoPlayer({ uri: url, contentType: 'hls' }, created => {
     created.timeUpdateEventInterval = 0.25;
-    if (!live) return;
-    // Android takes its place from the playlist, and by default wants 2 s in hand to start.
-    if (Platform.OS === 'ios') created.targetOffsetFromLive = live.holdBackMs / SECOND;
-    else created.bufferOptions = { minBufferForPlayback: 1 };
+    // Both players take their place from the playlist. Android by default wants 2 s in hand to start.
+    if (live && Platform.OS === 'android') created.bufferOptions = { minBufferForPlayback: 1 };
   });
 
   useEffect(() => (paused ? player.pause() : player.play()), [player, paused]);

@@ -7,9 +7,11 @@ import { confirm } from '@/store/overlayStore';
 import { logger } from '@/utils/logger';
 import { newId } from '@/utils/newId';
 import { isRunning, liveApi } from '@outdoor/contract/live';
+import { SECOND } from '@outdoor/contract/time';
 
 import { deniedDevice } from './capture/access';
 import type { CaptureDevice, CaptureSink, Facing } from './capture/types';
+import { insist } from './insist';
 import { Transmission, type TransmissionState } from './transmission';
 
 export type Stage =
@@ -27,6 +29,9 @@ export interface BroadcastState {
 }
 
 const LOW_BATTERY = 0.2;
+
+/** A start whose reply was lost holds the host's one slot, so it is repeated under its own id. */
+const STARTING_MS = 5 * SECOND;
 
 const batteryAllows = async (): Promise<boolean> => {
   const level = await readBattery().catch(() => null);
@@ -90,7 +95,8 @@ export class Broadcast {
   }
 
   private async transmit(id: string): Promise<void> {
-    const session = await call(liveApi.start, { body: { id, courseId: this.courseId } });
+    const body = { id, courseId: this.courseId };
+    const session = await insist(STARTING_MS, () => call(liveApi.start, { body }));
     if (!isRunning(session)) return this.show({ name: 'failed' });
     const transmission: Transmission = new Transmission(session, state => {
       // A stream that has ended may still hear from the server after the next one began.

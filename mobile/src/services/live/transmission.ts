@@ -19,6 +19,7 @@ import { storeLiveSession } from './cache';
 import { SHORTEST_CLIP_MS } from './capture/access';
 import type { CaptureSink, PictureQuality } from './capture/types';
 import { ingestFor } from './ingest';
+import { insist } from './insist';
 import { QUALITIES } from './qualityLadder';
 import { SoundTrack } from './soundTrack';
 import { Uplink } from './uplink';
@@ -101,10 +102,16 @@ export class Transmission {
     this.endHere(reason);
     await Promise.race([this.uplink.flush(), sleep(LAST_UPLOADS_MS)]);
     this.uplink.close();
-    await call(liveApi.stop, { params: { id }, body: { reason } }, { ownerId }).then(
+    const told = insist(LIVE_LIMITS.silenceMs, () =>
+      call(liveApi.stop, { params: { id }, body: { reason } }, { ownerId })
+    ).then(
       session => this.accept(session),
       error => logger.warn('The server was not told that the stream ended', error)
     );
+    // The next stream waits for this one's slot, but not through a whole outage.
+    const waited = new AbortController();
+    await Promise.race([told, sleep(LOST_AFTER_MS, waited.signal)]);
+    waited.abort();
   }
 
   private get clipMs(): number {
