@@ -26,7 +26,7 @@ test('a teacher adds a PDF and a picture, which a parent reads in the app', asyn
   await choose(page, 'Add a file', 'خريطة.jpg', await cardJpeg());
   await expect(button(reader, /خريطة\.jpg/)).toBeVisible();
   await choose(page, 'Add a file', 'logo.svg', SVG);
-  await expect(page.getByRole('alert')).toContainText('Only PDFs and pictures');
+  await expect(page.getByTestId('unsent')).toContainText('Only PDFs and pictures');
   await screenshot(page, 'files');
 
   const viewer = reader.frameLocator('iframe');

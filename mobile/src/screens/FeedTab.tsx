@@ -65,7 +65,7 @@ export const FeedTab = ({ course }: CourseTabProps) => {
           <GoLiveButton course={course} />
         </View>
       )}
-      <Outbox courseId={course.id} />
+      <Outbox courseId={course.id} stored={posts.data} />
     </View>
   );
   const empty = (

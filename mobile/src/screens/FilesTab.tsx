@@ -1,5 +1,6 @@
 import { QueryState } from '@/components/common/QueryState';
 import { AddFile } from '@/components/files/AddFile';
+import { FileOutbox } from '@/components/files/FileOutbox';
 import { FileRow } from '@/components/files/FileRow';
 import { EmptyState, Screen, SettingsGroup } from '@/components/ui';
 import { useFiles } from '@/hooks/useFiles';
@@ -11,6 +12,7 @@ export const FilesTab = ({ course }: CourseTabProps) => {
   return (
     <Screen onRefresh={files.refetch}>
       {isTeacher && <AddFile courseId={course.id} />}
+      <FileOutbox courseId={course.id} />
       <QueryState query={files} inline>
         {items =>
           items.length === 0 ? (

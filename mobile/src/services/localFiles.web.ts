@@ -1,5 +1,7 @@
 import { newId } from '@/utils/newId';
 
+import { dropScratchFile } from './scratchFiles';
+
 const STORE = 'unsent';
 
 const objectUrls = new Map<string, string>();
@@ -34,6 +36,7 @@ export const keepFile = async (uri: string, extension: string): Promise<string> 
     headers: { 'Content-Type': original.type },
   }).blob();
   await inStore('readwrite', store => store.put(copy, name));
+  dropScratchFile(uri);
   return name;
 };
 

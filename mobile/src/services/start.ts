@@ -8,6 +8,7 @@ import { startCourseUpdates } from './courses/start';
 import { startFeed } from './feed/start';
 import { startHelp } from './help/start';
 import { startLiveUpdates } from './live/start';
+import { startPictureCleanup } from './mediaPicker/start';
 import { startSafetyUpdates } from './safety/start';
 import { startSessionServices } from './session';
 import { startTracking } from './tracking/start';
@@ -19,6 +20,7 @@ export const startServices = (): void => {
   startTracking();
   startCourseUpdates();
   startSafetyUpdates();
+  startPictureCleanup();
   startAvatar();
   startFeed();
   startLiveUpdates();

@@ -12,7 +12,13 @@ import { sendQueue } from '@/services/queue/queue';
 import { accountsApi } from '@outdoor/contract/accounts';
 
 import { cameraJpeg, card, cornersOf, UPRIGHT } from '../../../server/tests/support/pictures';
-import { cacheFile, Directory, moveContainer, Paths } from '../phone/expo-file-system';
+import {
+  cacheFile,
+  Directory,
+  moveContainer,
+  Paths,
+  scratchFiles,
+} from '../phone/expo-file-system';
 import * as picker from '../phone/expo-image-picker';
 import { openApp, withSchool } from '../support/app';
 import { sendFilesByUri } from '../support/forms';
@@ -86,7 +92,7 @@ test('a sideways photo from the front camera is retaken, turned, saved and remov
     expect.objectContaining({ cameraType: 'front', mediaTypes: ['images'] })
   );
   expect(await cornersOnServer()).toEqual(['blue', 'red', 'yellow', 'green']);
-  await waitFor(() => expect(readdirSync(unsentFolder().path)).toEqual([]));
+  await waitFor(() => expect([...readdirSync(unsentFolder().path), ...scratchFiles()]).toEqual([]));
 
   await press('Change profile photo');
   await press('Remove photo');
@@ -173,8 +179,9 @@ test('a waiting picture whose file is lost says so, and the old one stays', asyn
 });
 
 describe('when the system ends the app behind the camera', () => {
-  const restart = async () => {
+  const restart = async (photo?: Buffer) => {
     await openApp(pupil, 'Account');
+    if (photo) picker.getPendingResultAsync.mockResolvedValueOnce(picked(photo));
     picker.launchCameraAsync.mockImplementationOnce(() => new Promise(() => {}));
     await press('Change profile photo');
     await press('Take photo');
@@ -184,8 +191,7 @@ describe('when the system ends the app behind the camera', () => {
   };
 
   test('it reopens at the crop step with the photo', async () => {
-    picker.getPendingResultAsync.mockResolvedValueOnce(picked(await cameraJpeg(8)));
-    await restart();
+    await restart(await cameraJpeg(8));
     await save();
     expect(await cornersOnServer()).toEqual(UPRIGHT);
   });

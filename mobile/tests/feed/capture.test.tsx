@@ -15,7 +15,7 @@ import { postsApi } from '@outdoor/contract/feed';
 import { cameraJpeg } from '../../../server/tests/support/pictures';
 import { TAINAN } from '../../../server/tests/support/posts';
 import { makeVideo, probeVideo, removeVideos } from '../../../server/tests/support/videos';
-import { cacheFile, moveContainer, Paths } from '../phone/expo-file-system';
+import { cacheFile, moveContainer, Paths, scratchFiles } from '../phone/expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync } from '../phone/expo-image-picker';
 import { createVideoThumbnail, Video } from '../phone/react-native-compressor';
 import { openApp, withSchool } from '../support/app';
@@ -76,7 +76,7 @@ test('an upright 1080p video is posted as 720x1280 with its place, and leaves no
   expect(stored).toMatchObject({ type: 'video', caption: 'Old temple gate', placeName: 'Tainan' });
   const { streams } = await probeVideo(school.url + stored.mediaUrl);
   expect(streams[0]).toMatchObject({ width: 720, height: 1280 });
-  await waitFor(() => expect(keptFiles()).toEqual([]));
+  await waitFor(() => expect([...keptFiles(), ...scratchFiles()]).toEqual([]));
 });
 
 test('a 4-minute video is refused, also when the picker does not know its length', async () => {
@@ -87,6 +87,7 @@ test('a 4-minute video is refused, also when the picker does not know its length
   );
   await screen.findByText(/Videos can be up to 3 minutes/);
   expect(screen.queryByText('Discard draft')).toBeNull();
+  expect(scratchFiles()).toEqual([]);
 });
 
 test('when the compressor fails or loses the picture, the draft is kept and can be posted', async () => {
@@ -103,6 +104,7 @@ test('when the compressor fails or loses the picture, the draft is kept and can 
   }
   await post();
   await screen.findByRole('button', { name: 'Open video by Mei Chen' });
+  expect(scratchFiles()).toEqual([]);
 });
 
 test('the original is sent when the server cannot use what the compressor made', async () => {
@@ -123,10 +125,11 @@ test('a post that fails waits in the Outbox, and finds its file after an app upd
   await school.stop();
   await post();
   await screen.findByText('Outbox');
-  await screen.findByText(/^Waiting\. The server cannot be reached/);
+  await screen.findByText(/^Waiting for a connection/);
   const compressed = join(Paths.document.path, 'unsent', outbox.items()[0].payload.compressed.name);
   expect(await sharp(compressed).metadata()).toMatchObject({ width: 960, height: 720 });
 
+  expect(scratchFiles()).toEqual([]);
   moveContainer();
   await school.start();
   void sendQueue.flush();

@@ -6,7 +6,7 @@ import { sendQueue } from '@/services/queue/queue';
 import { postsApi } from '@outdoor/contract/feed';
 
 import { familyClass, pdfOf, postPhoto } from '../../../server/tests/support/posts';
-import { cacheFile } from '../phone/expo-file-system';
+import { cacheFile, scratchFiles } from '../phone/expo-file-system';
 import { openApp, withSchool } from '../support/app';
 import { sendFilesByUri } from '../support/forms';
 
@@ -60,15 +60,20 @@ test("a teacher's PDF keeps its name, and opens in a WebView on our own server",
   const { teacher, course } = await school.outing({ start: false });
   await openApp(teacher, 'CourseDetail', { courseId: course.id, screen: 'Files' });
   const pdf = pdfOf(['Find three birds']);
-  const file = { uri: cacheFile(pdf, 'pdf'), name: '學習單.pdf', mimeType: 'application/pdf' };
+  const picked = () => ({
+    uri: cacheFile(pdf, 'pdf', 'DocumentPicker'),
+    name: '學習單.pdf',
+    mimeType: 'application/pdf',
+  });
   getDocumentAsync
-    .mockResolvedValueOnce({ assets: [{ ...file, size: 21 * 1024 * 1024 }] })
-    .mockResolvedValueOnce({ assets: [file] });
+    .mockResolvedValueOnce({ assets: [{ ...picked(), size: 21 * 1024 * 1024 }] })
+    .mockResolvedValueOnce({ assets: [picked()] });
 
   await press('Add a file');
   await screen.findByText('Files can be up to 20 MB.');
   await press('Add a file');
-  fireEvent.press(await screen.findByText('學習單.pdf'));
+  fireEvent.press(await screen.findByText(/^PDF ·/));
+  expect(scratchFiles()).toEqual([]);
 
   const { source, onError } = (await screen.findByTestId('web-view')).props;
   const [page, address] = source.uri.split('#');

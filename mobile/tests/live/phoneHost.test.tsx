@@ -11,7 +11,7 @@ import { decodeStream, phoneClip, toneLevels } from '../../../server/tests/suppo
 import { probeVideo, removeVideos } from '../../../server/tests/support/videos';
 import { microphone } from '../phone/expo-audio';
 import { camera } from '../phone/expo-camera';
-import { cacheFile, File } from '../phone/expo-file-system';
+import { cacheFile, File, scratchFiles } from '../phone/expo-file-system';
 import { openApp, withSchool } from '../support/app';
 
 const school = withSchool();
@@ -52,7 +52,7 @@ test("a phone's clips and sound become a stream that plays", async () => {
       expect(options).toEqual({ maxDuration: 2, codec: 'avc1' });
       bitrates.add(camera.open?.videoBitrate);
       const shot = shots[camera.open?.facing as keyof typeof shots];
-      const uri = cacheFile(shot, phone === 'ios' ? 'mov' : 'mp4');
+      const uri = cacheFile(shot, phone === 'ios' ? 'mov' : 'mp4', 'Camera');
       const endMs = nowMs + PAUSES_MS[files.length % PAUSES_MS.length] + 2000;
       filming = { endMs, finish: () => resolve({ uri }) };
       files.push(uri);
@@ -101,9 +101,12 @@ test("a phone's clips and sound become a stream that plays", async () => {
   clipsGetThrough = true;
   await filmClips(3);
 
+  await waitFor(() => expect(filming).not.toBeNull());
   fireEvent.press(screen.getByRole('button', { name: 'Stop' }));
   await screen.findByText(/The replay .* is on the Feed/);
   expect([camera.open, microphone.deliver]).toEqual([null, null]);
+  // The camera never named the clip that Stop cut off.
+  expect(scratchFiles()).toEqual([]);
   expect([...bitrates]).toEqual([700_000, 400_000, 200_000]);
   expect(Math.max(...clipSizes)).toBeLessThan(300_000);
 

@@ -17,6 +17,14 @@ class Entry {
   get uri() {
     return pathToFileURL(this.path).href;
   }
+  get name() {
+    return path.basename(this.path);
+  }
+
+  get parentDirectory(): Directory {
+    return new Directory(this, '..');
+  }
+
   get exists() {
     return fs.existsSync(this.path);
   }
@@ -28,6 +36,12 @@ class Entry {
 export class Directory extends Entry {
   create({ idempotent = false } = {}) {
     if (!idempotent || !this.exists) fs.mkdirSync(this.path);
+  }
+
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map(entry => new (entry.isDirectory() ? Directory : File)(this, entry.name));
   }
 }
 
@@ -43,6 +57,12 @@ export class File extends Entry {
   }
   async copy(destination: File) {
     fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
+  }
+
+  async move(destination: File) {
+    await this.copy(destination);
+    this.delete();
+    this.path = destination.path;
   }
 }
 
@@ -62,9 +82,18 @@ export const moveContainer = () => {
 
 let count = 0;
 
-/** Puts bytes where a picker would, and returns their URI. */
-export const cacheFile = (bytes: Uint8Array, extension: string) => {
-  const file = new File(Paths.cache, `${(count += 1)}.${extension}`);
+/** Puts bytes where a library would, in a folder of the cache, and returns their URI. */
+export const cacheFile = (bytes: Uint8Array, extension: string, folder = 'ImagePicker') => {
+  new Directory(Paths.cache, folder).create({ idempotent: true });
+  const file = new File(Paths.cache, folder, `${(count += 1)}.${extension}`);
   file.write(bytes);
   return file.uri;
 };
+
+/** Every file in the cache, and in the folder where iOS keeps temporary ones. */
+export const scratchFiles = () =>
+  [Paths.cache.path, path.join(root, 'tmp')]
+    .filter(folder => fs.existsSync(folder))
+    .flatMap(folder => fs.readdirSync(folder, { recursive: true, withFileTypes: true }))
+    .filter(entry => entry.isFile())
+    .map(entry => entry.name);

@@ -27,7 +27,7 @@ const manipulate = source => {
       const { width, height } = await sharp(pixels).metadata();
       const saveAsync = async ({ format = 'jpeg' } = {}) => {
         const bytes = await sharp(pixels).toFormat(format).toBuffer();
-        return { uri: cacheFile(bytes, format), width, height };
+        return { uri: cacheFile(bytes, format, 'ImageManipulator'), width, height };
       };
       return { pixels, width, height, saveAsync, release };
     },

@@ -15,7 +15,7 @@ import { commentsApi, type Comment, type Post } from '@outdoor/contract/feed';
 
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
-import { RefusedComment } from './RefusedComment';
+import { UnsentCard } from './UnsentCard';
 
 interface CommentThreadProps {
   post: Post;
@@ -78,7 +78,13 @@ export const CommentThread = ({ post, header }: CommentThreadProps) => {
       )}
       {unsent.map(item =>
         item.status === 'refused' ? (
-          <RefusedComment key={item.id} item={item} />
+          <UnsentCard
+            key={item.id}
+            item={item}
+            noun="comment"
+            title={item.payload.text}
+            icon="chatbubble"
+          />
         ) : (
           <CommentRow
             key={item.id}

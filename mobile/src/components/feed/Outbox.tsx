@@ -1,16 +1,20 @@
-import { View } from 'react-native';
-
-import { IconTile, Section } from '@/components/ui';
+import { Section } from '@/components/ui';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useQueued } from '@/hooks/useQueued';
 import { queuedComments } from '@/services/feed/reactions';
+import type { Post } from '@outdoor/contract/feed';
 
-import { RefusedComment } from './RefusedComment';
 import { UnsentCard } from './UnsentCard';
 
+interface OutboxProps {
+  courseId: string;
+  /** A post whose reply was lost is among these already, and is not shown twice. */
+  stored: Post[] | undefined;
+}
+
 /** Refused comments are listed here too, since the post that they were for may be gone. */
-export const Outbox = ({ courseId }: { courseId: string }) => {
-  const posts = useOutbox(courseId);
+export const Outbox = ({ courseId, stored }: OutboxProps) => {
+  const posts = useOutbox(courseId).filter(({ id }) => !stored?.some(post => post.id === id));
   const comments = useQueued(queuedComments).filter(
     ({ status, payload }) => status === 'refused' && payload.courseId === courseId
   );
@@ -18,28 +22,27 @@ export const Outbox = ({ courseId }: { courseId: string }) => {
 
   return (
     <Section title="Outbox">
-      <View className="gap-3">
-        {posts.map(item => {
-          const { type, caption } = item.payload.details;
-          return (
-            <UnsentCard
-              key={item.id}
-              item={item}
-              noun="post"
-              title={caption || (type === 'video' ? 'Video' : 'Photo')}
-              leading={
-                <IconTile
-                  icon={type === 'video' ? 'videocam' : 'image'}
-                  tone={item.status === 'refused' ? 'danger' : 'brand'}
-                />
-              }
-            />
-          );
-        })}
-        {comments.map(item => (
-          <RefusedComment key={item.id} item={item} />
-        ))}
-      </View>
+      {posts.map(item => {
+        const { type, caption } = item.payload.details;
+        return (
+          <UnsentCard
+            key={item.id}
+            item={item}
+            noun="post"
+            title={caption || (type === 'video' ? 'Video' : 'Photo')}
+            icon={type === 'video' ? 'videocam' : 'image'}
+          />
+        );
+      })}
+      {comments.map(item => (
+        <UnsentCard
+          key={item.id}
+          item={item}
+          noun="comment"
+          title={item.payload.text}
+          icon="chatbubble"
+        />
+      ))}
     </Section>
   );
 };

@@ -16,7 +16,9 @@ const NOUNS: Record<PostType, string> = { photo: 'photo', video: 'video', live: 
 
 export const PostCard = ({ post }: { post: Post }) => {
   const navigation = useNavigation();
-  const commentWaits = useQueued(queuedComments).some(item => item.payload.postId === post.id);
+  const commentWaits = useQueued(queuedComments).some(
+    ({ payload, status }) => payload.postId === post.id && status !== 'refused'
+  );
   const open = () =>
     navigation.navigate('PostDetail', { courseId: post.courseId, postId: post.id });
 

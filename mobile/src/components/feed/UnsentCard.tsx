@@ -1,27 +1,29 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, ProgressBar, Text } from '@/components/ui';
+import { Button, Card, IconTile, ProgressBar, Text, type IconName } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { sendQueue } from '@/services/queue/queue';
 import type { QueuedItem } from '@/services/queue/types';
+import { useConnectionStore } from '@/store/connectionStore';
 import { confirm } from '@/store/overlayStore';
 
 interface UnsentCardProps {
   item: QueuedItem;
-  noun: 'post' | 'comment';
+  noun: 'post' | 'comment' | 'file';
   title: string;
-  leading: ReactNode;
+  icon: IconName;
 }
 
-const statusOf = ({ status, progress, message }: QueuedItem): string => {
+const statusOf = ({ status, progress, message }: QueuedItem, offline: boolean): string => {
   if (status === 'sending') return `Uploading, ${Math.round(progress * 100)}%`;
   if (status === 'refused') return `Not sent. ${message}`;
-  return message ? `Waiting. ${message}` : 'Waiting for its turn';
+  if (offline) return 'Waiting for a connection. It will be sent by itself.';
+  return message ? `${message} It is kept, and will be sent by itself.` : 'Waiting for its turn';
 };
 
 /** One item of the Outbox, with what became of it, and Retry and Discard. */
-export const UnsentCard = ({ item, noun, title, leading }: UnsentCardProps) => {
+export const UnsentCard = ({ item, noun, title, icon }: UnsentCardProps) => {
+  const offline = useConnectionStore(state => state.offline);
   const retry = useAction(() => sendQueue.retry(item.id));
   const discard = useAction(async () => {
     const agreed = await confirm({
@@ -36,13 +38,13 @@ export const UnsentCard = ({ item, noun, title, leading }: UnsentCardProps) => {
   return (
     <Card testID="unsent" className="gap-3">
       <View className="flex-row gap-3">
-        {leading}
+        <IconTile icon={icon} tone={item.status === 'refused' ? 'danger' : 'brand'} />
         <View className="flex-1 gap-0.5">
-          <Text bold numberOfLines={noun === 'post' ? 2 : undefined} selectable>
+          <Text bold numberOfLines={noun === 'comment' ? undefined : 2} selectable>
             {title}
           </Text>
           <Text variant="small" color={item.status === 'refused' ? 'danger' : 'muted'}>
-            {statusOf(item)}
+            {statusOf(item, offline)}
           </Text>
         </View>
       </View>

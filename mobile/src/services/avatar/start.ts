@@ -1,10 +1,6 @@
-import { Image } from 'expo-image';
-
 import { navigationRef } from '@/navigation/navigationRef';
 import { interruptedPurpose } from '@/services/mediaPicker';
 import { onServerEvent } from '@/services/socket/events';
-import { whileSignedIn } from '@/store/sessionStore';
-import { logger } from '@/utils/logger';
 import { avatarEvents } from '@outdoor/contract/media';
 
 import { replaceCachedAvatar } from './cachedAvatars';
@@ -20,16 +16,9 @@ const resumeInterruptedPick = async (): Promise<void> => {
   }
 };
 
-/** The next person to use this phone must not find children's faces in its cache. */
-const forgetPictures = (): void =>
-  void Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]).catch(error =>
-    logger.warn('Cached pictures not erased', error)
-  );
-
 export const startAvatar = (): void => {
   onServerEvent(avatarEvents.update, ({ userId, avatarUrl }) =>
     replaceCachedAvatar(userId, avatarUrl)
   );
   navigationRef.addListener('ready', () => void resumeInterruptedPick());
-  whileSignedIn(() => forgetPictures);
 };

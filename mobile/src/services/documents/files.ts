@@ -2,14 +2,18 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { dropScratchFile } from '@/services/scratchFiles';
+
 import { forExcel } from './forExcel';
 
+/** Reads a picked file once: the picker's copy of it is deleted. */
 export const readTextFile = async (uri: string): Promise<string> =>
-  new TextDecoder().decode(await new File(uri).bytes());
+  new TextDecoder().decode(await new File(uri).bytes().finally(() => dropScratchFile(uri)));
 
 /** Offers the file to other apps, such as Files or Mail. A browser downloads it. */
 export const saveCsvFile = async (fileName: string, csv: string): Promise<void> => {
   const file = new File(Paths.cache, fileName);
+  // The other app may read it long after the sheet has closed, so it is left for the next sweep.
   file.write(forExcel(csv));
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 };

@@ -4,6 +4,7 @@ import { call } from '@/services/api/client';
 import { deleteLocalFile, keepFile, localFileUri } from '@/services/localFiles';
 import { currentPosition } from '@/services/location/position';
 import type { PickedMedia } from '@/services/mediaPicker';
+import { dropScratchFile } from '@/services/scratchFiles';
 import { serverNow } from '@/store/connectionStore';
 import { currentUser } from '@/store/sessionStore';
 import { logger } from '@/utils/logger';
@@ -21,7 +22,7 @@ import {
   type DraftMedia,
   type DraftSlot,
 } from './drafts';
-import { outbox, type KeptFile, type OutgoingPost } from './outbox';
+import { deleteKeptFiles, outbox, type KeptFile, type OutgoingPost } from './outbox';
 import { shrinkPhoto } from './photo';
 import type { ShrunkFile } from './shrinking';
 
@@ -57,7 +58,12 @@ const checkLength = async ({ uri, durationMs }: PickedMedia): Promise<void> => {
 
 /** Puts a photo or video into the draft, in place of the one that it had. */
 export const attachMedia = async (key: string, picked: PickedMedia): Promise<void> => {
-  if (picked.kind === 'video') await checkLength(picked);
+  if (picked.kind === 'video') {
+    await checkLength(picked).catch((error: unknown) => {
+      dropScratchFile(picked.uri);
+      throw error;
+    });
+  }
   const media = { ...(await keep(picked)), kind: picked.kind, postId: newId() };
   const replaced = draftOf(key).media;
   await changeDraft(key, { media });
@@ -134,9 +140,11 @@ export const submitDraft = async (slot: DraftSlot): Promise<void> => {
   if (usePreparingStore.getState()[key] !== undefined) return;
   const setProgress = (fraction?: number): void => usePreparingStore.setState({ [key]: fraction });
   const submittedAt = toIso(serverNow());
+  let unqueued: (KeptFile | undefined)[] = [];
   setProgress(0);
   try {
     const files = await shrink(media, setProgress);
+    unqueued = Object.values(files);
     if (!draftOf(key).position) await locating.get(key);
     // The queue sends as whoever is signed in. After a sign-out, the draft waits for its author.
     if (currentUser()?.id !== slot.userId) return;
@@ -150,8 +158,10 @@ export const submitDraft = async (slot: DraftSlot): Promise<void> => {
       ...files,
     };
     await outbox.add(outgoing, { id: media.postId }).catch(failWith(NO_ROOM));
+    unqueued = [];
     await closeDraft(key);
   } finally {
     setProgress(undefined);
+    await deleteKeptFiles(unqueued);
   }
 };

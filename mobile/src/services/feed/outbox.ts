@@ -47,6 +47,12 @@ const find = async (file: KeptFile | undefined) => {
   return file && uri ? { ...file, uri } : undefined;
 };
 
+export const deleteKeptFiles = async (files: (KeptFile | undefined)[]): Promise<void> => {
+  for (const file of files) {
+    if (file) await deleteLocalFile(file.name);
+  }
+};
+
 const uploadMedia = async (
   outgoing: OutgoingPost,
   context: SendContext<OutgoingPost>
@@ -96,9 +102,5 @@ export const outbox = defineQueueKind<OutgoingPost>({
       await handler({ post, taskId, submittedAt, ownerId: context.ownerId });
     }
   },
-  release: async ({ original, compressed, poster }) => {
-    for (const file of [original, compressed, poster]) {
-      if (file) await deleteLocalFile(file.name);
-    }
-  },
+  release: ({ original, compressed, poster }) => deleteKeptFiles([original, compressed, poster]),
 });

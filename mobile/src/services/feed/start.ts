@@ -17,6 +17,7 @@ import {
 } from './cache';
 import { slotOf } from './drafts';
 // These define kinds of the send queue, so that what was left before a restart is sent.
+import './files';
 import './outbox';
 import './reactions';
 

@@ -1,5 +1,6 @@
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
 
+import { dropScratchFile } from '@/services/scratchFiles';
 import { SECOND } from '@outdoor/contract/time';
 
 import { sizeAt720p, type ShrunkVideo, type VideoFacts } from './shrinking';
@@ -13,6 +14,10 @@ export const inspectVideo = async (uri: string): Promise<VideoFacts> => {
   return { width, height, durationMs: Math.round(duration * SECOND) };
 };
 
+/** A temporary JPEG of the first frame. Rejects for a file with no picture. */
+export const firstFrameOf = async (uri: string): Promise<string> =>
+  asFileUri((await createVideoThumbnail(uri)).path);
+
 export const shrinkVideo = async (
   uri: string,
   onProgress: (fraction: number) => void
@@ -22,9 +27,12 @@ export const shrinkVideo = async (
   const options = { maxSize: Math.max(width, height), progressDivider: 2 };
   const compressed = asFileUri(await Video.compress(uri, options, onProgress));
   // Taken from the result, this also proves that the result has a picture.
-  const { path } = await createVideoThumbnail(compressed);
+  const poster = await firstFrameOf(compressed).catch((error: unknown) => {
+    dropScratchFile(compressed);
+    throw error;
+  });
   return {
     video: { uri: compressed, mime: 'video/mp4' },
-    poster: { uri: asFileUri(path), mime: 'image/jpeg' },
+    poster: { uri: poster, mime: 'image/jpeg' },
   };
 };

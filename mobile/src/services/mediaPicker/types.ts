@@ -12,7 +12,7 @@ export interface PickRequest {
 
 export interface PickedMedia {
   kind: 'photo' | 'video';
-  /** A temporary file. `keepFile` makes it last. */
+  /** A temporary file. Pass it on to `keepFile` or `dropScratchFile`. */
   uri: string;
   mime: string;
   /** 0 when the system does not say. */

@@ -1,6 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 
+import { dropCameraClips, dropScratchFile } from '@/services/scratchFiles';
 import { logger } from '@/utils/logger';
 import { sleep } from '@/utils/sleep';
 import { SECOND } from '@outdoor/contract/time';
@@ -22,17 +23,13 @@ const PATIENCE_MS = 4 * SECOND;
 const RETRY_MS = SECOND / 4;
 const MOST_FAILURES = 5;
 
-/** Pictures of children must not pile up in the cache. */
-const takeFile = async (uri: string): Promise<Uint8Array<ArrayBuffer>> => {
-  const file = new File(uri);
-  return file.bytes().finally(() => file.delete());
-};
+const takeFile = (uri: string): Promise<Uint8Array<ArrayBuffer>> =>
+  new File(uri).bytes().finally(() => dropScratchFile(uri));
 
 const posterOf = async (uri: string): Promise<ArrayBuffer> => {
   // expo-video could make one too, but any player of its resets the microphone's audio session.
-  const { createVideoThumbnail } = await import('react-native-compressor');
-  const { path } = await createVideoThumbnail(uri);
-  return (await takeFile(path.startsWith('file://') ? path : `file://${path}`)).buffer;
+  const { firstFrameOf } = await import('@/services/feed/video');
+  return (await takeFile(await firstFrameOf(uri))).buffer;
 };
 
 /** Records clips back to back until `signal` fires. Settings change only between two clips. */
@@ -43,10 +40,12 @@ export const recordClips = async (
   signal: AbortSignal
 ): Promise<void> => {
   let needsPoster = true;
+  signal.addEventListener('abort', dropCameraClips);
 
   const deliver = async (uri: string): Promise<void> => {
     const endedAt = performance.now() - CLOSING_MS;
-    if (needsPoster && !signal.aborted) {
+    if (signal.aborted) return dropScratchFile(uri);
+    if (needsPoster) {
       needsPoster = false;
       await posterOf(uri).then(sink.poster, error => logger.warn('No poster', error));
     }
