@@ -3,7 +3,7 @@ import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
 import { LIVE_LIMITS, type Turn } from '@outdoor/contract/live';
 import { boxesIn } from '@outdoor/contract/live-boxes';
 
-import { HttpError } from '../infra/errors';
+import { UnusableUpload } from './errors';
 
 export interface Frame {
   data: Uint8Array;
@@ -26,13 +26,6 @@ export interface Clip {
   durationMs: number;
   degrees: Turn['degrees'];
   format: PictureFormat;
-}
-
-/** An upload that cannot go into the stream. The stream itself carries on. */
-export class UnusableUpload extends HttpError {
-  constructor(problem: string) {
-    super(400, 'unusable_upload', problem);
-  }
 }
 
 const NOT_WHOLE = 'The clip is not a whole MP4 or MOV file';

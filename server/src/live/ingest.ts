@@ -5,12 +5,13 @@ import { SAMPLES_PER_MS } from '@outdoor/contract/live-sound';
 import { THUMB_FILE } from '@outdoor/contract/media';
 import { SECOND } from '@outdoor/contract/time';
 
-import { readClip, UnusableUpload } from './clip';
+import { readClip } from './clip';
+import { streamEnded, UnusableUpload } from './errors';
 import type { Lifecycle } from './lifecycle';
 import type { LiveParts } from './parts';
 import type { Playback } from './playback';
 import { reviseRunning } from './queries';
-import { streamEnded, type Live } from './service';
+import type { Live } from './service';
 import type { Viewers } from './viewers';
 import { announce } from './views';
 import type { Actor } from '../infra/actor';
@@ -58,14 +59,15 @@ export class Ingest {
     if (!row) return this.live.get(actor, id);
     this.playback.changed(row);
     if (SHOWN_TO_VIEWERS.some(key => row[key] !== before[key])) await announce(this.parts, row);
-    if (row.hostState === 'paused') await this.lifecycle.drain(id);
+    if (row.hostState === 'paused') await this.lifecycle.recorders.drain(row);
     return this.live.present(row, grant);
   }
 
   async clip(actor: Actor, id: string, bytes: Buffer, endMs: number): Promise<number> {
-    this.refuseFuture(await this.requireRunning(actor, id), 'endMs', endMs);
+    const row = await this.requireRunning(actor, id);
+    this.refuseFuture(row, 'endMs', endMs);
     const clip = await readClip(bytes);
-    await this.lifecycle.recordingOf(id).add(timeline => timeline.addClip(clip, endMs));
+    await this.lifecycle.recorders.add(row, { kind: 'clip', clip, endMs });
     return clip.durationMs;
   }
 
@@ -76,11 +78,15 @@ export class Ingest {
     { firstSample, noPictureBeforeMs }: { firstSample: number; noPictureBeforeMs: number }
   ): Promise<void> {
     const endMs = (firstSample + bytes.length) / SAMPLES_PER_MS;
-    this.refuseFuture(await this.requireRunning(actor, id), 'firstSample', endMs);
+    const row = await this.requireRunning(actor, id);
+    this.refuseFuture(row, 'firstSample', endMs);
     const samples = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
-    await this.lifecycle
-      .recordingOf(id)
-      .add(timeline => timeline.addSound(samples, firstSample, noPictureBeforeMs));
+    await this.lifecycle.recorders.add(row, {
+      kind: 'sound',
+      samples,
+      firstSample,
+      noPictureBeforeMs,
+    });
   }
 
   async poster(actor: Actor, id: string, bytes: Buffer): Promise<void> {

@@ -4,7 +4,7 @@ import type { LiveParts } from './parts';
 import type { Playback } from './playback';
 import { PLAYABLE_SEGMENTS } from './playlist';
 import { findSession, reviseRunning, reviseSession, selectSessions } from './queries';
-import { Recording } from './recording';
+import { Recorders } from './recorders';
 import type { Viewers } from './viewers';
 import { announce } from './views';
 import { findPost } from '../feed/queries';
@@ -19,20 +19,14 @@ const dueReason = (row: LiveRow, now: number): EndReason | null => {
 
 /** Takes a stream from starting to live to ended, and its post along with it. */
 export class Lifecycle {
-  private readonly recordings = new Map<string, Recording>();
+  readonly recorders: Recorders;
 
   constructor(
     private readonly parts: LiveParts,
     private readonly playback: Playback,
     private readonly viewers: Viewers
-  ) {}
-
-  recordingOf(id: string): Recording {
-    const recording =
-      this.recordings.get(id) ??
-      new Recording(this.parts, this.playback, id, (row, turned) => this.grown(row, turned));
-    this.recordings.set(id, recording);
-    return recording;
+  ) {
+    this.recorders = new Recorders(parts, playback, (row, turned) => this.grown(row, turned));
   }
 
   /** The slots in use, which includes any stream whose end a crash interrupted. */
@@ -40,50 +34,34 @@ export class Lifecycle {
     return selectSessions(this.parts.db).where('slot', 'is not', null);
   }
 
+  /** Of several nodes that end a stream at once, one does, and its reason stands. */
   async end(id: string, endReason: EndReason): Promise<void> {
     const { db, clock } = this.parts;
-    // What a teacher stops, nobody should hear more of. Otherwise the last words are kept.
-    if (endReason !== 'stopped_by_teacher') await this.drain(id);
-    await this.release(id);
     const row = await findSession(db, id);
-    if (!row) return;
-    const status = statusAtEnd(row.status, endReason);
+    if (!row || !isRunning(row)) return;
+    // What a teacher stops, nobody should hear more of. Otherwise the last words are kept.
+    if (endReason !== 'stopped_by_teacher') await this.recorders.drain(row);
     const ended = await reviseRunning(db, id)
-      .set({ status, endReason, endedAt: clock.now(), viewerCount: 0 })
+      .set(eb => ({
+        status: eb
+          .case('status')
+          .when('starting')
+          .then(statusAtEnd('starting', endReason))
+          .else(statusAtEnd('live', endReason))
+          .end(),
+      }))
+      .set({ endReason, endedAt: clock.now(), viewerCount: 0 })
       .executeTakeFirst();
     if (ended) await this.settle(ended);
   }
 
-  /** A failure loses a second or two, and must not keep a stream from pausing or ending. */
-  async drain(id: string): Promise<void> {
-    await this.recordings
-      .get(id)
-      ?.add(timeline => timeline.drain())
-      .catch((error: unknown) => this.parts.log.warn({ err: error }, 'Could not finish a segment'));
-  }
-
   async endWhatIsDue(now: number): Promise<void> {
-    const recorded = [...this.recordings.keys()];
-    const rows = await this.open().execute();
-    for (const row of rows) {
+    const ending = (await this.open().execute()).map(row => {
       const reason = dueReason(row, now);
-      if (!isRunning(row)) await this.settle(row);
-      else if (reason) await this.end(row.id, reason);
-    }
-    // A session also goes with its course or its host's account.
-    for (const id of recorded) if (!rows.some(row => row.id === id)) await this.release(id);
-  }
-
-  async close(): Promise<void> {
-    for (const id of [...this.recordings.keys()]) {
-      await this.drain(id);
-      await this.release(id);
-    }
-  }
-
-  private async release(id: string): Promise<void> {
-    await this.recordings.get(id)?.close();
-    this.recordings.delete(id);
+      return isRunning(row) ? reason && this.end(row.id, reason) : this.settle(row);
+    });
+    await Promise.allSettled(ending);
+    await Promise.all(ending);
   }
 
   private async grown(row: LiveRow, turned: boolean): Promise<void> {
@@ -95,7 +73,10 @@ export class Lifecycle {
     const { db, feed, rosters, notices } = this.parts;
     if (!mediaId) return;
     await feed.addStreamPost({ id, courseId, authorId: hostId, mediaId });
-    const row = await reviseRunning(db, id).set('status', 'live').executeTakeFirst();
+    const row = await reviseSession(db, id)
+      .set('status', 'live')
+      .where('status', '=', 'starting')
+      .executeTakeFirst();
     const roster = await rosters.get(courseId);
     if (!row || !roster) return;
     this.playback.changed(row);
@@ -116,6 +97,7 @@ export class Lifecycle {
   /** Safe to repeat. The host's slot is freed last, so due work finishes what a crash left. */
   private async settle({ id, mediaId, replayStartsHidden, endReason }: LiveRow): Promise<void> {
     const { db, feed, media, notices } = this.parts;
+    await this.recorders.forget(id);
     // A teacher's stop would be no use if everyone could replay its cause a moment later.
     const hidden = !!replayStartsHidden || endReason === 'stopped_by_teacher';
     if (await findPost(db, id)) await feed.finishStreamPost(id, { hidden });

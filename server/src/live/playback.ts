@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
@@ -8,19 +6,18 @@ import { SECOND } from '@outdoor/contract/time';
 
 import type { LiveParts } from './parts';
 import { renderPlaylist, type ListedSegment } from './playlist';
-import { findSession } from './queries';
+import { findSession, selectSegments } from './queries';
 import type { Viewers } from './viewers';
 import { holdBackMsOf } from './views';
+import type { Topic } from '../infra/cluster/cluster';
 import type { LiveRow } from '../infra/database/tables/live';
-import { HttpError, noAccess } from '../infra/errors';
+import { noAccess } from '../infra/errors';
+import { noSuchFile } from '../media/errors';
 
 const WINDOW_SEGMENTS = 12;
 /** Longer than the wait for a phone's next clip, and shorter than a player's patience. */
 const LONGEST_WAIT_MS = 7 * SECOND;
 const CACHE_BYTES = 16 * 1024 * 1024;
-
-const notThere = (): HttpError =>
-  new HttpError(404, 'not_found', 'That part of the stream does not exist.');
 
 /** Serves playlists and segments. What all viewers share is read once; access is checked for each. */
 export class Playback {
@@ -29,18 +26,25 @@ export class Playback {
   private readonly files = new LRUCache<string, Buffer>({
     maxSize: CACHE_BYTES,
     sizeCalculation: bytes => bytes.length,
+    fetchMethod: key => this.parts.media.store.read(key),
+    // An entry that is pushed out while it is being read still answers those who wait for it.
+    ignoreFetchAbort: true,
   });
   private readonly waiting = new Map<string, Set<(row: LiveRow) => void>>();
+  private readonly changes: Topic<LiveRow>;
 
   constructor(
     private readonly parts: LiveParts,
     private readonly viewers: Viewers
-  ) {}
+  ) {
+    this.changes = parts.cluster.topic('live change', row => this.learn(row));
+    parts.cluster.missed.add(() => this.sessions.clear());
+  }
 
-  /** Answers the players that are waiting for this stream to grow or end. */
+  /** Answers the players, on every node, that are waiting for this stream to grow or end. */
   changed(row: LiveRow): void {
-    this.sessions.set(row.id, row);
-    this.waiting.get(row.id)?.forEach(wake => wake(row));
+    this.learn(row);
+    this.changes.tell(row);
   }
 
   /** A player that names the segment that it needs next is kept waiting until it is there. */
@@ -50,7 +54,7 @@ export class Playback {
       await this.viewers.note(id, viewerId);
     }
     const row = await this.reaching(this.sessions.get(id) ?? session, wanted ?? -1);
-    if (row.segmentCount === 0) throw notThere();
+    if (row.segmentCount === 0) throw noSuchFile();
     const running = isRunning(row);
     // For someone who was watching live, the window does not jump back at the end.
     const first = running || wanted !== undefined ? row.segmentCount - WINDOW_SEGMENTS : 0;
@@ -63,13 +67,10 @@ export class Playback {
   }
 
   async file(request: FastifyRequest, id: string, name: string): Promise<Buffer> {
-    const { mediaId } = await this.authorise(request, id);
+    const { session, mediaId } = await this.authorise(request, id);
     const key = `${mediaId}/${name}`;
-    const cached = this.files.get(key);
-    if (cached) return cached;
-    const { storage } = this.parts.media;
-    if ((await storage.size(key)) === null) throw notThere();
-    return buffer(await storage.get(key));
+    // The viewers of a replay are at different places, and would only push live segments out.
+    return isRunning(session) ? this.files.forceFetch(key) : this.parts.media.store.read(key);
   }
 
   /** Every viewer asks for a new segment in the same instant. */
@@ -77,8 +78,16 @@ export class Playback {
     this.files.set(`${mediaId}/${name}`, bytes);
   }
 
+  /** Rows from different nodes can arrive in any order. */
+  private learn(row: LiveRow): void {
+    if (row.version < (this.sessions.get(row.id)?.version ?? 0)) return;
+    this.sessions.set(row.id, row);
+    this.waiting.get(row.id)?.forEach(wake => wake(row));
+  }
+
   private async authorise(request: FastifyRequest, id: string) {
-    const session = this.sessions.get(id) ?? (await findSession(this.parts.db, id));
+    const { cluster, db } = this.parts;
+    const session = (cluster.inTouch && this.sessions.get(id)) || (await findSession(db, id));
     // With no media to check against, this still tells a 401 from a 403.
     const { viewerId } = await this.parts.media.authorise(request, session?.mediaId ?? id);
     if (!session?.mediaId) throw noAccess();
@@ -110,14 +119,7 @@ export class Playback {
     const key = `${mediaId}/${first}/${end}`;
     const cached = this.windows.get(key);
     if (cached) return cached;
-    const reading = this.parts.db
-      .selectFrom('liveSegments')
-      .select(['number', 'startMs', 'durationMs'])
-      .where('mediaId', '=', mediaId)
-      .where('number', '>=', first)
-      .where('number', '<', end)
-      .orderBy('number')
-      .execute();
+    const reading = selectSegments(this.parts.db, mediaId, first, end);
     if (end - first <= WINDOW_SEGMENTS) this.windows.set(key, reading);
     reading.catch(() => this.windows.delete(key));
     return reading;

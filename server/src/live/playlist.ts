@@ -5,10 +5,14 @@ export const PLAYABLE_SEGMENTS = 2;
 
 export const PLAYLIST_FILE = 'index.m3u8';
 export const HEADER_FILE = 'init.mp4';
-export const segmentFile = (number: number): string => `${number}.m4s`;
+
+/** A recorder that has been replaced may still be writing, and must not touch its successor's file. */
+export const segmentFile = ({ number, take }: Pick<ListedSegment, 'number' | 'take'>): string =>
+  take > 1 ? `${number}-${take}.m4s` : `${number}.m4s`;
 
 export interface ListedSegment {
   number: number;
+  take: number;
   startMs: number;
   durationMs: number;
 }
@@ -45,7 +49,7 @@ export const renderPlaylist = (playlist: Playlist, query: string): string => {
     `#EXT-X-MAP:URI="${HEADER_FILE}?${query}"`,
     `#EXT-X-PROGRAM-DATE-TIME:${toIso(startedAt + (segments[0]?.startMs ?? 0))}`,
     ...segments.map(
-      ({ number, durationMs }) => `#EXTINF:${seconds(durationMs)},\n${segmentFile(number)}?${query}`
+      segment => `#EXTINF:${seconds(segment.durationMs)},\n${segmentFile(segment)}?${query}`
     ),
     ...(running ? [] : ['#EXT-X-ENDLIST']),
     '',

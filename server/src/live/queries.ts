@@ -1,3 +1,4 @@
+import type { ListedSegment } from './playlist';
 import type { Db } from '../infra/database/tables';
 import type { LiveRow } from '../infra/database/tables/live';
 
@@ -18,6 +19,22 @@ export const reviseSession = (db: Db, id: string) =>
 /** Changes nothing once the stream has ended, whoever ended it. */
 export const reviseRunning = (db: Db, id: string) =>
   reviseSession(db, id).where('status', 'in', RUNNING);
+
+/** From number `first` up to, and without, `end`. */
+export const selectSegments = (
+  db: Db,
+  mediaId: string,
+  first: number,
+  end: number
+): Promise<ListedSegment[]> =>
+  db
+    .selectFrom('liveSegments')
+    .select(['number', 'take', 'startMs', 'durationMs'])
+    .where('mediaId', '=', mediaId)
+    .where('number', '>=', first)
+    .where('number', '<', end)
+    .orderBy('number')
+    .execute();
 
 export const pupilsMayStream = async (db: Db, courseId: string): Promise<boolean> =>
   !(await db

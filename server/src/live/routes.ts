@@ -6,7 +6,7 @@ import { ingestApi, LIVE_LIMITS, liveApi } from '@outdoor/contract/live';
 import { SAMPLES_PER_MS } from '@outdoor/contract/live-sound';
 
 import type { Core } from '../core';
-import { UnusableUpload } from './clip';
+import { UnusableUpload } from './errors';
 import { Ingest } from './ingest';
 import { Lifecycle } from './lifecycle';
 import { Playback } from './playback';
@@ -76,7 +76,7 @@ const servePlayback = ({ app }: Core, playback: Playback): void => {
       helmet: false,
       schema: {
         summary: 'Read a segment that the playlist names',
-        params: z.object({ id, name: z.string().regex(/^(init\.mp4|\d{1,6}\.m4s)$/) }),
+        params: z.object({ id, name: z.string().regex(/^(init\.mp4|\d{1,6}(-\d{1,6})?\.m4s)$/) }),
       },
     },
     async (request, reply) => {
@@ -113,5 +113,6 @@ export const installLive = async (core: Core, media: Media, feed: Feed): Promise
     return after && someoneLeft && live.stopForbidden(after.course.id);
   });
   scheduler.add('end streams', now => lifecycle.endWhatIsDue(now));
-  app.addHook('onClose', () => lifecycle.close());
+  scheduler.add('let go of streams', () => lifecycle.recorders.prune());
+  app.addHook('onClose', () => lifecycle.recorders.close());
 };

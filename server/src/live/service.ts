@@ -11,6 +11,7 @@ import {
 import { THUMB_FILE } from '@outdoor/contract/media';
 import { SECOND } from '@outdoor/contract/time';
 
+import { streamEnded } from './errors';
 import type { Lifecycle } from './lifecycle';
 import type { LiveParts } from './parts';
 import { PLAYLIST_FILE } from './playlist';
@@ -21,7 +22,7 @@ import { isTeacher, isTracked } from '../access/visibility';
 import { findPost } from '../feed/queries';
 import type { Actor } from '../infra/actor';
 import type { LiveRow } from '../infra/database/tables/live';
-import { conflict, HttpError, idInUse, noAccess } from '../infra/errors';
+import { conflict, Fault, HttpError, idInUse, noAccess } from '../infra/errors';
 import { plainThumb } from '../media/pictures';
 
 /** A host that has missed this many seconds of heartbeats has probably crashed. */
@@ -30,8 +31,6 @@ const ABANDONED_MS = 5 * SECOND;
 const MOST_STREAMS = 40;
 /** An hour at the best quality. */
 const STREAM_BYTES = 400 * 1024 * 1024;
-
-export const streamEnded = (): HttpError => conflict('stream_ended', 'This stream has ended.');
 
 /** Starting, stopping and listing streams. */
 export class Live {
@@ -158,8 +157,8 @@ export class Live {
     const { db, media, log } = this.parts;
     try {
       const streams = (await this.lifecycle.open().execute()).length;
-      if (streams > MOST_STREAMS) throw new Error(`${MOST_STREAMS} streams are running`);
-      if (!(await media.storage.hasRoomFor(STREAM_BYTES))) throw new Error('The disk is full');
+      if (streams > MOST_STREAMS) throw new Fault(`${MOST_STREAMS} streams are running`);
+      await media.store.requireRoomFor(STREAM_BYTES);
       const record = await media.create(
         { ownerId: hostId, type: 'stream', fileName: PLAYLIST_FILE },
         { [THUMB_FILE]: await plainThumb(640, 480) }

@@ -2,7 +2,8 @@ import { LIVE_LIMITS } from '@outdoor/contract/live';
 import { expandSample, SAMPLES_PER_MS } from '@outdoor/contract/live-sound';
 import { SECOND } from '@outdoor/contract/time';
 
-import { UnusableUpload, type Clip } from './clip';
+import type { Clip } from './clip';
+import { UnusableUpload } from './errors';
 
 /** A stretch of the host's time that is ready to become a segment. */
 export interface Cut {

@@ -7,6 +7,7 @@ import { createFeedTables } from './0004-feed';
 import { createLiveTables } from './0005-live';
 import { createActivitiesTables } from './0006-activities';
 import { createTriesTable } from './0007-tries';
+import { addLiveAcrossNodes } from './0008-live-across-nodes';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-live': { up: createLiveTables },
   '0006-activities': { up: createActivitiesTables },
   '0007-tries': { up: createTriesTable },
+  '0008-live-across-nodes': { up: addLiveAcrossNodes },
 };

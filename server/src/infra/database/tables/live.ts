@@ -29,13 +29,23 @@ interface LiveSessionsTable {
   capturedUntilMs: Generated<number>;
   longestSegmentMs: Generated<number>;
   version: Generated<number>;
+  /** Raised by each recorder that starts on the stream. Only the latest may add segments. */
+  take: Generated<number>;
 }
 
 export type LiveRow = Selectable<LiveSessionsTable>;
 
 export interface LiveTables {
   liveSessions: LiveSessionsTable;
-  liveSegments: { mediaId: string; number: number; startMs: number; durationMs: number };
+  liveSegments: {
+    mediaId: string;
+    number: number;
+    startMs: number;
+    durationMs: number;
+    take: number;
+  };
+  /** Pieces of a stream on their way to the node that records it. */
+  liveParcels: { id: string; sessionId: string; bytes: Buffer };
   liveViewers: { sessionId: string; userId: string; seenAt: number };
   /** The courses in which pupils may not stream. */
   liveBans: { courseId: string };
