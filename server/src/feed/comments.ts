@@ -32,7 +32,9 @@ const insertComment = async (trx: Db, comment: CommentRow): Promise<void> => {
   await trx
     .insertInto('comments')
     .values({ ...comment, createdAt })
-    .execute();
+    .onConflict(clash => clash.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(idInUse);
 };
 
 export class Comments {

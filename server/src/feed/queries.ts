@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Db } from '../infra/database/tables';
 
 const AUTHOR = ['users.displayName as authorName', 'users.avatarId as authorAvatarId'] as const;
@@ -42,13 +44,21 @@ export const selectPostsFor = (db: Db, userId: string) =>
 export const findPost = (db: Db, id: string) =>
   db.selectFrom('posts').selectAll().where('id', '=', id).executeTakeFirst();
 
-/** A post and who likes it, as of one moment. */
-export const readPostAndLikers = (db: Db, id: string) =>
-  db.transaction().execute(async trx => {
-    const post = await selectPosts(trx).where('posts.id', '=', id).executeTakeFirst();
-    const likes = await trx.selectFrom('likes').select('userId').where('postId', '=', id).execute();
-    return { post, likerIds: new Set(likes.map(like => like.userId)) };
-  });
+/** A post and who likes it, in one statement and so as of one moment. */
+export const readPostAndLikers = async (db: Db, id: string) => {
+  const post = await selectPosts(db)
+    .select(({ selectFrom, fn }) =>
+      selectFrom('likes')
+        .select(
+          fn.agg<string | null>('string_agg', [sql.ref('likes.userId'), sql.lit(' ')]).as('ids')
+        )
+        .whereRef('likes.postId', '=', 'posts.id')
+        .as('likerIds')
+    )
+    .where('posts.id', '=', id)
+    .executeTakeFirst();
+  return { post, likerIds: new Set(post?.likerIds?.split(' ')) };
+};
 
 /** Starts a change to a post, its likes or its comments, by giving the post a new version. */
 export const revisePost = (db: Db, id: string) =>
@@ -57,6 +67,9 @@ export const revisePost = (db: Db, id: string) =>
     .set(eb => ({ version: eb('version', '+', 1) }))
     .where('id', '=', id)
     .returningAll();
+
+/** Puts the posts that join a course's feed in turn, so that no two share a time. */
+export const feedLock = (courseId: string): string => `feed ${courseId}`;
 
 /** Later than every post of the course, also within one millisecond or after a clock change. */
 export const nextPostTime = async (db: Db, courseId: string, now: number): Promise<number> => {

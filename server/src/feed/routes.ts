@@ -1,6 +1,7 @@
 import { commentsApi, postsApi } from '@outdoor/contract/feed';
 import { DAY, HOUR } from '@outdoor/contract/time';
 
+import { findUser } from '../accounts/queries';
 import type { Core } from '../core';
 import { Comments } from './comments';
 import { FeedEvents } from './events';
@@ -12,15 +13,17 @@ import type { Media } from '../media/service';
 import { installPlaces } from '../places/routes';
 
 /** The database takes a deleted user's posts, comments and likes. Open feeds must be told. */
-const followAccountDeletions = ({ hooks }: Core, events: FeedEvents): void => {
-  const changed = new Set<string>();
-  hooks.deletingUser.add(async (trx, userId) => {
-    for (const { courseId } of await coursesTouchedBy(trx, userId)) changed.add(courseId);
-  });
+const followAccountDeletions = ({ db, hooks }: Core, events: FeedEvents): void => {
+  const leaving = new Map<string, { courseId: string }[]>();
+  hooks.deletingUser.add(async (trx, userId) =>
+    leaving.set(userId, await coursesTouchedBy(trx, userId))
+  );
   hooks.deleted.add(async () => {
-    for (const courseId of changed) {
-      changed.delete(courseId);
-      await events.reset(courseId);
+    for (const [userId, courses] of leaving) {
+      // This may follow someone else's deletion, while this one is not yet committed.
+      if (await findUser(db, 'id', userId)) continue;
+      leaving.delete(userId);
+      for (const { courseId } of courses) await events.reset(courseId);
     }
   });
 };

@@ -7,11 +7,12 @@ import { mediaIdOf } from '@outdoor/contract/media';
 import { changePost, requirePost } from './access';
 import type { FeedEvents } from './events';
 import type { FeedParts } from './parts';
-import { findPost, nextPostTime, revisePost, selectPostsFor } from './queries';
+import { feedLock, findPost, nextPostTime, revisePost, selectPostsFor } from './queries';
 import { presentPost, sees } from './views';
 import type { Grant } from '../access/access';
 import { isTeacher, isTracked } from '../access/visibility';
 import type { Actor } from '../infra/actor';
+import { exclusively } from '../infra/database/locks';
 import { newestFirst, type Page } from '../infra/database/paging';
 import type { PostRow } from '../infra/database/tables/feed';
 import { idInUse, invalid, noAccess } from '../infra/errors';
@@ -145,14 +146,14 @@ export class Feed {
   /** Lists the replay, as the newest post. It never shows what a teacher has hidden. */
   async finishStreamPost(id: string, { hidden }: { hidden: boolean }): Promise<void> {
     const { db, clock } = this.parts;
-    const finished = await db.transaction().execute(async trx => {
-      const post = await findPost(trx, id);
-      if (!post?.streaming) return false;
+    const post = await findPost(db, id);
+    if (!post?.streaming) return;
+    const finished = await exclusively(db, feedLock(post.courseId), async trx => {
       const createdAt = await nextPostTime(trx, post.courseId, clock.now());
-      await revisePost(trx, id)
-        .set({ streaming: 0, hidden: post.hidden || Number(hidden), createdAt })
-        .execute();
-      return true;
+      return revisePost(trx, id)
+        .set({ streaming: 0, createdAt, ...(hidden && { hidden: 1 }) })
+        .where('streaming', '=', 1)
+        .executeTakeFirst();
     });
     if (finished) await this.events.post(id, 'visibility');
   }
@@ -180,7 +181,7 @@ export class Feed {
     uploadId: string | null
   ): Promise<boolean> {
     const { db, media, clock } = this.parts;
-    return db.transaction().execute(async trx => {
+    return exclusively(db, feedLock(courseId), async trx => {
       const first = await findPost(trx, id);
       if (first && (first.authorId !== authorId || first.courseId !== courseId)) throw idInUse();
       if (first) return false;
@@ -196,7 +197,9 @@ export class Feed {
       await trx
         .insertInto('posts')
         .values({ id, courseId, authorId, mediaId: upload.id, ...content, ...state })
-        .execute();
+        .onConflict(conflict => conflict.doNothing())
+        .returning('id')
+        .executeTakeFirstOrThrow(idInUse);
       return true;
     });
   }

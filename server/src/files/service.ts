@@ -8,6 +8,7 @@ import { toIso } from '@outdoor/contract/time';
 import { idsOf, peopleIn } from '../access/visibility';
 import type { FeedParts } from '../feed/parts';
 import type { Actor } from '../infra/actor';
+import { exclusively } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
 import { conflict, idInUse, invalid, noAccess } from '../infra/errors';
 import { fileContent } from '../infra/storage';
@@ -107,7 +108,7 @@ export class CourseFiles {
     try {
       // An upload can take minutes, in which its sender may have been removed.
       await access.require(actor, courseId, 'teach');
-      isStored = await db.transaction().execute(async trx => {
+      isStored = await exclusively(db, `files ${courseId}`, async trx => {
         if (await findFile(trx, id)) return false;
         const others = await selectFiles(trx)
           .where('courseFiles.courseId', '=', courseId)
@@ -124,7 +125,9 @@ export class CourseFiles {
         await trx
           .insertInto('courseFiles')
           .values({ id, courseId, mediaId, name, mime, createdAt })
-          .execute();
+          .onConflict(clash => clash.doNothing())
+          .returning('id')
+          .executeTakeFirstOrThrow(idInUse);
         return true;
       });
     } finally {

@@ -23,8 +23,15 @@ export const storageFull = (): HttpError =>
     "The school's server has no room for uploads just now. Help and tracking still work."
   );
 
-/** The room was there when we looked, so something else has just filled the disk. */
-export const explainFullDisk = (error: unknown): unknown =>
-  ['ENOSPC', 'EDQUOT'].includes((error as NodeJS.ErrnoException).code ?? '')
-    ? storageFull()
-    : error;
+export const storageUnavailable = (): HttpError =>
+  new HttpError(
+    503,
+    'storage_unavailable',
+    "The school's server cannot reach its photos and videos just now. Help and tracking still work."
+  );
+
+export const noSuchFile = (): HttpError =>
+  new HttpError(404, 'not_found', 'There is no such file.');
+
+export const isNoRoom = (error: unknown): boolean =>
+  ['ENOSPC', 'EDQUOT'].includes((error as NodeJS.ErrnoException).code ?? '');

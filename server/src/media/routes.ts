@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { id } from '@outdoor/contract/fields';
 import { avatarApi, mediaApi } from '@outdoor/contract/media';
+import { MINUTE } from '@outdoor/contract/time';
 
 import type { Core } from '../core';
 import { Avatars } from './avatars';
@@ -12,24 +13,31 @@ import { MediaLinks } from './links';
 import { PostUploads } from './post-uploads';
 import { sendFile } from './send-file';
 import { Media } from './service';
+import { MediaStore } from './store';
 import { Uploads } from './upload';
 
 const fileParams = z.object({ id, name: z.string().regex(/^[\w-][\w.-]{0,99}$/) });
 
 export const installMedia = async (core: Core): Promise<Media> => {
-  const { app, clock, db, storage } = core;
+  const { app, clock, db, scheduler } = core;
   await app.register(multipart);
-  const uploads = new Uploads(join(core.settings.dataDir, 'uploads'), storage);
-  await uploads.clearLeftovers();
+  const store = new MediaStore(core);
+  const uploads = new Uploads(join(core.settings.dataDir, 'uploads'), store);
   const links = await MediaLinks.open(db, clock);
   const { authenticate } = core.sessions;
-  const media = new Media({ db, clock, storage, authenticate, links, uploads });
+  const media = new Media({ db, clock, store, authenticate, links, uploads });
   const postUploads = new PostUploads(db, media);
   const avatars = new Avatars(core, media);
 
-  core.scheduler.add('delete unused media', now => media.sweep(now));
-  // The deletion has happened, so a store that is down must not fail it. The job above tries again.
-  core.hooks.deleted.add(() => media.sweep(clock.now()).catch(() => undefined));
+  // Not awaited: help must start whatever the state of the store.
+  store
+    .requireRoomFor(0)
+    .catch((error: Error) =>
+      app.log.error({ err: error.cause }, 'The media store takes no uploads')
+    );
+  scheduler.add('delete unused media', now => media.sweep(now));
+  scheduler.add('delete what cut uploads left', now => uploads.clearLeftovers(now), MINUTE);
+  core.hooks.deleted.add(() => media.removeOrphans());
 
   core.route(mediaApi.upload, ({ actor, request, query }) =>
     postUploads.accept(actor, request, query.id)
@@ -39,7 +47,7 @@ export const installMedia = async (core: Core): Promise<Media> => {
     { schema: { summary: mediaApi.read.summary, params: fileParams } },
     async (request, reply) => {
       const { record } = await media.authorise(request, request.params.id);
-      return sendFile(reply, storage, `${record.id}/${request.params.name}`);
+      return sendFile(reply, store, `${record.id}/${request.params.name}`);
     }
   );
 

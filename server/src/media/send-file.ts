@@ -2,8 +2,10 @@ import { extname } from 'node:path';
 
 import type { FastifyReply } from 'fastify';
 
+import { noSuchFile } from './errors';
+import type { MediaStore } from './store';
 import { HttpError } from '../infra/errors';
-import type { ByteRange, Storage } from '../infra/storage';
+import type { ByteRange } from '../infra/storage';
 
 /** We name every stored file ourselves, so nothing is ever served as a page or a script. */
 const CONTENT_TYPES: Record<string, string> = {
@@ -27,12 +29,12 @@ const parseRange = (header: string | undefined, size: number): ByteRange | undef
 /** Sends a stored file, a range of it, or word that the client's copy still holds. */
 export const sendFile = async (
   reply: FastifyReply,
-  storage: Storage,
+  store: MediaStore,
   key: string
 ): Promise<FastifyReply> => {
   const contentType = CONTENT_TYPES[extname(key)];
-  const size = contentType ? await storage.size(key) : null;
-  if (size === null) throw new HttpError(404, 'not_found', 'There is no such file.');
+  const size = contentType ? await store.size(key) : null;
+  if (size === null) throw noSuchFile();
 
   const { headers } = reply.request;
   // A file is never rewritten, so its key says all about its content.
@@ -47,7 +49,7 @@ export const sendFile = async (
     throw new HttpError(416, 'bad_range', 'That range lies beyond the end of the file.');
   }
 
-  const body = await storage.get(key, range);
+  const body = await store.get(key, range);
   if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
   return reply
     .headers({

@@ -2,18 +2,20 @@ import { randomUUID } from 'node:crypto';
 
 import type { FastifyRequest } from 'fastify';
 
-import { DAY, HOUR } from '@outdoor/contract/time';
+import { DAY, SECOND } from '@outdoor/contract/time';
 
-import { explainFullDisk, storageFull } from './errors';
+import { Folders } from './folders';
 import type { MediaLinks } from './links';
+import type { MediaStore } from './store';
 import type { Upload, Uploads } from './upload';
 import type { Authenticate } from '../infra/actor';
 import type { Clock } from '../infra/clock';
 import type { Db } from '../infra/database/tables';
 import type { MediaRecord } from '../infra/database/tables/media';
+import { doneWithin } from '../infra/deadline';
 import { HttpError, noAccess } from '../infra/errors';
 import { bearerToken } from '../infra/router';
-import { sizeOf, type Content, type Storage } from '../infra/storage';
+import { sizeOf, type Content } from '../infra/storage';
 
 export type { MediaRecord };
 
@@ -32,24 +34,29 @@ interface Attachment {
 interface MediaParts {
   db: Db;
   clock: Clock;
-  storage: Storage;
+  store: MediaStore;
   authenticate: Authenticate;
   links: MediaLinks;
   uploads: Uploads;
 }
 
 const UNATTACHED_LIFETIME_MS = DAY;
-const FILLING_MS = HOUR;
-const FOLDERS_PER_SWEEP = 500;
+const TIDYING_MS = 3 * SECOND;
+
+/** Nobody can read these files any more and the sweep tries again, so a bad store fails no reply. */
+const tidy = async (removal: Promise<void>): Promise<void> =>
+  void (await doneWithin(TIDYING_MS, removal).catch(() => undefined));
 
 /** Private files for every subject: who owns them, who may read them, and when they go. */
 export class Media {
-  readonly storage: Storage;
+  readonly store: MediaStore;
   private readonly db: Db;
+  private readonly folders: Folders;
   private readonly rules = new Map<string, AccessRule>();
 
   constructor(private readonly parts: MediaParts) {
-    this.storage = parts.storage;
+    this.store = parts.store;
+    this.folders = new Folders(parts);
     this.db = parts.db;
   }
 
@@ -105,12 +112,11 @@ export class Media {
   async create(details: NewMedia, files: Record<string, Content>): Promise<MediaRecord> {
     const id = randomUUID();
     const createdAt = this.parts.clock.now();
-    await this.db
-      .insertInto('mediaFolders')
-      .values({ id, mediaId: null, keepUntil: createdAt + FILLING_MS })
-      .execute();
+    await this.folders.begin(id);
     try {
-      const writes = Object.entries(files).map(([name, content]) => this.put(id, name, content));
+      const writes = Object.entries(files).map(([name, content]) =>
+        this.store.put(`${id}/${name}`, content)
+      );
       // Cleaning up while another write is under way could miss its file.
       await Promise.allSettled(writes);
       await Promise.all(writes);
@@ -121,16 +127,11 @@ export class Media {
           .values({ ...details, id, sizeBytes, createdAt })
           .returningAll()
           .executeTakeFirstOrThrow();
-        await trx
-          .updateTable('mediaFolders')
-          .set({ mediaId: id, keepUntil: 0 })
-          .where('id', '=', id)
-          .execute();
+        await this.folders.keep(trx, id);
         return record;
       });
     } catch (error) {
-      // If this fails too, the sweep does it later.
-      await this.removeFolder(id).catch(() => undefined);
+      await tidy(this.folders.discard(id));
       const first = await this.findUpload(details.ownerId, details.uploadId);
       if (first) return first;
       throw error;
@@ -157,17 +158,21 @@ export class Media {
   }
 
   async addFile(id: string, name: string, content: Content): Promise<void> {
-    await this.put(id, name, content);
+    await this.store.put(`${id}/${name}`, content);
     // The record may have been deleted, and its folder swept, during the write.
     const record = await this.records().where('id', '=', id).executeTakeFirst();
-    if (!record) await this.removeFolder(id);
+    if (!record) await tidy(this.folders.discardAgain(id));
   }
 
   /** Not for use inside a transaction. There, delete the row, and the sweep takes the files. */
   async remove(id: string): Promise<void> {
     await this.db.deleteFrom('media').where('id', '=', id).execute();
-    // Nobody can read the files any more, and the sweep tries again.
-    await this.removeFolder(id).catch(() => undefined);
+    await tidy(this.folders.discard(id));
+  }
+
+  /** After records have gone with a user or a course. */
+  removeOrphans(): Promise<void> {
+    return tidy(this.folders.sweep(this.parts.clock.now()));
   }
 
   /** Deletes uploads that were never used, and the files of every record that is gone. */
@@ -177,31 +182,10 @@ export class Media {
       .where('rule', 'is', null)
       .where('createdAt', '<', now - UNATTACHED_LIFETIME_MS)
       .execute();
-    const abandoned = await this.db
-      .selectFrom('mediaFolders')
-      .select('id')
-      .where('mediaId', 'is', null)
-      .where('keepUntil', '<=', now)
-      .limit(FOLDERS_PER_SWEEP)
-      .execute();
-    for (const { id } of abandoned) await this.removeFolder(id);
+    await this.folders.sweep(now);
   }
 
   private records() {
     return this.db.selectFrom('media').selectAll();
-  }
-
-  private async put(id: string, name: string, content: Content): Promise<void> {
-    if (!(await this.storage.hasRoomFor(sizeOf(content)))) throw storageFull();
-    try {
-      await this.storage.put(`${id}/${name}`, content);
-    } catch (error) {
-      throw explainFullDisk(error);
-    }
-  }
-
-  private async removeFolder(id: string): Promise<void> {
-    await this.storage.removeFolder(id);
-    await this.db.deleteFrom('mediaFolders').where('id', '=', id).execute();
   }
 }

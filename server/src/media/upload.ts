@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, stat, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { unescape } from 'node:querystring';
 import type { Readable } from 'node:stream';
@@ -12,9 +12,10 @@ import { fileTypeFromFile } from 'file-type';
 import { MEDIA_LIMITS } from '@outdoor/contract/media';
 import { MINUTE } from '@outdoor/contract/time';
 
-import { explainFullDisk, storageFull, tooLarge } from './errors';
+import { isNoRoom, storageFull, tooLarge } from './errors';
+import type { MediaStore } from './store';
 import { HttpError, invalid } from '../infra/errors';
-import { diskHasRoomFor, type Storage } from '../infra/storage';
+import { diskHasRoomFor, nullIfMissing } from '../infra/storage';
 
 /** A received file, in a scratch folder that is deleted once it has been handled. */
 export interface Upload {
@@ -32,6 +33,7 @@ export interface Upload {
 /** Room for the multipart framing and a poster, when judging by the request's length. */
 const OVERHEAD_BYTES = 2 * 1024 * 1024;
 const STALL_MS = 2 * MINUTE;
+const ABANDONED_MS = 5 * MINUTE;
 const PART_LIMITS = { fileSize: Infinity, parts: 10, fieldSize: 1024 };
 
 const noFile = (): HttpError =>
@@ -91,10 +93,11 @@ const saveParts = async (
 export class Uploads {
   /** The disk cannot yet show what uploads under way will take. */
   private promisedBytes = 0;
+  private readonly dirsInUse = new Set<string>();
 
   constructor(
     private readonly scratchDir: string,
-    private readonly storage: Storage
+    private readonly store: MediaStore
   ) {}
 
   async receive<Result>(
@@ -112,22 +115,37 @@ export class Uploads {
     let dir: string | undefined;
     try {
       await mkdir(this.scratchDir, { recursive: true, mode: 0o700 });
-      const hasRoom =
-        (await diskHasRoomFor(this.scratchDir, this.promisedBytes)) &&
-        (await this.storage.hasRoomFor(declaredBytes));
-      if (!hasRoom) throw storageFull();
+      if (!(await diskHasRoomFor(this.scratchDir, this.promisedBytes))) throw storageFull();
+      await this.store.requireRoomFor(declaredBytes);
       dir = await mkdtemp(join(this.scratchDir, 'upload-'));
+      this.dirsInUse.add(dir);
       return await handle(await saveParts(request, dir, maxBytes));
     } catch (error) {
-      throw explainFullDisk(error);
+      // The room was there when we looked, so something else has just filled the disk.
+      throw isNoRoom(error) ? storageFull() : error;
     } finally {
       this.promisedBytes -= neededBytes;
-      if (dir) await rm(dir, { recursive: true, force: true });
+      if (dir) await this.remove(dir);
     }
   }
 
-  /** Deletes what a crash left. These files still hold their metadata, so they must not stay. */
-  async clearLeftovers(): Promise<void> {
-    await rm(this.scratchDir, { recursive: true, force: true });
+  /**
+   * Deletes what a crash left, since those files still hold their metadata. Another process may
+   * share the folder, so each keeps touching what it still uses.
+   */
+  async clearLeftovers(now: number): Promise<void> {
+    for (const name of (await readdir(this.scratchDir).catch(nullIfMissing)) ?? []) {
+      await this.touchOrRemove(join(this.scratchDir, name), now).catch(nullIfMissing);
+    }
+  }
+
+  private async touchOrRemove(dir: string, now: number): Promise<void> {
+    if (this.dirsInUse.has(dir)) await utimes(dir, new Date(now), new Date(now));
+    else if ((await stat(dir)).mtimeMs < now - ABANDONED_MS) await this.remove(dir);
+  }
+
+  private remove(dir: string): Promise<void> {
+    this.dirsInUse.delete(dir);
+    return rm(dir, { recursive: true, force: true });
   }
 }

@@ -8,7 +8,7 @@ import { FILE_LIMITS, fileEvents, filesApi } from '@outdoor/contract/files';
 import { refusal, test } from '../support/fixtures';
 import { cameraJpeg, cornersOf, SVG, UPRIGHT } from '../support/pictures';
 import { familyClass, pdfOf, sendFile } from '../support/posts';
-import { foldersOnDisk, readMedia } from '../support/uploads';
+import { foldersKept, readMedia } from '../support/uploads';
 
 const PDF = pdfOf(['Find three birds']);
 const pathOf = course => `/courses/${course.id}/files`;
@@ -35,7 +35,7 @@ test('every member reads a PDF as it was sent, until the teacher removes it', as
 
   await teacher.call(filesApi.remove, { params: { id } });
   expect((await fetch(school.url + file.url)).status).toBe(403);
-  expect(foldersOnDisk(school)).toEqual([]);
+  expect(await foldersKept(school)).toEqual([]);
   expect(await socket.all(fileEvents.new)).toMatchObject([{ id }]);
   expect(await socket.all(fileEvents.removed)).toMatchObject([{ fileId: id }]);
 });
@@ -95,5 +95,5 @@ test('a file sent twice with one id is added once', async ({ school }) => {
     { id },
   ]);
   expect((await teacher.call(filesApi.list, { params })).items).toHaveLength(1);
-  expect(foldersOnDisk(school)).toHaveLength(1);
+  expect(await foldersKept(school)).toHaveLength(1);
 });

@@ -14,7 +14,7 @@ import { refusal, test } from '../support/fixtures';
 import { cameraJpeg, cardJpeg, cornersOf, UPRIGHT } from '../support/pictures';
 import { familyClass, postPhoto, sendFile, TAINAN } from '../support/posts';
 import { openSchool } from '../support/school';
-import { foldersOnDisk, openUpload, readMedia } from '../support/uploads';
+import { foldersKept, openUpload, readMedia } from '../support/uploads';
 import { makeVideo, removeVideos } from '../support/videos';
 
 afterAll(removeVideos);
@@ -65,7 +65,7 @@ describe('posting', () => {
     const long = await makeVideo({ seconds: 240, fps: 1, sound: false, width: 64, height: 36 });
     const reply = await sendFile(pupil, '/media', await readFile(long));
     expect(reply).toMatchObject({ status: 422, code: 'video_too_long' });
-    expect(foldersOnDisk(school)).toEqual([]);
+    expect(await foldersKept(school)).toEqual([]);
   });
 
   test('the same post sent many times at once is one post, announced once', async ({ school }) => {
@@ -92,9 +92,9 @@ describe('posting', () => {
     const path = `/media?id=${randomUUID()}`;
     const { upload } = openUpload(school, pupil, `POST ${path}`);
     upload.write(video.subarray(0, video.length / 2));
-    await expect.poll(() => foldersOnDisk(school), { timeout: 20_000 }).toHaveLength(1);
+    await expect.poll(() => foldersKept(school), { timeout: 20_000 }).toHaveLength(1);
     upload.destroy();
-    await expect.poll(() => foldersOnDisk(school), { timeout: 20_000 }).toEqual([]);
+    await expect.poll(() => foldersKept(school), { timeout: 20_000 }).toEqual([]);
     expect(await sendFile(pupil, path, video)).toMatchObject({ status: 200, type: 'video' });
   });
 
@@ -110,7 +110,7 @@ describe('posting', () => {
     onTestFinished(school.close);
     const { pupil, params } = await school.outing();
     const send = async () => sendFile(pupil, `/media?id=${params.id}`, await cardJpeg());
-    expect(await send()).toMatchObject({ status: 500 });
+    expect(await send()).toMatchObject({ status: 503 });
     const body = { type: 'photo', mediaUrl: (await send()).url };
     const post = await pupil.call(postsApi.create, { params, body });
     expect(await cornersOf(await download(school, post.mediaUrl))).toEqual(UPRIGHT);
@@ -302,10 +302,10 @@ describe('moderation', () => {
     const remove = (person, { id }) => person.call(postsApi.remove, { params: { id } });
     for (const person of [pupils[1], parent])
       await expect(remove(person, own)).rejects.toMatchObject(refusal(403));
-    expect(foldersOnDisk(school)).toHaveLength(2);
+    expect(await foldersKept(school)).toHaveLength(2);
     await remove(pupils[0], own);
     await remove(teacher, other);
-    expect(foldersOnDisk(school)).toEqual([]);
+    expect(await foldersKept(school)).toEqual([]);
   });
 
   test('strangers, pending parents and removed members get nothing', async ({ school }) => {
@@ -361,16 +361,16 @@ describe('deleting', () => {
       { ...params, likeCount: 1, commentCount: 1 },
     ]);
     expect(await socket.all(postEvents.reset)).toEqual([{ courseId: course.id }]);
-    expect(foldersOnDisk(school)).toHaveLength(1);
+    expect(await foldersKept(school)).toHaveLength(1);
   });
 
   test('a course leaves no post and no file', async ({ school }) => {
     const { teacher, pupil, course, params } = await school.outing({ start: false });
     await postPhoto(pupil, course.id);
     await sendFile(teacher, `/courses/${course.id}/files`, await cardJpeg());
-    expect(foldersOnDisk(school)).toHaveLength(2);
+    expect(await foldersKept(school)).toHaveLength(2);
     await teacher.call(coursesApi.remove, { params });
-    expect(foldersOnDisk(school)).toEqual([]);
+    expect(await foldersKept(school)).toEqual([]);
     expect(await school.db.selectFrom('posts').select('id').execute()).toEqual([]);
   });
 });

@@ -9,7 +9,7 @@ import { DAY, HOUR } from '@outdoor/contract/time';
 
 import { cameraJpeg, cornersOf, SVG, UPRIGHT } from '../support/pictures';
 import { openSchool } from '../support/school';
-import { foldersOnDisk, openUpload, readMedia, sendFiles } from '../support/uploads';
+import { foldersKept, openUpload, readMedia, sendFiles } from '../support/uploads';
 
 let school, teacher, pupil, classmate, course;
 beforeEach(async () => {
@@ -71,23 +71,23 @@ test('a URL works for a day, and the picture outlives it', async () => {
   expect(await statusOf(url)).toBe(200);
   await school.advanceClock(3 * HOUR);
   expect(await statusOf(url)).toBe(401);
-  expect(foldersOnDisk(school)).toEqual([mediaIdOf(url)]);
+  expect(await foldersKept(school)).toEqual([mediaIdOf(url)]);
 });
 
 test('a replaced or removed picture is deleted, however many arrive at once', async () => {
   const first = await setAvatar();
   await Promise.all([setAvatar(), setAvatar(), setAvatar()]);
   expect(await statusOf(first)).toBe(403);
-  expect(foldersOnDisk(school)).toEqual([await currentId()]);
+  expect(await foldersKept(school)).toEqual([await currentId()]);
   expect((await pupil.call(avatarApi.remove, {})).avatarUrl).toBeNull();
-  expect(foldersOnDisk(school)).toEqual([]);
+  expect(await foldersKept(school)).toEqual([]);
 });
 
 test('the same upload id twice gives the same picture', async () => {
   const query = `?id=${randomUUID()}`;
   const replies = [await put(pupil, query), await put(pupil, query)];
   const ids = replies.map(({ body }) => mediaIdOf(body.avatarUrl));
-  expect(ids).toEqual([await currentId(), ...foldersOnDisk(school)]);
+  expect(ids).toEqual([await currentId(), ...(await foldersKept(school))]);
 });
 
 test('a refusal or a failed write keeps the old picture, and the retry succeeds', async () => {
@@ -97,7 +97,7 @@ test('a refusal or a failed write keeps the old picture, and the retry succeeds'
   const full = Object.assign(new Error('No space left'), { code: 'ENOSPC' });
   vi.spyOn(school.core.storage, 'put').mockRejectedValueOnce(full);
   expect((await put(pupil, query)).status).toBe(507);
-  expect([await currentId(), ...foldersOnDisk(school)]).toEqual([old, old]);
+  expect([await currentId(), ...(await foldersKept(school))]).toEqual([old, old]);
 
   expect((await put(pupil, query)).status).toBe(200);
   expect(await currentId()).not.toBe(old);
@@ -131,15 +131,15 @@ test("only a teacher of the course clears a picture, and only a pupil's", async 
   ]) {
     await expect(clear(by, of)).rejects.toMatchObject({ status: 403 });
   }
-  expect(foldersOnDisk(school)).toHaveLength(3);
+  expect(await foldersKept(school)).toHaveLength(3);
   await clear(teacher, pupil);
   expect(await currentId()).toBeNull();
-  expect(foldersOnDisk(school)).toHaveLength(2);
+  expect(await foldersKept(school)).toHaveLength(2);
 });
 
 test('deleting the account deletes its picture and its unused uploads', async () => {
   await setAvatar();
   await sendFiles(school, pupil, 'POST /media', { file: await cameraJpeg() });
   await pupil.call(accountsApi.deleteMe, {});
-  expect(foldersOnDisk(school)).toEqual([]);
+  expect(await foldersKept(school)).toEqual([]);
 });

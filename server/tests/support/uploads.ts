@@ -41,3 +41,11 @@ export const foldersOnDisk = (school): string[] =>
   ['media', 'uploads']
     .map(name => join(school.dataDir, name))
     .flatMap(dir => (existsSync(dir) ? readdirSync(dir) : []));
+
+/** The folders of stored media, on a disk or in a bucket, and of uploads under way. */
+export const foldersKept = async (school): Promise<string[]> => {
+  const stored = new Set<string>();
+  for await (const { key } of school.core.storage.list()) stored.add(key.split('/')[0]);
+  const scratch = join(school.dataDir, 'uploads');
+  return [...stored, ...(existsSync(scratch) ? readdirSync(scratch) : [])];
+};

@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsV4Signer } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 
-import { MINUTE, SECOND } from '@outdoor/contract/time';
+import { MINUTE } from '@outdoor/contract/time';
 
 import { chunksOf, sizeOf } from './files';
 import { StorageError, type Content } from './types';
@@ -17,8 +17,6 @@ export interface BucketSettings {
   accessKeyId: string;
   secretAccessKey: string;
   region: string;
-  /** How long the store may stay silent before it counts as down. */
-  patienceMs?: number;
 }
 
 interface BucketRequest {
@@ -55,6 +53,7 @@ export const readXml = async <Shape>(response: IncomingMessage): Promise<Partial
 const refusal = async (response: IncomingMessage): Promise<StorageError> => {
   const body = await readXml<{ Error: { Code?: string } }>(response).catch(() => undefined);
   const code = /^\w+$/.exec(body?.Error?.Code ?? '')?.[0] ?? '';
+  if (code === 'NoSuchKey') return new StorageError('There is no such file', 'ENOENT');
   if (response.statusCode === 507 || /Quota|StorageFull/.test(code)) {
     return new StorageError('The media store is full', 'ENOSPC');
   }
@@ -69,7 +68,10 @@ export class Bucket {
   private readonly agent: http.Agent;
   private readonly signingKeys = new Map<string, ArrayBuffer>();
 
-  constructor(private readonly settings: BucketSettings) {
+  constructor(
+    private readonly settings: BucketSettings,
+    private readonly patienceMs: number
+  ) {
     this.base = new URL(settings.bucketUrl).href.replace(/\/+$/, '');
     this.transport = this.base.startsWith('https:') ? https : http;
     this.agent = new this.transport.Agent({ keepAlive: true });
@@ -101,7 +103,7 @@ export class Bucket {
 
   private async attempt(request: BucketRequest): Promise<IncomingMessage> {
     const { method, target, content } = request;
-    const { accessKeyId, secretAccessKey, region, patienceMs = 15 * SECOND } = this.settings;
+    const { accessKeyId, secretAccessKey, region } = this.settings;
     const isFile = typeof target === 'string';
     const { url, headers } = await new AwsV4Signer({
       ...{ accessKeyId, secretAccessKey, region, service: 's3', cache: this.signingKeys },
@@ -112,7 +114,7 @@ export class Bucket {
     return new Promise((resolve, reject) => {
       const outgoing = this.transport.request(url, {
         ...{ method, headers: Object.fromEntries(headers) },
-        ...{ agent: this.agent, timeout: patienceMs },
+        ...{ agent: this.agent, timeout: this.patienceMs },
       });
       outgoing.on('error', reject);
       outgoing.on('timeout', () =>

@@ -38,3 +38,8 @@ export async function* chunksOf(content: Content): AsyncIterable<Uint8Array> {
   if (sizeBytes !== content.sizeBytes) throw new StorageError('A file is not of its stated length');
   if (held) yield held;
 }
+
+export const nullIfMissing = (error: NodeJS.ErrnoException): null => {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+};

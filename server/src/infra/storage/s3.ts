@@ -12,8 +12,8 @@ const PAGE_KEYS = 100;
 const DELETES_AT_ONCE = 8;
 
 /** Files in any S3-compatible bucket, which is never shown to clients. */
-export const s3Storage = (settings: BucketSettings): Storage => {
-  const bucket = new Bucket(settings);
+export const s3Storage = (settings: BucketSettings, patienceMs: number): Storage => {
+  const bucket = new Bucket(settings, patienceMs);
 
   const readPage = async (query: Record<string, string>): Promise<Page> => {
     const target = new URLSearchParams({ 'list-type': '2', ...query });

@@ -1,5 +1,12 @@
 import type { Readable } from 'node:stream';
 
+import { SECOND } from '@outdoor/contract/time';
+
+import { Fault } from '../errors';
+
+/** A store that stays silent for this long counts as down. */
+export const PATIENCE_MS = 15 * SECOND;
+
 /** Both ends are included, as in HTTP. */
 export interface ByteRange {
   start: number;
@@ -33,10 +40,10 @@ export interface Storage {
 }
 
 /** Its message is one line for whoever runs the server, with no secret in it. */
-export class StorageError extends Error {
+export class StorageError extends Fault {
   constructor(
     message: string,
-    /** As on a file system error: `ENOSPC` means that the store is full. */
+    /** As on a file system error: `ENOSPC` for a full store, `ENOENT` for a missing file. */
     readonly code?: string
   ) {
     super(message);
