@@ -9,8 +9,39 @@ import type { Access } from '../access/access';
 import { requireTeacher } from '../access/access';
 import type { Actor } from '../infra/actor';
 import { insertable } from '../infra/database/insertable';
+import { exclusively } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
 import { conflict } from '../infra/errors';
+
+interface Added {
+  added: number;
+  alreadyKnown: number;
+}
+
+/** Adds all the places of a file, or none. */
+export const addPlaces = async (db: Db, text: string): Promise<Added> => {
+  const places = readPlaces(text).map(place => ({ ...place, id: randomUUID() }));
+  return exclusively(db, 'places', async trx => {
+    let added = 0;
+    for (const rows of insertable(places)) {
+      const result = await trx
+        .insertInto('places')
+        .values(rows)
+        .onConflict(clash => clash.doNothing())
+        .executeTakeFirst();
+      added += Number(result.numInsertedOrUpdatedRows);
+    }
+    const { total } = await trx
+      .selectFrom('places')
+      .select(({ fn }) => fn.countAll<number>().as('total'))
+      .executeTakeFirstOrThrow();
+    if (total > PLACE_LIMITS.perSchool) {
+      const message = `A school can have at most ${PLACE_LIMITS.perSchool} places of its own.`;
+      throw conflict('too_many_places', message, 'text');
+    }
+    return { added, alreadyKnown: places.length - added };
+  });
+};
 
 /** Place tags, and the school's own list, which all its teachers keep together. */
 export class Places {
@@ -29,30 +60,9 @@ export class Places {
     return this.db.selectFrom('places').selectAll().orderBy('name').execute();
   }
 
-  /** Adds all the places of a file, or none. */
-  async add(actor: Actor, text: string): Promise<{ added: number; alreadyKnown: number }> {
+  async add(actor: Actor, text: string): Promise<Added> {
     requireTeacher(actor);
-    const places = readPlaces(text).map(place => ({ ...place, id: randomUUID() }));
-    return this.db.transaction().execute(async trx => {
-      let added = 0;
-      for (const rows of insertable(places)) {
-        const result = await trx
-          .insertInto('places')
-          .values(rows)
-          .onConflict(clash => clash.doNothing())
-          .executeTakeFirst();
-        added += Number(result.numInsertedOrUpdatedRows);
-      }
-      const { total } = await trx
-        .selectFrom('places')
-        .select(({ fn }) => fn.countAll<number>().as('total'))
-        .executeTakeFirstOrThrow();
-      if (total > PLACE_LIMITS.perSchool) {
-        const message = `A school can have at most ${PLACE_LIMITS.perSchool} places of its own.`;
-        throw conflict('too_many_places', message, 'text');
-      }
-      return { added, alreadyKnown: places.length - added };
-    });
+    return addPlaces(this.db, text);
   }
 
   async remove(actor: Actor, id: string): Promise<void> {
