@@ -5,7 +5,16 @@ import { offsetBy } from '@outdoor/contract/geo';
 import { helpApi } from '@outdoor/contract/help';
 import { MINUTE } from '@outdoor/contract/time';
 
-import { button, expect, field, moveTo, openTab, screenshot, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  field,
+  holdHelp,
+  moveTo,
+  openTab,
+  screenshot,
+  test,
+} from './support/fixtures';
 
 const BRIDGE = { lat: 35.0116, lng: 135.7681 };
 const WEIR = offsetBy(BRIDGE, 85, 85);
@@ -13,13 +22,6 @@ const SENT = 'Help sent, the teacher is coming';
 
 const helpButton = (page: Page) => page.getByTestId('help-button');
 const alarm = (page: Page) => page.getByRole('alertdialog', { name: /needs help/ });
-
-const holdUntil = async (page: Page, text: string) => {
-  await helpButton(page).hover();
-  await page.mouse.down();
-  await expect(page.getByText(text)).toBeVisible();
-  await page.mouse.up();
-};
 
 test('Acceptance 5: a pupil holds the help button, and the teacher acknowledges', async ({
   school,
@@ -40,7 +42,7 @@ test('Acceptance 5: a pupil holds the help button, and the teacher acknowledges'
   await expect(pupilPage.getByText('Hold for 2 seconds')).toBeHidden();
   expect(await requests()).toEqual([]);
 
-  await holdUntil(pupilPage, SENT);
+  await holdHelp(pupilPage, SENT);
   await expect(alarm(teacherPage)).toContainText('120 m north-east');
   await expect(pupilPage.getByText(/It reached a teacher’s phone/)).toBeVisible();
   await expect(pupilPage.getByRole('alertdialog')).toBeHidden();
@@ -116,7 +118,7 @@ test('help held offline survives closing the page, and arrives once from two tab
   await expect(helpButton(page)).toBeVisible();
 
   await browser.setOffline(true);
-  await holdUntil(page, 'Help not sent yet');
+  await holdHelp(page, 'Help not sent yet');
   await expect(page.getByText(/Find an adult/)).toBeVisible();
   await expect(button(page, 'Call +44 7700 900123')).toBeVisible();
   await screenshot(page, 'help-offline');

@@ -1,11 +1,18 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import { coursesApi } from '@outdoor/contract/courses';
 import { parentsApi } from '@outdoor/contract/parents';
 
-import { button, expect, field, screenshot, test, type School } from './support/fixtures';
+import {
+  agree,
+  button,
+  expect,
+  field,
+  screenshot,
+  signIn,
+  test,
+  type School,
+} from './support/fixtures';
 
 const classOf = async (school: School) => {
   const teacher = await school.signUp('teacher', 'Ms Okafor');
@@ -13,15 +20,6 @@ const classOf = async (school: School) => {
   const course = await teacher.call(coursesApi.create, { body: { title: 'River walk' } });
   await pupil.call(coursesApi.join, { body: { code: course.joinCode! } });
   return { teacher, pupil, course, members: { path: `courses/${course.id}/members` } };
-};
-
-const agree = (page: Page, action: string) =>
-  page.getByRole('alertdialog').getByRole('button', { name: action }).click();
-
-const signIn = async (page: Page, login: string, password: string) => {
-  await field(page, 'E-mail or username').fill(login);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
 };
 
 test('Acceptance 11: a parent gets "No access" to a course that their child is not in', async ({

@@ -47,7 +47,7 @@ test('the board lists a class of 30 worst first, and leads to the map', async ({
   await expect(page.getByText('28 of 30 sharing, 1 no signal, 1 not started')).toBeVisible();
   await expect(page.getByRole('img', { name: 'You are here' })).toBeVisible();
   await screenshot(page, 'map-class');
-  await button(page, /^Safety board/).click();
+  await button(page, /Board$/).click();
 
   await expect(rows(page)).toHaveCount(31);
   await expect(rows(page).nth(0)).toContainText(

@@ -29,7 +29,7 @@ test('notices leave the summary and the caller’s name uncovered', async ({
   const urgent = page.getByRole('alert').and(page.getByTestId('notice-banner'));
   await expect(urgent).toBeVisible();
   await screenshot(page, 'notice-map');
-  await button(page, /^Safety board/).click();
+  await button(page, /Board$/).click();
   await expect(page.getByText(/If they are together/)).toBeVisible();
   await screenshot(page, 'board-silent');
 

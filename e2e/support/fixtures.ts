@@ -129,3 +129,21 @@ export const screenshot = async (page: Page, name: string): Promise<void> => {
     await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
   }
 };
+
+/** Answers the question on show. */
+export const agree = (page: Page, action: string) =>
+  page.getByRole('alertdialog').getByRole('button', { name: action }).click();
+
+export const signIn = async (page: Page, login: string, password: string) => {
+  await field(page, 'E-mail or username').fill(login);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+};
+
+/** Holds the help button until the page says `text`. */
+export const holdHelp = async (page: Page, text: string) => {
+  await page.getByTestId('help-button').hover();
+  await page.mouse.down();
+  await expect(page.getByText(text)).toBeVisible();
+  await page.mouse.up();
+};
