@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, OfflineError } from '@/services/api/errors';
 import { createRightOfWay } from '@/services/queue/rightOfWay';
 import { createSendQueue } from '@/services/queue/sendQueue';
+import type { SendContext } from '@/services/queue/types';
 
 import { memoryStorage } from '../support/memoryStorage';
 
@@ -13,7 +14,7 @@ const launch = (storage = memoryStorage()) => {
     online: true,
     sent: [] as string[],
     released: [] as string[],
-    answers: {} as Record<string, (context: any) => Promise<void>>,
+    answers: {} as Record<string, (context: SendContext<string>) => Promise<void>>,
   };
   const queue = createSendQueue({
     storage,

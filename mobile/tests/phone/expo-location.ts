@@ -1,3 +1,4 @@
+import type { LocationTaskOptions } from 'expo-location';
 import { AppState, Platform } from 'react-native';
 
 import { permission, system } from '../support/system';
@@ -40,7 +41,7 @@ export const watchPositionAsync = async (_options: object, watcher: (fix: unknow
   return { remove: () => system.watchers.delete(watcher) };
 };
 
-export const startLocationUpdatesAsync = async (name: string, options: any) => {
+export const startLocationUpdatesAsync = async (name: string, options: LocationTaskOptions) => {
   if (!allowed()) throw new Error('Not authorized to use background location services');
   if (options.foregroundService && AppState.currentState !== 'active') {
     throw new Error('A foreground service cannot be started from the background');

@@ -1,3 +1,4 @@
+import type { NotificationContentInput } from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { permission, system } from '../support/system';
@@ -5,6 +6,12 @@ import { permission, system } from '../support/system';
 export const AndroidImportance = { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 };
 export const AndroidAudioUsage = { ALARM: 4 };
 export const SchedulableTriggerInputTypes = { TIME_INTERVAL: 'timeInterval' };
+
+interface Request {
+  identifier: string;
+  content: NotificationContentInput;
+  trigger: { channelId: string; seconds?: number };
+}
 
 const tapListeners = new Set<(response: object) => void>();
 
@@ -24,7 +31,7 @@ export const setNotificationChannelAsync = async (id: string, settings: object) 
   return { ...system.channels.get(id), ...system.channelChanges };
 };
 
-export const scheduleNotificationAsync = async ({ identifier, content, trigger }: any) => {
+export const scheduleNotificationAsync = async ({ identifier, content, trigger }: Request) => {
   const channel = Platform.OS === 'android' ? system.channels.get(trigger.channelId) : undefined;
   const notification = { identifier, ...content, channel };
   if (trigger.seconds) {
@@ -49,6 +56,7 @@ export const addNotificationResponseReceivedListener = (listener: (response: obj
 
 /** The user taps one of `system.shown`, with the app open or not. */
 export const tapNotification = (content: object) => {
-  system.launchTap = { notification: { request: { content } } };
-  tapListeners.forEach(listener => listener(system.launchTap));
+  const response = { notification: { request: { content } } };
+  system.launchTap = response;
+  tapListeners.forEach(listener => listener(response));
 };

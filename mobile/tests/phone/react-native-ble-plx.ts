@@ -16,7 +16,7 @@ export class BleManager {
     return { remove: () => radio.stateListeners.delete(listener) };
   }
 
-  async startDeviceScan(_uuids: unknown, _options: unknown, listener: unknown) {
+  async startDeviceScan(_uuids: unknown, _options: unknown, listener: typeof radio.scan) {
     radio.scan = listener;
   }
 

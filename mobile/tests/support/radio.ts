@@ -1,15 +1,17 @@
+import { outlivingModules } from './outlivingModules';
+
 const fresh = () => ({
   state: 'PoweredOn',
   stateListeners: new Set<(state: string) => void>(),
   /** Android: the listener of the scan that is running. */
-  scan: null as any,
+  scan: null as ((error: null, device: object) => void) | null,
   /** iOS: what CoreLocation is ranging, and for whom. */
   uuids: [] as string[],
-  rangingListeners: new Map<string, any>(),
+  rangingListeners: new Map<string, (sighting: object) => void>(),
 });
 
 /** The phone's Bluetooth. It outlives the app's process. */
-export const radio: ReturnType<typeof fresh> = ((globalThis as any).phoneRadio ??= fresh());
+export const radio = outlivingModules('radio', fresh);
 
 export const resetRadio = () => void Object.assign(radio, fresh());
 
@@ -21,7 +23,7 @@ export const switchBluetooth = (state: 'PoweredOn' | 'PoweredOff') => {
 /** Stands in for our Swift module. */
 export const beaconRanging = () => ({
   range: async (uuids: string[]) => void (radio.uuids = uuids),
-  addListener: (event: string, listener: unknown) => {
+  addListener: (event: string, listener: (sighting: object) => void) => {
     radio.rangingListeners.set(event, listener);
     return { remove: () => radio.rangingListeners.delete(event) };
   },
@@ -45,6 +47,6 @@ export const passBeacon = (beacon: { beaconUuid: string; major: number; minor: n
     const numbers = [major, minor].map(number => number.toString(16).padStart(4, '0')).join('');
     radio.scan?.(null, advertised(`4c000215${beaconUuid.replaceAll('-', '')}${numbers}b8`));
   } else if (radio.uuids.includes(beaconUuid)) {
-    radio.rangingListeners.get('onSighting')({ beaconUuid, major, minor });
+    radio.rangingListeners.get('onSighting')!({ beaconUuid, major, minor });
   }
 };

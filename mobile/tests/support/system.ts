@@ -1,3 +1,16 @@
+import type { LocationTaskOptions } from 'expo-location';
+import type { NotificationChannelInput, NotificationContentInput } from 'expo-notifications';
+
+import { outlivingModules } from './outlivingModules';
+
+export interface Fix {
+  coords: { latitude: number; longitude: number; accuracy: number };
+  timestamp: number;
+}
+
+type Channel = Partial<NotificationChannelInput> & { id: string };
+type Notification = NotificationContentInput & { identifier: string; channel?: Channel };
+
 /** The operating system's side of location, notifications and sound. It outlives the app's process. */
 const fresh = () => ({
   appState: 'active' as 'active' | 'background',
@@ -5,25 +18,25 @@ const fresh = () => ({
   precise: true,
   locationServices: true,
   /** Where the phone is; with none, it never gets a fix. */
-  fix: null as any,
-  watchers: new Set<(fix: any) => void>(),
+  fix: null as Fix | null,
+  watchers: new Set<(fix: Fix) => void>(),
   /** The options of the registered location task. */
-  locationTask: null as any,
+  locationTask: null as (LocationTaskOptions & { name: string }) | null,
   taskStarts: 0,
   battery: 0.8,
   notifications: 'granted' as 'granted' | 'denied' | 'unasked',
   /** Channel settings that the user changed. */
   channelChanges: {} as object,
   /** Every notification handed over for showing at once. */
-  shown: [] as any[],
-  scheduled: new Map<string, any>(),
-  channels: new Map<string, any>(),
-  launchTap: null as any,
-  players: [] as any[],
+  shown: [] as Notification[],
+  scheduled: new Map<string, Notification & { seconds: number }>(),
+  channels: new Map<string, Channel>(),
+  launchTap: null as object | null,
+  players: [] as { loop: boolean; playing: boolean }[],
   audioModes: [] as object[],
 });
 
-export const system: ReturnType<typeof fresh> = ((globalThis as any).phoneSystem ??= fresh());
+export const system = outlivingModules('system', fresh);
 
 export const resetSystem = () => void Object.assign(system, fresh());
 
@@ -36,8 +49,9 @@ export const permission = (granted: boolean, canAskAgain: boolean) => ({
 
 /** Puts the phone somewhere, and tells the open app's watchers. */
 export const placePhone = ({ lat, lng }: { lat: number; lng: number }, accuracy = 8) => {
-  system.fix = { coords: { latitude: lat, longitude: lng, accuracy }, timestamp: Date.now() };
-  system.watchers.forEach(watcher => watcher(system.fix));
+  const fix = { coords: { latitude: lat, longitude: lng, accuracy }, timestamp: Date.now() };
+  system.fix = fix;
+  system.watchers.forEach(watcher => watcher(fix));
 };
 
 /** These belong to the app's process, and go with it. */

@@ -1,10 +1,14 @@
-import { useEffect, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { useEffect, useImperativeHandle, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 /** The camera moves that the app asked for. */
 export const setStop = jest.fn(async (_stop: object) => undefined);
 
-export const Map = ({ children, onDidFinishLoadingStyle, ...props }: any) => {
+export const Map = ({
+  children,
+  onDidFinishLoadingStyle,
+  ...props
+}: ViewProps & { onDidFinishLoadingStyle?: () => void }) => {
   useEffect(() => void onDidFinishLoadingStyle?.(), [onDidFinishLoadingStyle]);
   return (
     <View testID="native-map" {...props}>
@@ -13,15 +17,15 @@ export const Map = ({ children, onDidFinishLoadingStyle, ...props }: any) => {
   );
 };
 
-export const Camera = ({ ref, ...props }: any) => {
+export const Camera = ({ ref, ...props }: { ref: Ref<object> }) => {
   useImperativeHandle(ref, () => ({ setStop }));
   return <View testID="native-camera" {...props} />;
 };
 
-export const GeoJSONSource = (props: any) => <View testID="native-shapes" {...props} />;
+export const GeoJSONSource = (props: object) => <View testID="native-shapes" {...props} />;
 
 export const Layer = () => null;
 
-export const Marker = ({ onPress, ...props }: any) => (
+export const Marker = ({ onPress, ...props }: { onPress: (event: object) => void }) => (
   <View testID="native-marker" {...props} onPress={() => onPress({ stopPropagation() {} })} />
 );
