@@ -11,6 +11,7 @@ import { SECOND } from '@outdoor/contract/time';
 
 import { call, callPublic } from './api/client';
 import { beginSession, forgetSession, tokensOf, updateAccount } from './api/credentials';
+import { ApiError } from './api/errors';
 import { persistQueries, queryClient } from './api/queryClient';
 import { keepSocketConnected } from './socket/connection';
 import { onServerEvent, onSocketConnected } from './socket/events';
@@ -20,8 +21,17 @@ const OFFLINE_PROBE_MS = 5 * SECOND;
 export const signIn = async (login: string, password: string): Promise<void> =>
   beginSession(await callPublic(accountsApi.signIn, { body: { login, password } }));
 
-export const signUp = async (details: SignUp): Promise<void> =>
-  beginSession(await callPublic(accountsApi.signUp, { body: details }));
+/** An attempt whose reply was lost has made the account, so its own password then opens it. */
+export const signUp = async (details: SignUp): Promise<void> => {
+  const session = await callPublic(accountsApi.signUp, { body: details }).catch(async error => {
+    if (!(error instanceof ApiError && error.code === 'email_taken')) throw error;
+    const body = { login: details.email, password: details.password };
+    const existing = await callPublic(accountsApi.signIn, { body }).catch(() => undefined);
+    if (existing?.user.role !== details.role) throw error;
+    return existing;
+  });
+  await beginSession(session);
+};
 
 /** Signs out on this device at once, also offline. */
 export const signOut = async (): Promise<void> => {

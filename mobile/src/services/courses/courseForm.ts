@@ -99,10 +99,14 @@ export const changeOf = (
     names.some(name => JSON.stringify(edited[name]) !== JSON.stringify(opened[name]));
   const has = (groups: GroupInput[], id?: string): boolean => groups.some(group => group.id === id);
   const { date, startAt, endAt, ...fields } = fieldsOf(edited);
-  const groups = [
-    ...edited.groups.map(({ id, ...group }) => (has(course.groups, id) ? { id, ...group } : group)),
-    ...course.groups.filter(({ id }) => !has(opened.groups, id)),
-  ];
+  const arrived = course.groups.filter(({ id }) => !has(opened.groups, id));
+  // A save whose reply was lost has stored the new groups already.
+  const idOf = ({ id, name }: GroupInput): string | undefined =>
+    has(course.groups, id)
+      ? id
+      : arrived.find(group => group.name.toLowerCase() === name.toLowerCase())?.id;
+  const mine = edited.groups.map(group => ({ ...group, id: idOf(group) }));
+  const groups = [...mine, ...arrived.filter(({ id }) => !has(mine, id))];
   const radiusChanged = fields.boundaryRadiusM !== radiusOf(opened.boundaryRadiusM);
   return {
     ...(differs('title') && { title: fields.title }),
