@@ -45,7 +45,7 @@ export const useCourseForm = (course: Course | undefined) => {
   const save = async (): Promise<Course | undefined> => {
     const saved = await submit();
     // Save is in the header, and the reason may be scrolled out of sight.
-    if (!saved) toast('Not saved. See the message in red.', 'danger');
+    if (!saved) toast('Not saved. The form says why.', 'danger');
     return saved;
   };
 

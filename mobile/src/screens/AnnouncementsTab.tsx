@@ -2,8 +2,9 @@ import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 
 import { AnnouncementCard } from '@/components/announcements/AnnouncementCard';
 import { Composer } from '@/components/announcements/Composer';
+import { MoreButton } from '@/components/common/MoreButton';
 import { QueryState } from '@/components/common/QueryState';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Column, Columns, EmptyState, Screen } from '@/components/ui';
 import type { CourseTabProps } from '@/navigation/types';
 import { announcementsQuery } from '@/services/safety/announcements';
 import type { Announcement } from '@outdoor/contract/announcements';
@@ -20,33 +21,34 @@ export const AnnouncementsTab = ({ course }: CourseTabProps) => {
   const query = useInfiniteQuery({ ...announcementsQuery(course.id), select: pinnedThenNewest });
   const isTeacher = course.myRole === 'teacher';
   return (
-    <Screen onRefresh={query.refetch}>
-      {isTeacher && <Composer courseId={course.id} />}
-      <QueryState inline query={query}>
-        {announcements =>
-          announcements.length > 0 ? (
-            announcements.map(item => <AnnouncementCard key={item.id} announcement={item} />)
-          ) : (
-            <EmptyState
-              icon="megaphone-outline"
-              title="No announcements yet"
-              message={
-                isTeacher
-                  ? 'What you send goes to every pupil, parent and teacher in this course.'
-                  : 'You will be notified when a teacher sends one.'
-              }
-            />
-          )
-        }
-      </QueryState>
-      {query.hasNextPage && (
-        <Button
-          title="Show earlier announcements"
-          variant="outline"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+    <Screen wide={isTeacher} onRefresh={query.refetch}>
+      <Columns>
+        {isTeacher && (
+          <Column side>
+            <Composer courseId={course.id} />
+          </Column>
+        )}
+        <Column>
+          <QueryState inline query={query}>
+            {announcements =>
+              announcements.length > 0 ? (
+                announcements.map(item => <AnnouncementCard key={item.id} announcement={item} />)
+              ) : (
+                <EmptyState
+                  icon="megaphone-outline"
+                  title="No announcements yet"
+                  message={
+                    isTeacher
+                      ? 'What you send goes to every pupil, parent and teacher in this course.'
+                      : 'You will be notified when a teacher sends one.'
+                  }
+                />
+              )
+            }
+          </QueryState>
+          <MoreButton title="Show earlier announcements" query={query} />
+        </Column>
+      </Columns>
     </Screen>
   );
 };

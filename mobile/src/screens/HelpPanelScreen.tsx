@@ -6,7 +6,15 @@ import { Avatar } from '@/components/common/Avatar';
 import { QueryState } from '@/components/common/QueryState';
 import { RequestDetails } from '@/components/help/RequestDetails';
 import { STATUS_LOOKS } from '@/components/help/statusLooks';
-import { EmptyState, Pill, Screen, SettingsGroup, SettingsRow } from '@/components/ui';
+import {
+  Column,
+  Columns,
+  EmptyState,
+  Pill,
+  Screen,
+  SettingsGroup,
+  SettingsRow,
+} from '@/components/ui';
 import { courseKey } from '@/hooks/useCourses';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
@@ -57,19 +65,27 @@ export const HelpPanelScreen = ({ route }: ScreenProps<'HelpPanel'>) => {
   return (
     <QueryState query={current}>
       {() => (
-        <Screen key={shown?.id} onRefresh={current.refetch}>
-          {shown ? (
-            <RequestDetails request={shown} />
-          ) : (
-            <EmptyState
-              icon="shield-checkmark-outline"
-              tone="success"
-              title="Nobody needs help"
-              message="A call for help shows here as soon as it arrives."
-            />
-          )}
-          <RequestList title="Also unresolved" requests={others.filter(isUnresolved)} />
-          <RequestList title="Earlier" requests={others.filter(one => !isUnresolved(one))} />
+        <Screen key={shown?.id} wide={others.length > 0} onRefresh={current.refetch}>
+          <Columns>
+            <Column>
+              {shown ? (
+                <RequestDetails request={shown} />
+              ) : (
+                <EmptyState
+                  icon="shield-checkmark-outline"
+                  tone="success"
+                  title="Nobody needs help"
+                  message="A call for help shows here as soon as it arrives."
+                />
+              )}
+            </Column>
+            {others.length > 0 && (
+              <Column side>
+                <RequestList title="Also unresolved" requests={others.filter(isUnresolved)} />
+                <RequestList title="Earlier" requests={others.filter(one => !isUnresolved(one))} />
+              </Column>
+            )}
+          </Columns>
         </Screen>
       )}
     </QueryState>

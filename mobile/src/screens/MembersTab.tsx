@@ -7,7 +7,7 @@ import { DeleteCourseRow } from '@/components/members/DeleteCourseRow';
 import { MemberSheet } from '@/components/members/MemberSheet';
 import { PendingLinks } from '@/components/members/PendingLinks';
 import { Roster } from '@/components/members/Roster';
-import { Screen } from '@/components/ui';
+import { Column, Columns, Screen } from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 import { useUser } from '@/hooks/useUser';
 import type { CourseTabProps } from '@/navigation/types';
@@ -21,20 +21,28 @@ export const MembersTab = ({ course }: CourseTabProps) => {
   const open = members.data?.find(({ userId }) => userId === openId);
 
   return (
-    <Screen onRefresh={refreshFamilies}>
-      {isTeacher && <PendingLinks courseId={course.id} />}
-      {isTeacher && <AddPeople course={course} />}
-      <QueryState query={members} inline>
-        {list => (
-          <Roster
-            course={course}
-            members={list}
-            onOpen={isTeacher ? ({ userId }) => setOpenId(userId) : undefined}
-          />
+    <Screen wide={isTeacher} onRefresh={refreshFamilies}>
+      <Columns>
+        {isTeacher && (
+          <Column side>
+            <PendingLinks courseId={course.id} />
+            <AddPeople course={course} />
+          </Column>
         )}
-      </QueryState>
-      {isTeacher && <PupilStreamingSwitch courseId={course.id} />}
-      {isOwner && <DeleteCourseRow course={course} />}
+        <Column>
+          <QueryState query={members} inline>
+            {list => (
+              <Roster
+                course={course}
+                members={list}
+                onOpen={isTeacher ? ({ userId }) => setOpenId(userId) : undefined}
+              />
+            )}
+          </QueryState>
+          {isTeacher && <PupilStreamingSwitch courseId={course.id} />}
+          {isOwner && <DeleteCourseRow course={course} />}
+        </Column>
+      </Columns>
       {open && (
         <MemberSheet
           key={open.userId}

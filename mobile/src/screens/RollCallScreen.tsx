@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
 
-import { ChipRow } from '@/components/map/ChipRow';
 import { BoardData } from '@/components/safety/BoardData';
 import { CardList } from '@/components/safety/CardList';
+import { RollCallBar } from '@/components/safety/RollCallBar';
 import { RollCallRow } from '@/components/safety/RollCallRow';
 import { listNames } from '@/components/safety/summary';
-import { Button, Chip, confirm, ProgressBar, Text, toast } from '@/components/ui';
+import { confirm, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useBoard } from '@/hooks/useBoard';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -84,39 +83,14 @@ const RollCall = ({ course }: { course: Course }) => {
 
   return (
     <>
-      <View className="border-b border-line bg-card">
-        <View className="w-full max-w-content gap-3 self-center py-3">
-          <View className="flex-row items-center gap-4 px-4">
-            <View className="flex-1 gap-1.5">
-              <Text
-                variant="heading"
-                aria-live="polite"
-              >{`${present} of ${expected} present`}</Text>
-              <ProgressBar label="Pupils ticked" value={expected ? present / expected : 0} />
-            </View>
-            <Button
-              title="Finish"
-              disabled={!counted.length}
-              busy={finish.busy}
-              onPress={finish.run}
-            />
-          </View>
-          {course.groups.length > 0 && (
-            <ChipRow>
-              <Chip label="Whole class" selected={!groupId} onPress={() => setGroupId(null)} />
-              {course.groups.map(({ id, name, color }) => (
-                <Chip
-                  key={id}
-                  label={name}
-                  dot={color}
-                  selected={id === groupId}
-                  onPress={() => setGroupId(id)}
-                />
-              ))}
-            </ChipRow>
-          )}
-        </View>
-      </View>
+      <RollCallBar
+        present={present}
+        expected={expected}
+        finish={counted.length > 0 ? finish : undefined}
+        groups={course.groups}
+        groupId={groupId}
+        onGroup={setGroupId}
+      />
       <CardList
         header={
           <Text variant="small" color="muted">

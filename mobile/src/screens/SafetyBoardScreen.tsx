@@ -27,7 +27,7 @@ const SafetyBoard = ({ course }: { course: Course }) => {
   return (
     <>
       <CardList
-        header={<BoardHeader course={course} outing={outing} board={board} />}
+        summary={<BoardHeader course={course} outing={outing} board={board} />}
         footer={
           <View className="gap-3 pt-4">
             {outing.status !== 'ended' && <ListPupilForm courseId={course.id} />}

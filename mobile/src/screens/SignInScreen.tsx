@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ServerForm } from '@/components/auth/ServerForm';
 import { SignInForm } from '@/components/auth/SignInForm';
+import { Welcome } from '@/components/auth/Welcome';
 import { Logo } from '@/components/common/Logo';
 import { Button, Card, Screen, Sheet, Text } from '@/components/ui';
 import { APP_NAME } from '@/config/app';
@@ -19,9 +20,10 @@ export const SignInScreen = () => {
   const closeSheet = () => setChangingServer(false);
 
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: top }}>
+    <View className="flex-1 flex-row bg-page" style={{ paddingTop: top }}>
+      <Welcome />
       <Screen>
-        <View className="w-full max-w-[420px] grow justify-center gap-3 self-center pt-10">
+        <View className="w-full max-w-[420px] grow justify-center gap-3 self-center pt-10 md:pt-32">
           <View className="items-center gap-1 pb-4">
             <Logo />
             <Text variant="display" role="heading" className="pt-3 text-center">

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
 import { FormError } from '@/components/common/FormError';
-import { Button, Choice, FormField, Screen, type ChoiceOption } from '@/components/ui';
+import { Button, Card, Choice, FormField, Screen, type ChoiceOption } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { signUp } from '@/services/session';
@@ -40,69 +40,71 @@ export const SignUpScreen = () => {
 
   return (
     <Screen>
-      <Choice
-        label="I am a"
-        options={ROLES}
-        value={role.value}
-        onChange={role.onChange}
-        error={fieldState.error?.message}
-        hint="This cannot be changed later."
-      />
-      <FormField
-        control={control}
-        name="displayName"
-        label="Name"
-        kind="name"
-        icon="person-outline"
-      />
-      <FormField
-        control={control}
-        name="email"
-        label="E-mail"
-        kind="email"
-        icon="mail-outline"
-        hint={
-          role.value === 'pupil' ? 'No e-mail? Ask your teacher for a school account.' : undefined
-        }
-      />
-      <FormField
-        control={control}
-        name="password"
-        label="Password"
-        kind="newPassword"
-        icon="lock-closed-outline"
-        hint={`At least ${LIMITS.passwordMin} characters.`}
-      />
-      {role.value === 'teacher' && (
+      <Card className="gap-4 md:p-6">
+        <Choice
+          label="I am a"
+          options={ROLES}
+          value={role.value}
+          onChange={role.onChange}
+          error={fieldState.error?.message}
+          hint="This cannot be changed later."
+        />
         <FormField
           control={control}
-          name="staffCode"
-          label="Staff code"
-          kind="code"
-          icon="key-outline"
-          hint="From the person who runs your school's server."
+          name="displayName"
+          label="Name"
+          kind="name"
+          icon="person-outline"
         />
-      )}
-      {role.value === 'parent' && (
         <FormField
           control={control}
-          name="childCode"
-          label="Child's link code"
-          kind="code"
-          icon="link-outline"
-          hint="From your child or their teacher. You can also enter it later."
+          name="email"
+          label="E-mail"
+          kind="email"
+          icon="mail-outline"
+          hint={
+            role.value === 'pupil' ? 'No e-mail? Ask your teacher for a school account.' : undefined
+          }
         />
-      )}
-      <FormField
-        control={control}
-        name="schoolName"
-        label="School (optional)"
-        kind="name"
-        icon="business-outline"
-        onSubmit={submit}
-      />
-      <FormError control={control} />
-      <Button title="Create account" busy={busy} onPress={submit} />
+        <FormField
+          control={control}
+          name="password"
+          label="Password"
+          kind="newPassword"
+          icon="lock-closed-outline"
+          hint={`At least ${LIMITS.passwordMin} characters.`}
+        />
+        {role.value === 'teacher' && (
+          <FormField
+            control={control}
+            name="staffCode"
+            label="Staff code"
+            kind="code"
+            icon="key-outline"
+            hint="From the person who runs your school's server."
+          />
+        )}
+        {role.value === 'parent' && (
+          <FormField
+            control={control}
+            name="childCode"
+            label="Child's link code"
+            kind="code"
+            icon="link-outline"
+            hint="From your child or their teacher. You can also enter it later."
+          />
+        )}
+        <FormField
+          control={control}
+          name="schoolName"
+          label="School (optional)"
+          kind="name"
+          icon="business-outline"
+          onSubmit={submit}
+        />
+        <FormError control={control} />
+        <Button title="Create account" busy={busy} onPress={submit} />
+      </Card>
     </Screen>
   );
 };

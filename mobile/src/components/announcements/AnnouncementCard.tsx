@@ -19,9 +19,9 @@ const Card = ({ announcement }: { announcement: Announcement }) => {
         pinned ? 'border-2 border-warning' : 'border border-line'
       )}
     >
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <IconTile icon="megaphone" tone={urgent ? 'warning' : 'brand'} size={36} />
-        <View className="flex-1">
+        <View className="shrink grow basis-28">
           <Text variant="small" bold>
             {authorName}
           </Text>

@@ -21,7 +21,7 @@ export const SignInForm = () => {
         label="E-mail or username"
         kind="login"
         icon="person-outline"
-        onSubmit={submit}
+        onSubmit={() => form.setFocus('password')}
       />
       <FormField
         control={form.control}

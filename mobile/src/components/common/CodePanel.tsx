@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, confirm, Text, toast } from '@/components/ui';
+import { Button, ButtonRow, confirm, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { shareText } from '@/services/documents/share';
 import { serverUrlOf } from '@/store/sessionStore';
@@ -36,14 +36,13 @@ export const CodePanel = ({ name, code, invitation, replace }: CodePanelProps) =
           {code}
         </Text>
       </View>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           title="Share"
           label={`Share the ${name}`}
           icon="share-outline"
           variant="outline"
           size="small"
-          className="flex-1"
           onPress={sharing.run}
         />
         <Button
@@ -52,11 +51,10 @@ export const CodePanel = ({ name, code, invitation, replace }: CodePanelProps) =
           icon="refresh"
           variant="outline"
           size="small"
-          className="flex-1"
           busy={replacing.busy}
           onPress={replacing.run}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 };

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Icon, Text } from '@/components/ui';
 import { useConnectionStore } from '@/store/connectionStore';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 
 /** A strip above the app. While it shows, it takes the status bar's inset from what lies below. */
 export const OfflineBar = ({ children }: { children: ReactNode }) => {
@@ -23,7 +24,13 @@ export const OfflineBar = ({ children }: { children: ReactNode }) => {
           <StatusBar style="light" />
           <View className="flex-row items-center justify-center gap-2 px-4 py-1.5">
             <Icon name="cloud-offline-outline" size={16} color="white" />
-            <Text variant="small" color="white" bold className="shrink">
+            <Text
+              variant="small"
+              color="white"
+              bold
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+              className="shrink"
+            >
               You are offline. Reconnecting…
             </Text>
           </View>

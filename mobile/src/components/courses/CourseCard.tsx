@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { Card, IconTile, Pill, Text } from '@/components/ui';
+import { Card, IconTile, Text } from '@/components/ui';
 import type { Course } from '@outdoor/contract/courses';
 
 import { CourseDetails } from './CourseDetails';
+import { CourseTitle } from './CourseTitle';
 import { ACTIVITIES, STATUSES } from './labels';
 
 interface CourseCardProps {
@@ -11,25 +12,17 @@ interface CourseCardProps {
   onPress: () => void;
 }
 
-export const CourseCard = ({ course, onPress }: CourseCardProps) => {
-  const { label, tone } = STATUSES[course.status];
-  return (
-    <Card onPress={onPress} className="flex-row gap-3">
-      <IconTile icon={ACTIVITIES[course.activityType].icon} tone={tone} />
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row items-start gap-2">
-          <Text variant="heading" className="flex-1" numberOfLines={3}>
-            {course.title}
-          </Text>
-          <Pill label={label} tone={tone} />
-        </View>
-        {!!course.description && (
-          <Text variant="small" numberOfLines={2}>
-            {course.description}
-          </Text>
-        )}
-        <CourseDetails course={course} />
-      </View>
-    </Card>
-  );
-};
+export const CourseCard = ({ course, onPress }: CourseCardProps) => (
+  <Card onPress={onPress} className="grow flex-row gap-3">
+    <IconTile icon={ACTIVITIES[course.activityType].icon} tone={STATUSES[course.status].tone} />
+    <View className="flex-1 gap-1.5">
+      <CourseTitle course={course} />
+      {!!course.description && (
+        <Text variant="small" numberOfLines={2}>
+          {course.description}
+        </Text>
+      )}
+      <CourseDetails course={course} />
+    </View>
+  </Card>
+);

@@ -1,17 +1,18 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
 
 import { TaskSection } from '@/components/activities/TaskSection';
 import { FormError } from '@/components/common/FormError';
-import { Button, Card, Pill, Screen, Text, toast } from '@/components/ui';
+import { Button, Card, Column, Columns, Screen, toast } from '@/components/ui';
 import { useCourseForm } from '@/hooks/useCourseForm';
 import type { Course } from '@outdoor/contract/courses';
 
 import { CourseFields } from './CourseFields';
+import { CourseTitle } from './CourseTitle';
+import { GroupFields } from './GroupFields';
 import { JoinCodePanel } from './JoinCodePanel';
-import { STATUSES } from './labels';
 import { OutingButton } from './OutingButton';
+import { PlaceFields } from './PlaceFields';
 import { PupilAssignment } from './PupilAssignment';
 
 /** With no course, it makes one and goes on as that course's editor. */
@@ -42,26 +43,29 @@ export const CourseEditor = ({ course }: { course?: Course }) => {
   return (
     <>
       <FormError control={control} className="mx-4 my-2" />
-      <Screen>
-        {course && (
-          <Card className="gap-3">
-            <View className="flex-row items-center gap-2">
-              <Text variant="heading" className="flex-1">
-                {course.title}
-              </Text>
-              <Pill label={STATUSES[course.status].label} tone={STATUSES[course.status].tone} />
-            </View>
-            {course.status !== 'ended' && <JoinCodePanel course={course} />}
-            <OutingButton
-              course={course}
-              beforeStart={unsaved ? save : undefined}
-              onStarted={() => openMap(course.id)}
-            />
-          </Card>
-        )}
-        <CourseFields control={control} />
-        <TaskSection course={course} control={control} />
-        {course && <PupilAssignment course={course} />}
+      <Screen wide>
+        <Columns>
+          <Column>
+            {course && (
+              <Card className="gap-3">
+                <CourseTitle course={course} />
+                {course.status !== 'ended' && <JoinCodePanel course={course} />}
+                <OutingButton
+                  course={course}
+                  beforeStart={unsaved ? save : undefined}
+                  onStarted={() => openMap(course.id)}
+                />
+              </Card>
+            )}
+            <CourseFields control={control} />
+            <GroupFields control={control} />
+          </Column>
+          <Column>
+            <PlaceFields control={control} />
+            <TaskSection course={course} control={control} />
+            {course && <PupilAssignment course={course} />}
+          </Column>
+        </Columns>
       </Screen>
     </>
   );

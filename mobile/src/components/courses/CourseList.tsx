@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
 
 import { Section } from '@/components/ui';
 import { primeCourse } from '@/services/courses/cache';
@@ -13,7 +15,13 @@ const SECTIONS = [
   { status: 'ended', title: 'Past', order: -1 },
 ];
 
-export const CourseList = ({ courses }: { courses: Course[] }) => {
+interface CourseListProps {
+  courses: Course[];
+  /** Two cards to a row from tablet width up. */
+  paired: boolean;
+}
+
+export const CourseList = ({ courses, paired }: CourseListProps) => {
   const navigation = useNavigation();
   const open = (course: Course): void => {
     primeCourse(course);
@@ -26,9 +34,13 @@ export const CourseList = ({ courses }: { courses: Course[] }) => {
     return (
       listed.length > 0 && (
         <Section key={status} title={title}>
-          {listed.map(course => (
-            <CourseCard key={course.id} course={course} onPress={() => open(course)} />
-          ))}
+          <View className="-m-1 flex-row flex-wrap">
+            {listed.map(course => (
+              <View key={course.id} className={clsx('w-full p-1', paired && 'md:w-1/2')}>
+                <CourseCard course={course} onPress={() => open(course)} />
+              </View>
+            ))}
+          </View>
         </Section>
       )
     );

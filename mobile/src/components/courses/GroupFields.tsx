@@ -1,8 +1,18 @@
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { Button, Card, Choice, FormField, IconButton, Section, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Choice,
+  FormField,
+  Icon,
+  IconButton,
+  Section,
+  Sheet,
+  Text,
+} from '@/components/ui';
 import { nextGroup, type CourseFormControl } from '@/services/courses/courseForm';
 import { GROUP_COLORS } from '@outdoor/contract/courses';
 import { LIMITS } from '@outdoor/contract/limits';
@@ -38,30 +48,33 @@ export const GroupFields = ({ control }: { control: CourseFormControl }) => {
           </Text>
         )}
         {fields.map(({ key, color }, index) => (
-          <View key={key} className="flex-row items-start gap-1">
-            <FormField
-              control={control}
-              name={`groups.${index}.name`}
-              label={`Group ${index + 1} name`}
-              kind="name"
-              className="mr-2 flex-1"
-            />
-            <View className="flex-row gap-1 pt-[30px]">
-              <Pressable
-                role="button"
-                aria-label={`Group ${index + 1} colour`}
-                onPress={() => setColouring(index)}
-                className="h-11 w-11 rounded-full border-2 border-line active:opacity-70"
-                style={{ backgroundColor: color }}
-              />
-              <IconButton
-                icon="trash-outline"
-                color="muted"
-                label={`Remove group ${index + 1}`}
-                onPress={() => remove(index)}
-              />
-            </View>
-          </View>
+          <FormField
+            key={key}
+            control={control}
+            name={`groups.${index}.name`}
+            label={`Group ${index + 1} name`}
+            kind="name"
+            beside={
+              <>
+                <Pressable
+                  role="button"
+                  aria-label={`Group ${index + 1} colour`}
+                  accessibilityHint={COLORS.find(({ value }) => value === color)?.label}
+                  onPress={() => setColouring(index)}
+                  className="ml-1 h-11 w-11 items-center justify-center rounded-full border-2 border-line active:opacity-70"
+                  style={{ backgroundColor: color }}
+                >
+                  <Icon name="color-palette-outline" color="white" />
+                </Pressable>
+                <IconButton
+                  icon="trash-outline"
+                  color="muted"
+                  label={`Remove group ${index + 1}`}
+                  onPress={() => remove(index)}
+                />
+              </>
+            }
+          />
         ))}
         <Button
           title="Add group"

@@ -18,18 +18,18 @@ export const ScheduleFields = ({ value, onChange, error }: ScheduleFieldsProps) 
       value={value.date}
       onChange={date => onChange({ ...value, date })}
     />
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <DateTimeField
         label="Start time"
         mode="time"
-        className="flex-1"
+        className="min-w-[40%] max-w-full grow"
         value={value.start}
         onChange={start => onChange({ ...value, start })}
       />
       <DateTimeField
         label="End time"
         mode="time"
-        className="flex-1"
+        className="min-w-[40%] max-w-full grow"
         value={value.end}
         onChange={end => onChange({ ...value, end })}
       />

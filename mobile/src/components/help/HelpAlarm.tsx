@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Banner, Button, Text } from '@/components/ui';
+import { KEYBOARD_STOP } from '@/components/ui/keyboardStop';
 import { silenceAlerts } from '@/hooks/useAlarm';
 import { useCourse } from '@/hooks/useCourses';
 import { useServerNow } from '@/hooks/useServerNow';
@@ -14,6 +15,7 @@ import { acknowledgeRequest } from '@/services/help/actions';
 import { useMicrophoneStore } from '@/services/notifications/microphone';
 import { openDestination } from '@/services/notifications/open';
 import { ringAlarm } from '@/services/notifications/sounds';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatAge, formatTime } from '@/utils/format';
 import type { HelpRequest } from '@outdoor/contract/help';
 
@@ -52,60 +54,73 @@ export const HelpAlarm = ({ request, waiting }: HelpAlarmProps) => {
       aria-modal
       aria-label={headline}
       className="absolute inset-0 bg-danger-fill"
+      style={{ paddingTop: top, paddingBottom: bottom }}
     >
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}>
-        <View className="w-full max-w-content grow gap-3 self-center p-6">
-          <View className="grow items-center justify-center gap-3 py-4">
-            <Text variant="overline" color="white" className="text-center">
-              {request.late ? 'After the end of ' : ''}
-              {course?.title ?? 'Call for help'}
-            </Text>
-            <View className="my-2 rounded-full bg-white/20 p-4">
-              <View className="rounded-full bg-white p-1">
-                <Avatar name={displayName} avatarUrl={avatarUrl} size={120} />
-              </View>
-            </View>
-            <Text variant="display" color="white" role="heading" className="text-center">
-              {headline}
-            </Text>
-            <Text variant="title" color="white" bold={false} className="text-center">
-              {way}
-            </Text>
-            <Text color="white" className="text-center">
-              Pressed at {formatTime(pressedAt)}, {formatAge(pressedAt, now)}
-            </Text>
-            {waiting.length > 0 && (
-              <Text color="white" bold className="text-center">
-                Also calling: {waiting.map(other => other.displayName).join(', ')}
-              </Text>
-            )}
-          </View>
-          {acknowledge.error && (
-            <Banner tone="danger" title="Not acknowledged" message={messageOf(acknowledge.error)} />
-          )}
-          <Button
-            title="Acknowledge"
-            hint="Tells the caller and the other teachers that you are on your way"
-            icon="walk"
-            variant="dangerOutline"
-            size="large"
-            busy={acknowledge.isPending}
-            onPress={acknowledge.mutate}
-          />
-          <Pressable
-            role="button"
-            onPress={() => {
-              silenceAlerts([request, ...waiting]);
-              openPanel();
-            }}
-            className="min-h-[52px] items-center justify-center rounded-xl border-[1.5px] border-white px-4 active:opacity-70"
+      <ScrollView tabIndex={KEYBOARD_STOP} contentContainerStyle={{ flexGrow: 1 }}>
+        <View className="w-full max-w-content grow items-center justify-center gap-3 self-center px-6 py-4">
+          <Text
+            variant="overline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            color="white"
+            className="text-center"
           >
-            <Text color="white" bold>
-              See on the map first
+            {request.late ? 'After the end of ' : ''}
+            {course?.title ?? 'Call for help'}
+          </Text>
+          <View className="my-2 rounded-full bg-white/20 p-4">
+            <View className="rounded-full bg-white p-1">
+              <Avatar name={displayName} avatarUrl={avatarUrl} size={120} />
+            </View>
+          </View>
+          <Text variant="display" color="white" role="heading" className="text-center">
+            {headline}
+          </Text>
+          <Text
+            variant="title"
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            color="white"
+            bold={false}
+            className="text-center"
+          >
+            {way}
+          </Text>
+          <Text color="white" className="text-center">
+            Pressed at {formatTime(pressedAt)}, {formatAge(pressedAt, now)}
+          </Text>
+          {waiting.length > 0 && (
+            <Text color="white" bold className="text-center">
+              Also calling: {waiting.map(other => other.displayName).join(', ')}
             </Text>
-          </Pressable>
+          )}
         </View>
       </ScrollView>
+      <View className="w-full max-w-[480px] gap-3 self-center px-6 pb-6 pt-2 md:pb-16">
+        {acknowledge.error && (
+          <Banner tone="danger" title="Not acknowledged" message={messageOf(acknowledge.error)} />
+        )}
+        <Button
+          title="Acknowledge"
+          hint="Tells the caller and the other teachers that you are on your way"
+          icon="walk"
+          variant="dangerOutline"
+          size="large"
+          busy={acknowledge.isPending}
+          onPress={acknowledge.mutate}
+        />
+        <Pressable
+          role="button"
+          onPress={() => {
+            silenceAlerts([request, ...waiting]);
+            openPanel();
+          }}
+          className="min-h-[52px] items-center justify-center rounded-xl border-[1.5px] border-white px-4 active:opacity-70"
+        >
+          <Text color="white" bold maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+            See on the map first
+          </Text>
+        </Pressable>
+      </View>
     </View>
   );
 };

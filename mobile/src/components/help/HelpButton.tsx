@@ -11,6 +11,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Icon, Text } from '@/components/ui';
 import { callForHelp } from '@/services/help/actions';
 import { confirm } from '@/store/overlayStore';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { logger } from '@/utils/logger';
 import { HELP_HOLD_MS } from '@outdoor/contract/help';
@@ -77,7 +78,7 @@ export const HelpButton = () => {
     <View className="flex-row items-center gap-2" style={{ pointerEvents: 'box-none' }}>
       {(phase === 'holding' || phase === 'tooShort') && (
         <View role="status" className="shrink rounded-full bg-danger-fill px-3.5 py-2">
-          <Text variant="small" color="white" bold>
+          <Text variant="small" color="white" bold maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
             {phase === 'holding' ? 'Keep holding…' : 'Hold for 2 seconds'}
           </Text>
         </View>

@@ -1,16 +1,19 @@
 import { clsx } from 'clsx';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/components/ui';
+import { useScreenInFront } from '@/hooks/useScreenInFront';
 import { dismissBanner, useBannerStore } from '@/services/notifications/banners';
 import { openDestination } from '@/services/notifications/open';
 import type { LocalNotification } from '@/services/notifications/types';
 import { useOverlayStore } from '@/store/overlayStore';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { SECOND } from '@outdoor/contract/time';
 
 const QUIET_SHOWN_MS = 4 * SECOND;
-const TEXT_GROWTH = 1.4;
+/** A tap this soon after a notice appears was meant for what lies beneath, and goes there. */
+const SETTLING_MS = 0.8 * SECOND;
 
 const NoticeBanner = ({ banner }: { banner: LocalNotification }) => {
   const { id, title, body, priority, opens } = banner;
@@ -29,8 +32,10 @@ const NoticeBanner = ({ banner }: { banner: LocalNotification }) => {
       role={urgent ? 'alert' : 'status'}
       testID="notice-banner"
       className={clsx(
-        'w-full max-w-content flex-row items-center self-center',
-        !urgent && 'rounded-xl border border-brand bg-card shadow-lg'
+        'w-full flex-row items-center',
+        urgent
+          ? 'max-w-content self-center'
+          : 'max-w-[400px] self-end rounded-xl border border-brand bg-card shadow-lg'
       )}
     >
       <Pressable
@@ -43,10 +48,14 @@ const NoticeBanner = ({ banner }: { banner: LocalNotification }) => {
       >
         {urgent && <Icon name="megaphone" size={18} color="warning" />}
         <View className="flex-1">
-          <Text variant="small" bold numberOfLines={2} maxFontSizeMultiplier={TEXT_GROWTH}>
+          <Text variant="small" bold numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
             {title}
           </Text>
-          <Text variant="small" numberOfLines={urgent ? 3 : 2} maxFontSizeMultiplier={TEXT_GROWTH}>
+          <Text
+            variant="small"
+            numberOfLines={urgent ? 3 : 2}
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          >
             {body}
           </Text>
         </View>
@@ -66,15 +75,25 @@ export const UrgentNotice = ({ banner }: { banner: LocalNotification }) => (
 /** It floats for a moment and takes no room, so that nothing moves under a thumb. */
 export const PassingNotice = () => {
   const next = useBannerStore(state => state.banners.find(one => one.priority === 'normal'));
-  // A sheet has its buttons where this would float, so the notice waits for it to close.
+  // A sheet's buttons and a roll call's rows are where this would float, so it waits for them.
   const sheetOpen = useOverlayStore(state => state.sheets.size > 0);
-  const banner = sheetOpen ? undefined : next;
+  const counting = useScreenInFront() === 'RollCall';
+  const banner = sheetOpen || counting ? undefined : next;
+  const [settled, setSettled] = useState<LocalNotification>();
 
   useEffect(() => {
     if (!banner) return;
-    const timer = setTimeout(() => dismissBanner(banner.id), QUIET_SHOWN_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => setSettled(banner), SETTLING_MS),
+      setTimeout(() => dismissBanner(banner.id), QUIET_SHOWN_MS),
+    ];
+    return () => timers.forEach(timer => clearTimeout(timer));
   }, [banner]);
 
-  return banner ? <NoticeBanner key={banner.id} banner={banner} /> : null;
+  if (!banner) return null;
+  return (
+    <View style={{ pointerEvents: settled === banner ? 'box-none' : 'none' }}>
+      <NoticeBanner key={banner.id} banner={banner} />
+    </View>
+  );
 };

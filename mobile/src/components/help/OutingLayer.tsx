@@ -41,6 +41,7 @@ export const OutingLayer = ({ children }: { children: ReactNode }) => {
             bottom: bottom + BUTTON_LIFT,
             left: left + 12,
             right: right + (active ? BESIDE_BUTTON : 12),
+            pointerEvents: 'box-none',
           }}
         >
           <PassingNotice />

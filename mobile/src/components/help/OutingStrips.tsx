@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { Sheet, Text } from '@/components/ui';
 import { useUnresolvedHelp } from '@/hooks/useHelpRequests';
 import { useOutingNotice } from '@/hooks/useOutingNotice';
 import { useOwnHelp } from '@/hooks/useOwnHelp';
+import { useScreenInFront } from '@/hooks/useScreenInFront';
 import { useUser } from '@/hooks/useUser';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useBannerStore } from '@/services/notifications/banners';
@@ -25,17 +26,11 @@ const summaryOf = (request: HelpRequest, others: number, userId: string): string
   return others > 0 ? `${first} · ${others} more` : first;
 };
 
-const useIsPanelOpen = (): boolean =>
-  useSyncExternalStore(
-    changed => navigationRef.addListener('state', changed),
-    () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'HelpPanel'
-  );
-
 /** What stays above every screen. While any of it shows, it takes the status bar's inset. */
 export const OutingStrips = ({ children }: { children: ReactNode }) => {
   const user = useUser();
   const calls = useUnresolvedHelp().filter(({ userId }) => userId !== user.id);
-  const [first, ...rest] = useIsPanelOpen() ? [] : calls;
+  const [first, ...rest] = useScreenInFront() === 'HelpPanel' ? [] : calls;
   const ownHelp = useOwnHelp();
   const notice = useOutingNotice();
   const urgent = useBannerStore(state => state.banners.find(one => one.priority !== 'normal'));

@@ -10,6 +10,7 @@ import { helpSender } from '@/services/help/actions';
 import { dial } from '@/services/help/phoneApps';
 import { describeOwnHelp, type OwnHelp } from '@/services/help/status';
 import { useOutingStore } from '@/services/tracking/outingStore';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 
 const LOOKS = {
   waiting: { tint: TINTS.warning, icon: 'time' },
@@ -47,10 +48,14 @@ export const OwnHelpStatus = ({ courseId, help, named }: OwnHelpStatusProps) => 
           <Icon name={icon} size={28} color={tint.color} />
           <View className="flex-1 gap-0.5">
             {named && <Text variant="overline">{course?.title}</Text>}
-            <Text color={tint.color} bold maxFontSizeMultiplier={1.4}>
+            <Text color={tint.color} bold maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
               {status.title}
             </Text>
-            <Text variant="small" bold={status.tone === 'alone'} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="small"
+              bold={status.tone === 'alone'}
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            >
               {status.detail}
             </Text>
           </View>
@@ -66,7 +71,7 @@ export const OwnHelpStatus = ({ courseId, help, named }: OwnHelpStatusProps) => 
               title={phone ? `Call ${phone}` : 'Open the phone'}
               icon="call"
               variant="danger"
-              size="small"
+              size="bar"
               className="grow"
               onPress={() => dial(phone)}
             />
@@ -76,7 +81,7 @@ export const OwnHelpStatus = ({ courseId, help, named }: OwnHelpStatusProps) => 
               title="Cancel"
               label="Cancel the call for help"
               variant="outline"
-              size="small"
+              size="bar"
               busy={cancel.busy}
               onPress={cancel.run}
             />

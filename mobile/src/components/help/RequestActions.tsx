@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { FormError } from '@/components/common/FormError';
-import { Button, FormField, Sheet } from '@/components/ui';
+import { Button, ButtonRow, FormField, Sheet } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
 import { acknowledgeRequest, resolveRequest } from '@/services/help/actions';
@@ -20,35 +19,34 @@ export const RequestActions = ({ request }: { request: HelpRequest }) => {
   const resolve = useSubmit(form, ({ note }) => resolveRequest(id, note || null));
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {status === 'open' ? (
-        <Button
-          title="Acknowledge"
-          icon="walk"
-          variant="danger"
-          className="grow"
-          busy={acknowledge.busy}
-          onPress={acknowledge.run}
-        />
-      ) : (
-        <Button
-          title="Resolve"
-          icon="checkmark-circle"
-          variant="solid"
-          className="grow"
-          onPress={() => setResolving(true)}
-        />
-      )}
-      {lat !== null && lng !== null && (
-        <Button
-          title="Navigate"
-          hint="Opens the maps app"
-          icon="navigate"
-          variant="outline"
-          className="grow"
-          onPress={() => navigateTo({ lat, lng })}
-        />
-      )}
+    <>
+      <ButtonRow>
+        {status === 'open' ? (
+          <Button
+            title="Acknowledge"
+            icon="walk"
+            variant="danger"
+            busy={acknowledge.busy}
+            onPress={acknowledge.run}
+          />
+        ) : (
+          <Button
+            title="Resolve"
+            icon="checkmark-circle"
+            variant="solid"
+            onPress={() => setResolving(true)}
+          />
+        )}
+        {lat !== null && lng !== null && (
+          <Button
+            title="Navigate"
+            hint="Opens the maps app"
+            icon="navigate"
+            variant="outline"
+            onPress={() => navigateTo({ lat, lng })}
+          />
+        )}
+      </ButtonRow>
       <Sheet
         visible={resolving}
         title={`Is ${displayName} all right?`}
@@ -64,6 +62,6 @@ export const RequestActions = ({ request }: { request: HelpRequest }) => {
         <FormError control={form.control} />
         <Button title="Mark as resolved" busy={resolve.busy} onPress={resolve.submit} />
       </Sheet>
-    </View>
+    </>
   );
 };

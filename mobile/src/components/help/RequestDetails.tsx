@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { OutingMap } from '@/components/map/OutingMap';
-import { Card, Icon, Pill, Text } from '@/components/ui';
-import type { IconName } from '@/components/ui/Icon';
+import { Card, Icon, Pill, Text, type IconName } from '@/components/ui';
 import { useCourse } from '@/hooks/useCourses';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useUser';
@@ -52,9 +51,9 @@ export const RequestDetails = ({ request }: { request: HelpRequest }) => {
   return (
     <Card flush>
       <View className="gap-3 p-3.5">
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
           <Avatar name={displayName} avatarUrl={request.avatarUrl} size={48} />
-          <View className="flex-1">
+          <View className="shrink grow basis-40">
             <Text variant="title" role="heading">
               {displayName}
             </Text>
@@ -68,7 +67,7 @@ export const RequestDetails = ({ request }: { request: HelpRequest }) => {
         {answering && <RequestActions request={request} />}
       </View>
       {course && position && isUnresolved(request) && (
-        <View className="h-60">
+        <View className="h-60 md:h-96">
           <OutingMap course={course} helpRequest={request} />
         </View>
       )}

@@ -2,6 +2,7 @@ import { Linking, Pressable, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import type { MapTiles } from '@/hooks/useMapTiles';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatDistance } from '@/utils/format';
 
 import { gridSquare } from './shapes';
@@ -33,12 +34,14 @@ export const MapLegend = ({ view, tiles, bottom }: MapLegendProps) => {
       >
         <View className="flex-row items-center">
           <Icon name="arrow-up" size={13} />
-          <Text variant="caption" bold>
+          <Text variant="caption" bold maxFontSizeMultiplier={1}>
             N
           </Text>
         </View>
         <View>
-          <Text variant="caption">{distance}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+            {distance}
+          </Text>
           <View
             testID="scale-bar"
             className="h-1.5 border-x-2 border-b-2 border-ink"

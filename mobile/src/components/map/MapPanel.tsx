@@ -1,11 +1,14 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
+import { KEYBOARD_STOP } from '@/components/ui/keyboardStop';
 import { useOverlayStore } from '@/store/overlayStore';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 
-/** The floating help button stands in the panel's lower right corner. */
-const BESIDE_HELP = { paddingRight: 92, minHeight: 100 };
+/** On a phone, the floating help button stands in the panel's lower right corner. */
+const BESIDE_HELP = 'min-h-[100px] pr-[92px] md:min-h-0 md:pr-4';
 
 interface MapPanelProps {
   title: string;
@@ -21,19 +24,24 @@ export const MapPanel = ({ title, onClose, onHeight, children }: MapPanelProps) 
     <View
       role="region"
       aria-label={title}
-      className="absolute bottom-0 max-h-[45%] w-full max-w-content self-center rounded-t-3xl border border-b-0 border-line bg-card"
+      className="absolute bottom-0 max-h-[45%] w-full max-w-content self-center rounded-t-3xl border border-b-0 border-line bg-card md:left-4 md:w-[400px] md:self-start"
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
       <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-2 pt-1">
-        <Text variant="overline" color="muted" role="heading" className="flex-1">
+        <Text
+          variant="overline"
+          color="muted"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          className="flex-1"
+        >
           {title}
         </Text>
         {onClose && <IconButton icon="close" label="Close" color="muted" onPress={onClose} />}
       </View>
-      <ScrollView key={title}>
-        <View className="px-4 pb-3" style={besideHelp && BESIDE_HELP}>
-          {children}
-        </View>
+      <ScrollView tabIndex={KEYBOARD_STOP} key={title}>
+        <View className={clsx('pb-3 pl-4', besideHelp ? BESIDE_HELP : 'pr-4')}>{children}</View>
       </ScrollView>
     </View>
   );

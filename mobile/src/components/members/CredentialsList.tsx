@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Banner, Button, SettingsGroup, Text } from '@/components/ui';
+import { Banner, Button, ButtonRow, SettingsGroup, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { credentialsCsv, slipsPage } from '@/services/courses/credentialSheets';
 import { printHtml, saveCsvFile } from '@/services/documents/files';
@@ -22,33 +22,26 @@ export const CredentialsList = ({ accounts }: { accounts: Credentials[] }) => {
         tone="warning"
         message="Passwords are shown only this once. Print or save them now."
       />
-      <View className="flex-row gap-2">
-        <Button
-          title="Print"
-          icon="print-outline"
-          className="flex-1"
-          busy={print.busy}
-          onPress={print.run}
-        />
+      <ButtonRow>
+        <Button title="Print" icon="print-outline" busy={print.busy} onPress={print.run} />
         <Button
           title="Save as CSV"
           icon="download-outline"
           variant="outline"
-          className="flex-1"
           busy={save.busy}
           onPress={save.run}
         />
-      </View>
+      </ButtonRow>
       <SettingsGroup>
         {accounts.map(account => (
           <View key={account.userId} testID="credentials" className="gap-0.5 py-3">
             <Text bold>{[account.displayName, account.groupName].filter(Boolean).join(' · ')}</Text>
             {COLUMNS.map(([name, label]) => (
-              <View key={name} className="flex-row items-baseline gap-2">
+              <View key={name} className="flex-row flex-wrap items-baseline gap-x-2">
                 <Text variant="small" color="muted" className="min-w-20">
                   {label}
                 </Text>
-                <Text selectable testID={name} className="flex-1">
+                <Text selectable testID={name} className="shrink">
                   {account[name]}
                 </Text>
               </View>

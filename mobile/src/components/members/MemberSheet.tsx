@@ -78,7 +78,9 @@ export const MemberSheet = ({ course, member, onClose }: MemberSheetProps) => {
   }
   return (
     <Sheet visible title={name} onClose={onClose}>
-      {role !== 'parent' && <GroupChoice label="Group" member={member} groups={course.groups} />}
+      {role !== 'parent' && course.groups.length > 0 && (
+        <GroupChoice label="Group" member={member} groups={course.groups} />
+      )}
       {!!member.linkCode && <LinkCodePanel pupilId={userId} name={name} code={member.linkCode} />}
       {links.length > 0 && (
         <SettingsGroup title={role === 'parent' ? 'Children' : 'Parents'}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, Card, confirm, Section, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, confirm, Section, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useCourseParentLinks } from '@/hooks/useParentLinks';
 import { confirmLink, revokeLink } from '@/services/courses/families';
@@ -16,7 +16,15 @@ const PendingLink = ({ link }: { link: ParentLink }) => {
     });
     if (agreed) await confirmLink(id);
   });
-  const refuse = useAction(() => revokeLink(id));
+  const refuse = useAction(async () => {
+    const agreed = await confirm({
+      title: `Refuse ${parentName}?`,
+      message: `They see nothing of ${childName}. If a stranger has the link code, also replace it: tap ${childName} in this list.`,
+      action: 'Yes, refuse',
+      destructive: true,
+    });
+    if (agreed) await revokeLink(id);
+  });
   return (
     <Card className="gap-3">
       <View>
@@ -26,13 +34,12 @@ const PendingLink = ({ link }: { link: ParentLink }) => {
         </Text>
         <Text variant="small">Asks to be linked to {childName}</Text>
       </View>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           title="Confirm"
           label={`Confirm ${parentName}`}
           variant="solid"
           size="small"
-          className="flex-1"
           busy={accept.busy}
           onPress={accept.run}
         />
@@ -41,11 +48,10 @@ const PendingLink = ({ link }: { link: ParentLink }) => {
           label={`Refuse ${parentName}`}
           variant="dangerOutline"
           size="small"
-          className="flex-1"
           busy={refuse.busy}
           onPress={refuse.run}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 };

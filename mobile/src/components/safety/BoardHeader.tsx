@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { PhoneReadiness } from '@/components/help/PhoneReadiness';
-import { Banner, Button, Card } from '@/components/ui';
+import { Banner, Button, ButtonRow, Card } from '@/components/ui';
 import type { Board } from '@/hooks/useBoard';
 import type { Outing } from '@/hooks/usePeople';
 import type { Course } from '@outdoor/contract/courses';
@@ -36,17 +36,16 @@ export const BoardHeader = ({ course, outing, board }: BoardHeaderProps) => {
           <SummaryLine summary={summaryOf(entries, outing.status)} />
         </View>
         <RollCallStatus courseId={course.id} last={safety.data?.lastRollCall} />
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <Button
             title="Roll call"
             icon="checkmark-done"
             size="small"
-            className="grow"
             disabled={!entries.some(({ isPupil }) => isPupil)}
             onPress={() => navigation.navigate('RollCall', { courseId: course.id })}
           />
           {outing.status !== 'draft' && <ReportButton courseId={course.id} />}
-        </View>
+        </ButtonRow>
       </Card>
       {silent.length >= SILENT_TOGETHER && (
         <Banner

@@ -46,8 +46,8 @@ const Row = ({ facts, onPress }: PersonRowProps) => {
         ringColor={facts.groupColor ?? colors.brandFill}
       />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text bold className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text bold className="shrink grow basis-40">
             {facts.name}
           </Text>
           {facts.battery !== null && <Battery level={facts.battery} />}

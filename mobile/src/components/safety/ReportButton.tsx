@@ -17,7 +17,6 @@ export const ReportButton = ({ courseId }: { courseId: string }) => {
       icon="download-outline"
       variant="outline"
       size="small"
-      className="grow"
       busy={save.busy}
       onPress={save.run}
     />

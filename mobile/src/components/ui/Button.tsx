@@ -79,7 +79,7 @@ export const Button = ({
         variant={SIZES[size].text}
         color={color}
         bold
-        maxFontSizeMultiplier={size === 'bar' ? BAR_TEXT_GROWTH : undefined}
+        maxFontSizeMultiplier={size === 'bar' || size === 'large' ? BAR_TEXT_GROWTH : undefined}
         className="shrink text-center"
       >
         {title}

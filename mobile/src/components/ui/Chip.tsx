@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -24,7 +26,7 @@ export const Chip = ({ label, selected, onPress, icon, dot, role = 'button' }: C
     accessibilityState={role === 'button' ? { selected } : undefined}
     onPress={() => onPress()}
     className={clsx(
-      'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-[22px] border-[1.5px] px-3.5 py-1 active:opacity-70',
+      'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-[22px] border-[1.5px] px-3 py-1 active:opacity-70',
       selected ? 'border-brand bg-brand-soft' : 'border-line bg-card'
     )}
   >
@@ -39,7 +41,13 @@ export const Chip = ({ label, selected, onPress, icon, dot, role = 'button' }: C
     {icon && (
       <Icon name={selected ? 'checkmark' : icon} size={18} color={selected ? 'brand' : 'muted'} />
     )}
-    <Text variant="small" bold={selected} color={selected ? 'brand' : 'ink'} className="shrink">
+    <Text
+      variant="small"
+      bold={selected}
+      color={selected ? 'brand' : 'ink'}
+      maxFontSizeMultiplier={role === 'button' ? BAR_TEXT_GROWTH : undefined}
+      className="shrink"
+    >
       {label}
     </Text>
   </Pressable>

@@ -8,7 +8,7 @@ export const DateTimeField = ({ label, mode, value, onChange, className }: DateT
       type={mode}
       value={value}
       onChange={event => onChange(event.target.value)}
-      className="min-h-[52px] w-full rounded-xl border-[1.5px] border-edge bg-card px-3.5 font-regular text-[16px] text-ink outline-none [color-scheme:light_dark] focus:border-brand"
+      className="min-h-[52px] min-w-0 max-w-full rounded-xl border-[1.5px] border-edge bg-card px-2.5 font-regular text-[16px] text-ink outline-none [color-scheme:light_dark] focus:border-brand"
     />
   </Field>
 );

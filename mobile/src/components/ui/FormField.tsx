@@ -31,6 +31,7 @@ export const FormField = <Values extends FieldValues, Parsed>({
       hint={look.hint}
       autoFocus={look.autoFocus}
       onSubmit={look.onSubmit}
+      beside={look.beside}
       className={look.className}
     />
   );

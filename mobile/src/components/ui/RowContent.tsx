@@ -14,7 +14,7 @@ export interface RowContentProps {
 export const RowContent = ({ label, description, icon, destructive }: RowContentProps) => (
   <>
     {icon && <IconTile icon={icon} size={36} tone={destructive ? 'danger' : 'brand'} />}
-    <View className="flex-1">
+    <View className="shrink grow basis-32">
       <Text color={destructive ? 'danger' : 'ink'}>{label}</Text>
       {!!description && (
         <Text variant="small" color="muted">

@@ -12,7 +12,8 @@ interface SettingsRowProps extends RowContentProps {
   trailing?: ReactNode;
 }
 
-const ROW = 'min-h-14 flex-row items-center gap-3 py-2.5';
+const ROW =
+  'min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-2 py-2.5';
 
 export const SettingsRow = ({ onPress, leading, trailing, ...row }: SettingsRowProps) => {
   const content = (

@@ -13,6 +13,15 @@ const VARIANTS = {
 };
 const HEADINGS = ['display', 'title', 'heading', 'overline'];
 
+/** Text that is large already grows less, as the system's own titles do. */
+const GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = { display: 1.4, title: 1.6 };
+
+const FACES = {
+  regular: 'font-regular',
+  // The weight is for scripts that Inter lacks, which a browser draws in another font.
+  bold: 'font-strong web:font-bold web:[font-synthesis:none]',
+};
+
 const COLORS = {
   ink: 'text-ink',
   muted: 'text-muted',
@@ -47,15 +56,17 @@ interface TextProps extends Pick<
 export const Text = ({ variant = 'body', color = 'ink', ...props }: TextProps) => (
   <NativeText
     className={clsx(
+      // A browser breaks a long word only in a box that may be narrower than it.
+      'web:min-w-0',
       VARIANTS[variant],
       COLORS[color],
-      (props.bold ?? HEADINGS.includes(variant)) ? 'font-strong' : 'font-regular',
+      (props.bold ?? HEADINGS.includes(variant)) ? FACES.bold : FACES.regular,
       props.className
     )}
     style={props.style}
     numberOfLines={props.numberOfLines}
     selectable={props.selectable}
-    maxFontSizeMultiplier={props.maxFontSizeMultiplier}
+    maxFontSizeMultiplier={props.maxFontSizeMultiplier ?? GROWTH[variant]}
     role={props.role}
     aria-label={props['aria-label']}
     aria-live={props['aria-live']}

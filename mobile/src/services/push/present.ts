@@ -1,10 +1,11 @@
+import { navigationRef } from '@/navigation/navigationRef';
 import { helpNotificationId } from '@/services/help/requests';
 import { IS_PHONE } from '@/services/location/device';
 import { refreshAlertAccess } from '@/services/notifications/alertAccess';
 import { showBanner } from '@/services/notifications/banners';
 import { showNotification } from '@/services/notifications/device';
 import { useMicrophoneStore } from '@/services/notifications/microphone';
-import type { Destination } from '@/services/notifications/types';
+import type { Destination, LocalNotification } from '@/services/notifications/types';
 import { isForeground } from '@/utils/appState';
 import { logger } from '@/utils/logger';
 import type { Notice } from '@outdoor/contract/notices';
@@ -26,6 +27,18 @@ const destinationOf = ({ kind, courseId, subjectId }: Notice): Destination => {
   }
 };
 
+/** A quiet notice would only cover the tab that shows the same thing. */
+const isInView = ({ priority, opens }: LocalNotification): boolean => {
+  if (priority !== 'normal' || opens?.name !== 'CourseDetail' || !navigationRef.isReady())
+    return false;
+  const params = navigationRef.getRootState()?.routes.at(-1)?.params as
+    { courseId?: string } | undefined;
+  return (
+    params?.courseId === opens.params.courseId &&
+    navigationRef.getCurrentRoute()?.name === opens.params.screen
+  );
+};
+
 /** Shows a notice where the user will meet it, and rejects if there is no such place. */
 export const presentNotice = async (notice: Notice): Promise<void> => {
   const { kind, title, body, priority } = notice;
@@ -34,7 +47,7 @@ export const presentNotice = async (notice: Notice): Promise<void> => {
 
   const onScreen = isForeground() || !IS_PHONE;
   // A call for help needs no banner: the alarm takes over the screen.
-  if (onScreen && kind !== 'help') showBanner(notification);
+  if (onScreen && kind !== 'help' && !isInView(notification)) showBanner(notification);
 
   if (!isForeground()) {
     if (!(await refreshAlertAccess()).shows) throw new Error('Notifications are switched off');
