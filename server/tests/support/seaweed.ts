@@ -14,7 +14,7 @@ const client = new AwsClient({ ...KEYS, service: 's3', region: 'us-east-1', retr
 const PARTS = ['master', 'volume', 'filer', 's3'];
 const PORTS = PARTS.flatMap(part => [`-${part}.port`, `-${part}.port.grpc`]);
 
-const freePorts = async (count: number) => {
+export const freePorts = async (count: number) => {
   const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
   await Promise.all(servers.map(server => once(server, 'listening')));
   const ports = servers.map(server => (server.address() as AddressInfo).port);

@@ -46,6 +46,8 @@ export const foldersOnDisk = (school): string[] =>
 export const foldersKept = async (school): Promise<string[]> => {
   const stored = new Set<string>();
   for await (const { key } of school.core.storage.list()) stored.add(key.split('/')[0]);
+  // The mark that PostgreSQL without S3 leaves in its media folder.
+  stored.delete('store');
   const scratch = join(school.dataDir, 'uploads');
   return [...stored, ...(existsSync(scratch) ? readdirSync(scratch) : [])];
 };
