@@ -187,7 +187,7 @@ test("the operator's reset signs an account out of a running server", async ({
   onTestFinished(school.close);
   const teacher = await school.signUp('teacher');
   const { socket } = await teacher.listen();
-  const settings = readSettings({ DATA_DIR: school.dataDir });
+  const settings = readSettings(school.settings);
 
   const password = await resetPassword(settings, teacher.login.toUpperCase());
   await expect.poll(() => socket.connected).toBe(false);

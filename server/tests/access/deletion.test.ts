@@ -7,7 +7,7 @@ import { HOUR } from '@outdoor/contract/time';
 
 import { buildWorld, dumpTables, PLACES } from './world';
 import { test } from '../support/fixtures';
-import { foldersOnDisk } from '../support/uploads';
+import { foldersKept } from '../support/uploads';
 import { removeVideos } from '../support/videos';
 
 afterAll(removeVideos);
@@ -32,7 +32,7 @@ test('a deleted account leaves no trace in any table, and no file', async ({ sch
     traces.filter(trace => JSON.stringify(rows).includes(trace)).map(trace => `${table}: ${trace}`)
   );
   expect(found).toEqual([]);
-  expect(foldersOnDisk(school).sort()).toEqual(after.media.map(({ id }) => id).sort());
+  expect((await foldersKept(school)).sort()).toEqual(after.media.map(({ id }) => id).sort());
   expect((await people.owner.call(helpApi.unresolved, {})).items).toContainEqual(
     expect.objectContaining({ id: help.id, userId: null, displayName: 'Deleted account' })
   );
@@ -50,5 +50,5 @@ test('a deleted course leaves no trace in any table', async ({ school }) => {
   expect(
     Object.keys(after).filter(table => JSON.stringify(after[table]).includes(course.id))
   ).toEqual([]);
-  expect(foldersOnDisk(school).sort()).toEqual(after.media.map(({ id }) => id).sort());
+  expect((await foldersKept(school)).sort()).toEqual(after.media.map(({ id }) => id).sort());
 });
