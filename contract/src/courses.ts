@@ -174,7 +174,13 @@ export const coursesApi = {
   }),
   start: courseAction('/courses/:id/start', 'Start the outing'),
   end: courseAction('/courses/:id/end', 'End the outing'),
-  extend: courseAction('/courses/:id/extend', 'Put off the automatic end by an hour'),
+  extend: endpoint({
+    ...courseAction('/courses/:id/extend', 'Put off the automatic end by an hour'),
+    query: z.object({
+      /** The `endAt` to put off. Once the course has another, a repeat changes nothing. */
+      from: instant.optional(),
+    }),
+  }),
   replaceJoinCode: courseAction('/courses/:id/join-code', 'Replace the join code'),
 };
 

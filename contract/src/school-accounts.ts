@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from './endpoint';
 import { id } from './fields';
+import { LIMITS } from './limits';
 
 export const CLASS_LIST_MAX_CHARACTERS = 200_000;
 
@@ -13,6 +14,24 @@ export const classListSchema = z.object({
     .max(CLASS_LIST_MAX_CHARACTERS, 'This is too long for a class list'),
 });
 
+const importSchema = classListSchema.extend({
+  /** Random, and as secret as the passwords: the same id and list give them again. */
+  id: id.optional(),
+  /** The namesakes from the preview who are the same children. They join with their accounts. */
+  samePupils: z.array(id).max(LIMITS.classListRows).optional(),
+});
+export type ClassListImport = z.infer<typeof importSchema>;
+
+/** A school account with a listed pupil's name, in another of the teacher's courses. */
+const namesakeSchema = z.object({
+  userId: id,
+  username: z.string(),
+  courseTitle: z.string(),
+  /** Most of the list is in that course too. */
+  likely: z.boolean(),
+});
+export type Namesake = z.infer<typeof namesakeSchema>;
+
 export const classListPreviewSchema = z.object({
   pupils: z.array(
     z.object({
@@ -21,6 +40,7 @@ export const classListPreviewSchema = z.object({
       groupName: z.string().nullable(),
       /** Such a pupil gets no second account. */
       alreadyInCourse: z.boolean(),
+      namesake: namesakeSchema.nullable(),
     })
   ),
   /** The groups that the import would add to the course. */
@@ -51,7 +71,7 @@ export const schoolAccountsApi = {
     method: 'POST',
     path: '/courses/:id/school-accounts',
     summary: 'As a teacher, make accounts for the pupils of a class list who are not in the course',
-    body: classListSchema,
+    body: importSchema,
     reply: z.object({ items: z.array(credentialsSchema) }),
   }),
   resetPassword: endpoint({

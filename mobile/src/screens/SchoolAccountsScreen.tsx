@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { TeacherOnly } from '@/components/courses/TeacherOnly';
 import { ClassListImport } from '@/components/members/ClassListImport';
 import { CredentialsList } from '@/components/members/CredentialsList';
-import { Screen, Text } from '@/components/ui';
+import { Button, EmptyState, Screen, Text } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { formatCount } from '@/utils/format';
@@ -17,9 +18,24 @@ const LEAVE_PASSWORDS = {
 };
 
 export const SchoolAccountsScreen = ({ route }: ScreenProps<'SchoolAccounts'>) => {
+  const navigation = useNavigation();
   const [accounts, setAccounts] = useState<Credentials[]>();
   useLeaveGuard(!!accounts?.length, LEAVE_PASSWORDS);
 
+  if (accounts?.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          tone="success"
+          title="The class is in this course"
+          message="Everyone signs in as before, so there is nothing to print."
+        >
+          <Button title="Back to Members" onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   if (accounts) {
     return (
       <Screen>

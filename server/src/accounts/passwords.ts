@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-import { randomCode } from '../infra/codes';
+import { randomCode, type Draw } from '../infra/codes';
 
 // Hashing shares Node's four worker threads with token checks and file reads. A class signing in
 // must leave some free.
@@ -20,7 +20,10 @@ export interface IssuedPassword {
 }
 
 /** A password to hand to someone on paper. */
-export const issuePassword = async (): Promise<IssuedPassword> => {
-  const password = `${randomCode(4)}-${randomCode(4)}`.toLowerCase();
-  return { password, passwordHash: await hashPassword(password) };
-};
+export const paperPassword = (draw?: Draw): string =>
+  `${randomCode(4, draw)}-${randomCode(4, draw)}`.toLowerCase();
+
+export const issuePassword = async (password = paperPassword()): Promise<IssuedPassword> => ({
+  password,
+  passwordHash: await hashPassword(password),
+});

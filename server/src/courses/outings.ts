@@ -51,10 +51,11 @@ export class Outings {
     });
   }
 
-  async extend(actor: Actor, courseId: string): Promise<void> {
+  async extend(actor: Actor, courseId: string, from?: string): Promise<void> {
     await this.core.access.require(actor, courseId, 'teach');
     await this.take(courseId, ({ status, endAt }) => {
       if (status !== 'active') throw conflict('not_active', 'This outing is not running.');
+      if (from && Date.parse(from) !== endAt) return undefined;
       return { endAt: endAt + EXTENSION_MS };
     });
   }

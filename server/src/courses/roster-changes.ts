@@ -51,13 +51,13 @@ export class RosterChanges {
     });
   }
 
-  /** `write` is given the roster as it is now. Name a `newcomerId` whom it may add. */
+  /** `write` is given the roster as it is now. Name the `newcomerIds` whom it may add. */
   forCourse<Result>(
     courseId: string,
     write: Write<Result, Roster>,
-    newcomerId?: string
+    ...newcomerIds: string[]
   ): Promise<Result> {
-    return this.change(newcomerId ? [newcomerId] : [], [courseId], (trx, [roster]) => {
+    return this.change(newcomerIds, [courseId], (trx, [roster]) => {
       if (!roster) throw noAccess();
       return write(trx, roster);
     });

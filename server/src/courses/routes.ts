@@ -20,12 +20,16 @@ export const installCourses = (core: Core): void => {
   route(coursesApi.handOver, ({ actor, params, body }) =>
     courses.handOver(actor, params.id, body.userId)
   );
-  for (const step of ['start', 'end', 'extend'] as const) {
+  for (const step of ['start', 'end'] as const) {
     route(coursesApi[step], async ({ actor, params }) => {
       await outings[step](actor, params.id);
       return courses.get(actor, params.id);
     });
   }
+  route(coursesApi.extend, async ({ actor, params, query }) => {
+    await outings.extend(actor, params.id, query.from);
+    return courses.get(actor, params.id);
+  });
 
   scheduler.add('end overdue outings', now => outings.endOverdue(now));
   scheduler.add('warn of automatic ends', now => outings.warnOfAutoEnd(now));

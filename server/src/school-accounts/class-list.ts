@@ -33,7 +33,7 @@ const HEADINGS = {
 
 const FAMILY_NAME_FIRST =
   /^[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]+$/u;
-const LIST_MARKER = /^(\d+[.)、]|[-•*] )\s*/;
+const LIST_MARKER = /^(\d+[.)、 ]|[-•*] )\s*/;
 const HEADER_ADVICE =
   'Put a header such as "Name, Group" or "Given name, Family name" above the pupils.';
 
@@ -50,12 +50,19 @@ const checked = (schema: z.ZodType<string>, row: number, value: string): string 
   return data;
 };
 
+/** A Chinese keyboard types wide commas. Beside another delimiter, they are part of a cell. */
+const withPlainCommas = (text: string): string =>
+  /[,;\t]/.test(text) ? text : text.replace(/[，；]/g, ',');
+
 const readBareNames = (rows: Row[]): ListedName[] => {
   const names = rows.map(({ row, cells }) => {
     const [name = '', ...more] = cells.filter(Boolean);
     if (more.length > 0)
       throw rowError(row, `it has several columns, and none is named. ${HEADER_ADVICE}`);
-    return { row, displayName: name.replace(LIST_MARKER, ''), groupName: null };
+    const displayName = name.replace(LIST_MARKER, '');
+    if (displayName.includes('、'))
+      throw rowError(row, 'it has several names. Put each on a line of its own.');
+    return { row, displayName, groupName: null };
   });
   const [first, ...rest] = names.map(({ displayName }) => /[\d:：]/.test(displayName));
   if (first && rest.includes(false) && names[0]) {
@@ -85,7 +92,7 @@ const readColumns = (
 
 /** The pupils of a pasted list or CSV file, or a 400 that names the row and the cause. */
 export const readClassList = (text: string): ListedName[] => {
-  const { columns, rows } = readTable(text, HEADINGS, LIMITS.classListRows);
+  const { columns, rows } = readTable(withPlainCommas(text), HEADINGS, LIMITS.classListRows);
   const pupils = columns ? readColumns(columns, rows) : readBareNames(rows);
   if (pupils.length === 0) throw invalid('text', 'There are no pupils in this list.');
 

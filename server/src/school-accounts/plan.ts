@@ -18,11 +18,14 @@ export interface ImportPlan {
   newGroups: GroupInput[];
 }
 
-const NAMES = new Intl.Collator('en', { sensitivity: 'accent', ignorePunctuation: true });
-
 /** Letter case, letter width, spaces and punctuation make no difference. Accents do. */
-export const sameName = (a: string | null, b: string | null): boolean =>
-  NAMES.compare(a ?? '', b ?? '') === 0;
+export const nameKey = (name: string | null): string =>
+  (name ?? '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\p{P}\p{Z}]/gu, '');
+
+export const sameName = (a: string | null, b: string | null): boolean => nameKey(a) === nameKey(b);
 
 const knownPupils = (db: Db, courseId: string): Promise<KnownPupil[]> =>
   db
@@ -36,6 +39,7 @@ const knownPupils = (db: Db, courseId: string): Promise<KnownPupil[]> =>
     ])
     .where('memberships.courseId', '=', courseId)
     .where('role', '=', 'pupil')
+    .orderBy('joinedAt')
     .execute();
 
 /** Each pupil in the course accounts for one row, so two children with one name are both kept. */
@@ -44,16 +48,23 @@ export const planImport = async (
   courseId: string,
   list: ListedName[]
 ): Promise<ImportPlan> => {
-  const unmatched = await knownPupils(db, courseId);
-  const pupils: ImportPlan['pupils'] = list.map(pupil => ({ ...pupil }));
+  const unmatched = (await knownPupils(db, courseId)).map(known => ({
+    known,
+    key: nameKey(known.name),
+  }));
+  const pupils: ImportPlan['pupils'] = list.map(({ row, displayName, groupName }) => ({
+    row,
+    displayName,
+    groupName,
+  }));
   for (const byGroupToo of [true, false]) {
     for (const pupil of pupils.filter(({ known }) => !known)) {
+      const wanted = nameKey(pupil.displayName);
       const index = unmatched.findIndex(
-        known =>
-          sameName(known.name, pupil.displayName) &&
-          (!byGroupToo || sameName(known.groupName, pupil.groupName))
+        ({ known, key }) =>
+          key === wanted && (!byGroupToo || sameName(known.groupName, pupil.groupName))
       );
-      if (index >= 0) [pupil.known] = unmatched.splice(index, 1);
+      if (index >= 0) pupil.known = unmatched.splice(index, 1)[0]?.known;
     }
   }
 

@@ -18,7 +18,7 @@ export const installSchoolAccounts = (core: Core): void => {
   route(
     schoolAccountsApi.create,
     async ({ actor, params, body }) => ({
-      items: await accounts.create(actor, params.id, body.text),
+      items: await accounts.create(actor, params.id, body),
     }),
     LIST_BODY
   );

@@ -1,33 +1,24 @@
-import type { ClassListPreview, Credentials } from '@outdoor/contract/school-accounts';
+import { randomUUID } from 'node:crypto';
 
-import { issuePassword, type IssuedPassword } from '../accounts/passwords';
-import { findUser, insertUser, updateUser } from '../accounts/queries';
+import type {
+  ClassListImport,
+  ClassListPreview,
+  Credentials,
+} from '@outdoor/contract/school-accounts';
+
+import { issuePassword, passwordMatches } from '../accounts/passwords';
+import { findUser, updateUser } from '../accounts/queries';
 import { usernameOf } from '../accounts/views';
 import type { Core } from '../core';
 import { readClassList } from './class-list';
-import { planImport, sameName } from './plan';
-import { replaceGroups } from '../courses/queries';
+import { enrol, type Arrivals, type Enrolled } from './enrol';
+import { findNamesakes } from './namesakes';
+import { passwordsOf } from './passwords';
+import { planImport } from './plan';
 import type { Actor } from '../infra/actor';
-import { randomCode } from '../infra/codes';
-import type { Db } from '../infra/database/tables';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict } from '../infra/errors';
-import { insertMember, updateMember } from '../members/queries';
 import { memberOf, requireRoomFor } from '../members/service';
-
-/** Short and plain, since a young child types it. */
-const usernameFor = (displayName: string): string => {
-  const [firstName = ''] = displayName.normalize('NFKD').toLowerCase().split(' ');
-  const letters = firstName.replace(/[^a-z]/g, '').slice(0, 12);
-  return `${letters.length > 1 ? letters : 'pupil'}.${randomCode(4).toLowerCase()}`;
-};
-
-const insertPupil = async (
-  trx: Db,
-  pupil: Pick<UserRow, 'displayName' | 'passwordHash' | 'schoolName' | 'createdAt'>
-): Promise<UserRow> =>
-  (await insertUser(trx, { ...pupil, role: 'pupil', login: usernameFor(pupil.displayName) })) ??
-  insertPupil(trx, pupil);
 
 const credentialsOf = (user: UserRow, password: string, groupName?: string): Credentials => ({
   userId: user.id,
@@ -42,61 +33,42 @@ export class SchoolAccounts {
   constructor(private readonly core: Core) {}
 
   async preview(actor: Actor, courseId: string, text: string): Promise<ClassListPreview> {
-    const { roster } = await this.core.access.require(actor, courseId, 'teach');
-    const { pupils, newGroups } = await planImport(this.core.db, courseId, readClassList(text));
-    requireRoomFor(roster, pupils.filter(pupil => !pupil.known).length);
+    const { plan, namesakes } = await this.plan(actor, courseId, text);
     return {
-      pupils: pupils.map(({ known, ...pupil }) => ({
+      pupils: plan.pupils.map(({ known, ...pupil }) => ({
         ...pupil,
         alreadyInCourse: known !== undefined,
+        namesake: namesakes.get(pupil.row) ?? null,
       })),
-      newGroups: newGroups.map(group => group.name),
+      newGroups: plan.newGroups.map(group => group.name),
     };
   }
 
-  async create(actor: Actor, courseId: string, text: string): Promise<Credentials[]> {
+  /** Gives the accounts that this import has made, also those of an earlier attempt with its id. */
+  async create(
+    actor: Actor,
+    courseId: string,
+    { text, id = randomUUID(), samePupils = [] }: ClassListImport
+  ): Promise<Credentials[]> {
     const { access, clock, db, rosterChanges } = this.core;
-    const secrets: IssuedPassword[] = [];
-    // One at a time, so that sign-ins do not queue behind a whole year group.
-    for (const pupil of (await this.preview(actor, courseId, text)).pupils) {
-      if (!pupil.alreadyInCourse) secrets.push(await issuePassword());
+    const { plan, namesakes } = await this.plan(actor, courseId, text);
+    const passwordOf = passwordsOf(id, courseId, plan.pupils);
+    const arrivals: Arrivals = new Map();
+    // One hash at a time, so that sign-ins do not queue behind a whole year group.
+    for (const { row } of plan.pupils.filter(({ known }) => !known)) {
+      const userId = namesakes.get(row)?.userId;
+      const isSame = userId !== undefined && samePupils.includes(userId);
+      arrivals.set(row, isSame ? { userId } : await issuePassword(passwordOf(row)));
     }
     await access.require(actor, courseId, 'teach');
     const schoolName = (await findUser(db, 'id', actor.userId))?.schoolName ?? null;
-    const createdAt = clock.now();
 
-    return rosterChanges.forCourse(courseId, async (trx, roster) => {
-      // Planned again, since the same list may have been imported while we were hashing.
-      const plan = await planImport(trx, courseId, readClassList(text));
-      requireRoomFor(roster, plan.pupils.filter(pupil => !pupil.known).length);
-      const groups = await replaceGroups(trx, courseId, plan.groups, [
-        ...plan.groups,
-        ...plan.newGroups,
-      ]);
-      const issued: Credentials[] = [];
-
-      for (const { displayName, groupName, known } of plan.pupils) {
-        const group = groups.find(({ name }) => sameName(name, groupName));
-        if (known) {
-          const key = { courseId, userId: known.userId };
-          if (group && !known.groupName) await updateMember(trx, key, { groupId: group.id });
-          continue;
-        }
-        const secret = secrets.pop();
-        if (!secret) throw conflict('course_changed', 'The members changed meanwhile. Try again.');
-        const { password, passwordHash } = secret;
-        const user = await insertPupil(trx, { displayName, passwordHash, schoolName, createdAt });
-        await insertMember(trx, {
-          courseId,
-          userId: user.id,
-          groupId: group?.id,
-          listedName: displayName,
-          joinedAt: createdAt,
-        });
-        issued.push(credentialsOf(user, password, group?.name));
-      }
-      return issued;
-    });
+    const enrolled = await rosterChanges.forCourse(
+      courseId,
+      (trx, roster) => enrol(trx, roster, plan.pupils, { arrivals, schoolName, now: clock.now() }),
+      ...[...arrivals.values()].flatMap(arrival => ('userId' in arrival ? [arrival.userId] : []))
+    );
+    return this.credentialsFor(enrolled, passwordOf);
   }
 
   async resetPassword(actor: Actor, courseId: string, userId: string): Promise<Credentials> {
@@ -113,5 +85,29 @@ export class SchoolAccounts {
       password,
       grant.roster.groups.find(({ id }) => id === member.groupId)?.name
     );
+  }
+
+  private async plan(actor: Actor, courseId: string, text: string) {
+    const { access, db } = this.core;
+    const { roster } = await access.require(actor, courseId, 'teach');
+    const plan = await planImport(db, courseId, readClassList(text));
+    requireRoomFor(roster, plan.pupils.filter(pupil => !pupil.known).length);
+    return { plan, namesakes: await findNamesakes(db, actor.userId, courseId, plan) };
+  }
+
+  private async credentialsFor(
+    enrolled: Enrolled[],
+    passwordOf: (row: number) => string
+  ): Promise<Credentials[]> {
+    const issued: Credentials[] = [];
+    for (const { row, userId, groupName, isNew } of enrolled) {
+      const user = await findUser(this.core.db, 'id', userId);
+      if (!user || !usernameOf(user)) continue;
+      const password = passwordOf(row);
+      if (isNew || (await passwordMatches(user.passwordHash, password))) {
+        issued.push(credentialsOf(user, password, groupName));
+      }
+    }
+    return issued;
   }
 }

@@ -11,6 +11,7 @@ import { importClassList, previewClassList } from '@/services/courses/members';
 import { readTextFile } from '@/services/documents/files';
 import { pickDocument } from '@/services/documents/pick';
 import { formatCount } from '@/utils/format';
+import { newId } from '@/utils/newId';
 import { LIMITS } from '@outdoor/contract/limits';
 import {
   CLASS_LIST_MAX_CHARACTERS,
@@ -31,6 +32,11 @@ const FILE_TYPES = [
 ];
 const MAX_FILE_BYTES = 3 * CLASS_LIST_MAX_CHARACTERS;
 
+const actionFor = (newcomers: number, withAccount: number): string =>
+  withAccount > 0
+    ? `Add ${formatCount(newcomers, 'pupil')}`
+    : `Create ${formatCount(newcomers, 'account')}`;
+
 interface ClassListImportProps {
   courseId: string;
   onCreated: (accounts: Credentials[]) => void;
@@ -40,14 +46,23 @@ export const ClassListImport = ({ courseId, onCreated }: ClassListImportProps) =
   const form = useForm({ resolver: zodResolver(classListSchema), defaultValues: { text: '' } });
   const typed = useWatch({ control: form.control, name: 'text' });
   const [checked, setChecked] = useState<ClassListPreview & { text: string }>();
+  const [samePupils, setSamePupils] = useState<string[]>([]);
+  // With the same id, an import whose reply was lost gives its passwords again.
+  const [id] = useState(newId);
   // Accounts are only ever made from the text that was previewed.
   const preview = checked?.text === typed ? checked : undefined;
   const newCount = preview?.pupils.filter(pupil => !pupil.alreadyInCourse).length ?? 0;
   useLeaveGuard(typed.trim() !== '' && (!preview || newCount > 0));
 
   const { submit, busy } = useSubmit(form, async ({ text }) => {
-    if (preview && newCount > 0) onCreated(await importClassList(courseId, text));
-    else setChecked({ ...(await previewClassList(courseId, text)), text });
+    if (preview && newCount > 0) {
+      return onCreated(await importClassList(courseId, { id, text, samePupils }));
+    }
+    const found = await previewClassList(courseId, text);
+    setSamePupils(
+      found.pupils.flatMap(({ namesake }) => (namesake?.likely ? [namesake.userId] : []))
+    );
+    setChecked({ ...found, text });
   });
 
   const choose = useAction(async () => {
@@ -80,13 +95,15 @@ export const ClassListImport = ({ courseId, onCreated }: ClassListImportProps) =
         variant="outline"
         onPress={choose.run}
       />
-      {preview && <ClassListReview pupils={preview.pupils} newGroups={preview.newGroups} />}
+      {preview && (
+        <ClassListReview preview={preview} samePupils={samePupils} onChange={setSamePupils} />
+      )}
       <FormError control={form.control} />
       {preview && newCount === 0 ? (
         <Banner tone="success" message="Everyone in this list is already in the course." />
       ) : (
         <Button
-          title={preview ? `Create ${formatCount(newCount, 'account')}` : 'Preview'}
+          title={preview ? actionFor(newCount, samePupils.length) : 'Preview'}
           busy={busy}
           onPress={submit}
         />

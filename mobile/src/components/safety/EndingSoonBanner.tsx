@@ -12,7 +12,7 @@ interface EndingSoonBannerProps {
 
 export const EndingSoonBanner = ({ course, now, className }: EndingSoonBannerProps) => {
   const extend = useAction(async () => {
-    const { autoEndAt } = await extendOuting(course.id);
+    const { autoEndAt } = await extendOuting(course);
     toast(`The outing now ends by itself at ${formatTime(autoEndAt)}`);
   });
   const left = Date.parse(course.autoEndAt) - now;

@@ -57,7 +57,7 @@ export const Text = ({ variant = 'body', color = 'ink', ...props }: TextProps) =
   <NativeText
     className={clsx(
       // A browser breaks a long word only in a box that may be narrower than it.
-      'web:min-w-0',
+      'min-w-0',
       VARIANTS[variant],
       COLORS[color],
       (props.bold ?? HEADINGS.includes(variant)) ? FACES.bold : FACES.regular,

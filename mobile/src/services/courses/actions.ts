@@ -39,8 +39,8 @@ export const startOuting = (id: string): Promise<Course> =>
 export const endOuting = (id: string): Promise<Course> =>
   stored(call(coursesApi.end, { params: { id } }));
 
-export const extendOuting = (id: string): Promise<Course> =>
-  stored(call(coursesApi.extend, { params: { id } }));
+export const extendOuting = ({ id, endAt }: Course): Promise<Course> =>
+  stored(call(coursesApi.extend, { params: { id }, query: { from: endAt } }));
 
 export const replaceJoinCode = (id: string): Promise<Course> =>
   stored(call(coursesApi.replaceJoinCode, { params: { id } }));

@@ -2,6 +2,7 @@ import { call } from '@/services/api/client';
 import { membersApi, type Member, type MemberChange } from '@outdoor/contract/members';
 import {
   schoolAccountsApi,
+  type ClassListImport,
   type ClassListPreview,
   type Credentials,
 } from '@outdoor/contract/school-accounts';
@@ -9,7 +10,7 @@ import { MINUTE } from '@outdoor/contract/time';
 
 import { dropMember, refreshFamilies, refreshMembers, storeMember } from './cache';
 
-/** Hashing 500 passwords takes a while, and the reply is the only copy of them. */
+/** Hashing 500 passwords takes a while. */
 const IMPORT_TIMEOUT_MS = 5 * MINUTE;
 
 const paramsOf = ({ courseId, userId }: Member) => ({ id: courseId, userId });
@@ -35,8 +36,11 @@ export const resetPassword = (member: Member): Promise<Credentials> =>
 export const previewClassList = (id: string, text: string): Promise<ClassListPreview> =>
   call(schoolAccountsApi.preview, { params: { id }, body: { text } });
 
-export const importClassList = async (id: string, text: string): Promise<Credentials[]> => {
-  const request = { params: { id }, body: { text } };
+export const importClassList = async (
+  id: string,
+  body: ClassListImport
+): Promise<Credentials[]> => {
+  const request = { params: { id }, body };
   const { items } = await call(schoolAccountsApi.create, request, { timeout: IMPORT_TIMEOUT_MS });
   void refreshMembers(id);
   return items;

@@ -1,0 +1,82 @@
+import type { Namesake } from '@outdoor/contract/school-accounts';
+
+import { nameKey, type ImportPlan } from './plan';
+import type { Db } from '../infra/database/tables';
+
+interface Earlier extends Omit<Namesake, 'likely'> {
+  courseId: string;
+  name: string;
+}
+
+/** The school accounts in the teacher's other courses that could join this one, newest first. */
+const earlierPupils = (db: Db, teacherId: string, courseId: string): Promise<Earlier[]> => {
+  const idsIn = (table: 'memberships' | 'removals') =>
+    db.selectFrom(table).select('userId').where('courseId', '=', courseId);
+  return db
+    .selectFrom('memberships as taught')
+    .innerJoin('courses', 'courses.id', 'taught.courseId')
+    .innerJoin('memberships', 'memberships.courseId', 'taught.courseId')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(({ fn }) => [
+      'users.id as userId',
+      'users.login as username',
+      'courses.id as courseId',
+      'courses.title as courseTitle',
+      fn.coalesce('memberships.listedName', 'users.displayName').as('name'),
+    ])
+    .where('taught.userId', '=', teacherId)
+    .where('users.login', 'not like', '%@%')
+    .where('users.id', 'not in', idsIn('memberships'))
+    .where('users.id', 'not in', idsIn('removals'))
+    .orderBy('courses.createdAt', 'desc')
+    .orderBy('users.login')
+    .execute();
+};
+
+const groupBy = <Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> => {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    groups.set(key, [...(groups.get(key) ?? []), item]);
+  }
+  return groups;
+};
+
+/**
+ * By row, the account that a newcomer may have already. A name alone can be another child's, whose
+ * parents would then see this course. So it is `likely` only when most of the list, and at least
+ * two names, come from the same course, where nobody else has that name.
+ */
+export const findNamesakes = async (
+  db: Db,
+  teacherId: string,
+  courseId: string,
+  { pupils }: ImportPlan
+): Promise<Map<number, Namesake>> => {
+  const newcomers = pupils.filter(({ known }) => !known);
+  const rowsByName = groupBy(newcomers, ({ displayName }) => nameKey(displayName));
+  const matching = (await earlierPupils(db, teacherId, courseId)).filter(({ name }) =>
+    rowsByName.has(nameKey(name))
+  );
+  const courses = [...groupBy(matching, pupil => pupil.courseId).values()].sort(
+    (a, b) => b.length - a.length
+  );
+
+  const found = new Map<number, Namesake>();
+  const taken = new Set<string>();
+  for (const course of courses) {
+    const byName = groupBy(course, ({ name }) => nameKey(name));
+    const sameClass = byName.size >= 2 && byName.size * 2 > rowsByName.size;
+    for (const [key, accounts] of byName) {
+      const rows = rowsByName.get(key) ?? [];
+      const likely = sameClass && accounts.length === rows.length;
+      for (const { userId, username, courseTitle } of accounts) {
+        const free = rows.find(({ row }) => !found.has(row));
+        if (!free || taken.has(userId)) continue;
+        found.set(free.row, { userId, username, courseTitle, likely });
+        taken.add(userId);
+      }
+    }
+  }
+  return found;
+};
