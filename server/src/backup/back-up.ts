@@ -109,6 +109,8 @@ const fill = async (
   records: Db,
   job: Job
 ): Promise<BackupResult> => {
+  // One flush to the disk for all of it. Kysely's own transactions cannot hold a migration.
+  await sql`begin`.execute(records);
   // The snapshot ends before the files are copied, since it keeps erased positions on the disk.
   const tables = await inSnapshot(db, async snapshot => {
     await migrate(records, await formatOf(snapshot));
@@ -119,6 +121,7 @@ const fill = async (
   await listFiles(storage, records, job);
   await copyFiles(storage, media, records, job);
   await dropDeletedMedia(db, media, records);
+  await sql`commit`.execute(records);
   return {
     missingFiles: await countMissingFiles(records),
     records: await countRecords(records, tables),
@@ -137,10 +140,7 @@ export const backUp = async (
   try {
     const takenAt = new Date().toISOString();
     const records = await connectDatabase(folder.recordsFile);
-    const result = await records
-      .transaction()
-      .execute(trx => fill(school, folder, trx, job))
-      .finally(() => records.destroy());
+    const result = await fill(school, folder, records, job).finally(() => records.destroy());
     await folder.finish(takenAt);
     return result;
   } catch (error) {

@@ -9,8 +9,8 @@ import type { Db } from '../infra/database/tables';
 
 type Row = Record<string, unknown>;
 
-/** Positions must be gone a day after the outing, and counts of wrong guesses last minutes. */
-const LEFT_OUT = new Set(['fixes', 'positions', 'tries', FILE_LIST]);
+/** Positions must be gone a day after the outing. The others hold nothing for longer than minutes. */
+const LEFT_OUT = new Set(['fixes', 'positions', 'tries', 'liveParcels', FILE_LIST]);
 const PAGE_ROWS = 500;
 
 /** Every table that a backup holds, each after those that it refers to. Read from its own file. */

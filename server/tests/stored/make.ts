@@ -6,11 +6,12 @@ import { sql } from 'kysely';
 
 import { fillSchool } from './fill';
 import { readFileHash, readReply, type Answers } from './reading';
+import { backUp } from '../../src/backup/back-up';
 import { MIGRATIONS } from '../../src/infra/database/migrations';
 import { ROUTES } from '../access/table';
 import { openSchool } from '../support/school';
 
-// Keeps a school in today's format: npx tsx server/tests/stored/make.ts
+// Keeps a school and its backup in today's format: npx tsx server/tests/stored/make.ts
 
 const folder = path.join(import.meta.dirname, 'schools', Object.keys(MIGRATIONS).sort().at(-1)!);
 // Fails if it is there, since a kept school is never made again.
@@ -20,9 +21,15 @@ const school = await openSchool({ frozenClock: true, env: { RATE_LIMITS: 'off' }
 const { people, courseIds, streamIds } = await fillSchool(school);
 await school.core.scheduler.stop();
 
-const copy = path.join(school.dataDir, 'copy.db');
-await sql`vacuum into ${copy}`.execute(school.db);
-await writeFile(path.join(folder, 'school.db.gz'), gzipSync(await readFile(copy)));
+const keep = (name: string, content: Buffer | string) =>
+  writeFile(path.join(folder, `${name}.gz`), gzipSync(content));
+
+const scratch = path.join(school.dataDir, 'kept');
+await backUp(school, scratch);
+await sql`vacuum into ${path.join(scratch, 'school.db')}`.execute(school.db);
+for (const name of ['school.db', 'records.db', 'backup.json']) {
+  await keep(name, await readFile(path.join(scratch, name)));
+}
 await cp(path.join(school.dataDir, 'media'), path.join(folder, 'media'), { recursive: true });
 
 const posts = await school.db.selectFrom('posts').select('id').execute();
@@ -50,5 +57,5 @@ for (const [index, { replies, fileHashes }] of answers.readers.entries()) {
   ];
   for (const file of files) fileHashes[file] = await readFileHash(people[READERS[index]], file);
 }
-await writeFile(path.join(folder, 'answers.json.gz'), gzipSync(JSON.stringify(answers)));
+await keep('answers.json', JSON.stringify(answers));
 await school.close();

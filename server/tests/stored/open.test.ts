@@ -1,34 +1,43 @@
 import { readdirSync } from 'node:fs';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { accountsApi } from '@outdoor/contract/accounts';
 
 import { readFileHash, readReply, type Answers } from './reading';
+import { backUp } from '../../src/backup/back-up';
+import { restore } from '../../src/backup/restore';
 import { callServer } from '../../src/cli/client';
 import { runServer } from '../../src/cli/run-server';
+import { withSchool } from '../../src/cli/stores';
+import { formatOf } from '../../src/infra/database/migrate';
+import { connectDatabase } from '../../src/infra/database/open';
 import { readSettings } from '../../src/infra/settings';
 import { officeOf, personOf } from '../support/people';
+import { emptyFolderStores, emptyStores, newFolder } from '../support/stores';
 
 const SCHOOLS = path.join(import.meta.dirname, 'schools');
 
-const unpack = async (...parts: string[]) =>
-  gunzipSync(await readFile(path.join(SCHOOLS, ...parts)));
+describe.for(readdirSync(SCHOOLS))('a school stored at %s', format => {
+  const kept = (name: string) => path.join(SCHOOLS, format, name);
+  const unzip = async (name: string) => gunzipSync(await readFile(kept(`${name}.gz`)));
 
-test.for(readdirSync(SCHOOLS))(
-  'a school stored at %s opens whole',
-  async (format, { onTestFinished }) => {
-    const dataDir = await mkdtemp(path.join(tmpdir(), 'stored-'));
-    onTestFinished(() => rm(dataDir, { recursive: true }));
-    await writeFile(path.join(dataDir, 'school.db'), await unpack(format, 'school.db.gz'));
-    await cp(path.join(SCHOOLS, format, 'media'), path.join(dataDir, 'media'), { recursive: true });
-    const { now, readers }: Answers = JSON.parse(String(await unpack(format, 'answers.json.gz')));
+  const unpack = async (folder: string, ...files: string[]) => {
+    await cp(kept('media'), path.join(folder, 'media'), { recursive: true });
+    for (const file of files) await writeFile(path.join(folder, file), await unzip(file));
+  };
 
-    const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, MAP_STYLE_URL: 'none' });
+  const unpackSchool = async () => {
+    const settings = readSettings(await emptyFolderStores());
+    await unpack(settings.dataDir, 'school.db');
+    return settings;
+  };
+
+  const expectSameAnswers = async (settings, leftOut?: RegExp) => {
+    const { now, readers }: Answers = JSON.parse(String(await unzip('answers.json')));
     const { url, close } = await runServer(settings, undefined, { clock: { now: () => now } });
     onTestFinished(close);
 
@@ -39,7 +48,8 @@ test.for(readdirSync(SCHOOLS))(
       people.push(person);
       expect((await officeOf(url).signIn(login)).id).toBe(person.id);
       for (const [route, reply] of Object.entries(replies)) {
-        expect(await readReply(person, route), route).toMatchObject(reply);
+        if (!leftOut?.test(route))
+          expect(await readReply(person, route), route).toMatchObject(reply);
       }
     }
     for (const [index, { fileHashes }] of readers.entries()) {
@@ -47,5 +57,26 @@ test.for(readdirSync(SCHOOLS))(
         expect(await readFileHash(people[index], file), file).toBe(hash);
       }
     }
-  }
-);
+  };
+
+  const expectRestored = async (backup: string) => {
+    const settings = readSettings(await emptyStores());
+    await restore(backup, settings);
+    await expectSameAnswers(settings, /\/(positions|trail)$/);
+  };
+
+  test('opens whole', async () => expectSameAnswers(await unpackSchool()));
+
+  test('is backed up without being changed, and restored whole', async () => {
+    const [settings, backup] = [await unpackSchool(), await newFolder()];
+    await withSchool(settings, school => backUp(school, backup), connectDatabase);
+    expect(await withSchool(settings, ({ db }) => formatOf(db), connectDatabase)).toBe(format);
+    await expectRestored(backup);
+  });
+
+  test('is restored whole from the backup that was kept with it', async () => {
+    const backup = await newFolder();
+    await unpack(backup, 'records.db', 'backup.json');
+    await expectRestored(backup);
+  });
+});
