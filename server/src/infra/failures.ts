@@ -1,3 +1,6 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { ErrorReply } from '@outdoor/contract/endpoint';
@@ -49,3 +52,18 @@ export const failureHandler =
     if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
     return reply.code(status).send({ code, message, field } satisfies ErrorReply);
   };
+
+const UNREADABLE: Record<string, HttpError> = {
+  HPE_HEADER_OVERFLOW: new HttpError(431, 'too_large', 'The address or the headers are too long.'),
+  ERR_HTTP_REQUEST_TIMEOUT: new HttpError(408, 'timeout', 'The request did not arrive in time.'),
+};
+const NOT_HTTP = new HttpError(400, 'bad_request', 'This is not a valid HTTP request.');
+
+/** What Node cannot read as a request has no reply object, but gets the same error format. */
+export const refuseUnreadable = (error: NodeJS.ErrnoException, socket: Socket): void => {
+  const { status, code, message } = UNREADABLE[error.code ?? ''] ?? NOT_HTTP;
+  const body = JSON.stringify({ code, message } satisfies ErrorReply);
+  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nconnection: close\r\ncontent-type: application/json\r\ncontent-length: ${body.length}`;
+  if (socket.writable) socket.write(`${head}\r\n\r\n${body}`);
+  socket.destroy();
+};

@@ -10,7 +10,7 @@ import { LIMITS } from '@outdoor/contract/limits';
 import { MINUTE, SECOND } from '@outdoor/contract/time';
 
 import { HttpError } from './errors';
-import { failureHandler, routeOf } from './failures';
+import { failureHandler, refuseUnreadable, routeOf } from './failures';
 import { installHeaders } from './headers';
 import { createLog } from './log';
 import type { Settings } from './settings';
@@ -32,6 +32,7 @@ export const createHttpApp = async (settings: Settings): Promise<FastifyInstance
     forceCloseConnections: false,
     return503OnClosing: false,
     frameworkErrors: handleFailure,
+    clientErrorHandler: refuseUnreadable,
   });
   // Fastify itself gets no logger: its own lines quote URLs, and it would make one for each request.
   app.log = log;

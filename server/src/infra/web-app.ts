@@ -31,14 +31,16 @@ export const serveWebApp = async (
 ): Promise<void> => {
   // The API does not depend on the web app having been built.
   const page = await readFile(path.join(directory, 'index.html'), 'utf8').catch(() => '');
+  if (!page) return;
   const onRequest = pageHeaders(policyOf(page, settings));
 
   await app.register(async scope => {
     await scope.register(fastifyStatic, { root: directory, serve: false, preCompressed: true });
 
-    scope.get('/', (_request, reply) => reply.redirect('/app/'));
-    scope.get('/app', (_request, reply) => reply.redirect('/app/'));
-    scope.get<{ Params: { '*': string } }>('/app/*', { onRequest }, (request, reply) => {
+    const unlisted = { onRequest, schema: { hide: true } };
+    scope.get('/', unlisted, (_request, reply) => reply.redirect('/app/'));
+    scope.get('/app', unlisted, (_request, reply) => reply.redirect('/app/'));
+    scope.get<{ Params: { '*': string } }>('/app/*', unlisted, (request, reply) => {
       const file = path.extname(request.params['*']) ? request.params['*'] : 'index.html';
       const hasHashInName = /[-.][0-9a-f]{32}[.@]/.test(file);
       return reply.sendFile(file, hasHashInName ? { maxAge: '1y', immutable: true } : {});
