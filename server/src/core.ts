@@ -73,12 +73,17 @@ const URGENT_CONNECTIONS = 6;
 /** What a node needs besides `db` when it may be one of several. It closes with the app. */
 const connectNode = async (
   { db, settings: { databaseUrl } }: Pick<Environment, 'db' | 'settings'>,
-  app: FastifyInstance
+  app: FastifyInstance,
+  scheduler: Scheduler
 ): Promise<{ cluster: Cluster; urgentDb: Db }> => {
   if (!databaseUrl) return { cluster: singleNode(), urgentDb: db };
   const cluster = await joinCluster(databaseUrl, app.log);
   const urgentDb = databaseOn(createPool(databaseUrl, URGENT_CONNECTIONS));
-  app.addHook('onClose', () => Promise.all([cluster.close(), urgentDb.destroy()]));
+  app.addHook('onClose', async () => {
+    // Due work that is under way must still be able to tell the other nodes.
+    await scheduler.stop();
+    await Promise.all([cluster.close(), urgentDb.destroy()]);
+  });
   return { cluster, urgentDb };
 };
 
@@ -88,7 +93,8 @@ export const createCore = async ({
 }: Environment): Promise<Core> => {
   const { clock, db, settings } = given;
   const app = await createHttpApp(settings);
-  const { cluster, urgentDb } = await connectNode(given, app);
+  const scheduler = new Scheduler(clock, app.log);
+  const { cluster, urgentDb } = await connectNode(given, app, scheduler);
   const sessions = new Sessions(db, clock, cluster, await keptSecret(db, 'access-tokens'));
   const realtime = new Realtime(app.server, sessions.authenticate, cluster);
   sessions.revoked.add(sessionId => realtime.disconnectSession(sessionId));
@@ -117,7 +123,7 @@ export const createCore = async ({
     realtime,
     avatarUrlOf,
     notices: new Notices({ access, clock, db, log: app.log, push: createPush(realtime) }),
-    scheduler: new Scheduler(clock, app.log),
+    scheduler,
     throttle: new Throttle(db, clock, settings.rateLimits),
     changeProfile: profileChanger({ realtime, rosterChanges, avatarUrlOf }),
     hooks: { deletingUser: new Hook(), deletingCourse: new Hook(), deleted: new Hook() },

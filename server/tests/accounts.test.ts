@@ -4,7 +4,7 @@ import { accountsApi } from '@outdoor/contract/accounts';
 import { coursesApi } from '@outdoor/contract/courses';
 import { parentsApi } from '@outdoor/contract/parents';
 import { schoolAccountsApi } from '@outdoor/contract/school-accounts';
-import { HOUR } from '@outdoor/contract/time';
+import { HOUR, MINUTE } from '@outdoor/contract/time';
 
 import { refusal, test } from './support/fixtures';
 import { launchSchool } from './support/launch';
@@ -194,4 +194,16 @@ test("the operator's reset signs an account out of a running server", async ({
   await expect(teacher.call(accountsApi.me, {})).rejects.toMatchObject(refusal(401));
   expect((await school.signIn(teacher.login, password)).id).toBe(teacher.id);
   await expect(resetPassword(settings, 'nobody')).rejects.toThrow('No account');
+});
+
+test('used-up guesses outlast a restart, and come back after ten minutes', async ({ school }) => {
+  const { login, id } = await school.signUp('teacher');
+  for (let guess = 0; guess < 10; guess++) {
+    await expect(school.signIn(login, 'not the password')).rejects.toMatchObject(refusal(401));
+  }
+  await school.restart();
+  await expect(school.signIn(login)).rejects.toMatchObject(refusal(429));
+  await school.advanceClock(10 * MINUTE);
+  expect(await school.db.selectFrom('tries').selectAll().execute()).toEqual([]);
+  expect((await school.signIn(login)).id).toBe(id);
 });

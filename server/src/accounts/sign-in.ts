@@ -10,6 +10,9 @@ import { conflict, HttpError, unauthorized } from '../infra/errors';
 import type { Caller } from '../infra/throttle';
 import type { ParentLinks } from '../parents/service';
 
+const wrongPassword = (): HttpError =>
+  new HttpError(401, 'wrong_password', 'The e-mail, username or password is not right.');
+
 export class SignInService {
   constructor(
     private readonly core: Core,
@@ -46,10 +49,12 @@ export class SignInService {
       const known = await findUser(db, 'login', login);
       return known && (await passwordMatches(known.passwordHash, password)) ? known : undefined;
     });
-    if (!user) {
-      throw new HttpError(401, 'wrong_password', 'The e-mail, username or password is not right.');
-    }
-    return this.begin(user);
+    if (!user) throw wrongPassword();
+    const session = await this.begin(user);
+    // A new password ends every session, but would miss one that began as it was being set.
+    if ((await findUser(db, 'id', user.id))?.passwordHash === user.passwordHash) return session;
+    await this.core.sessions.end(session.refreshToken);
+    throw wrongPassword();
   }
 
   async refresh(refreshToken: string): Promise<Session> {

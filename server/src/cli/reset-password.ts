@@ -8,6 +8,7 @@ import { issuePassword } from '../accounts/passwords';
 import { findUser, updateUser } from '../accounts/queries';
 import type { Db } from '../infra/database/tables';
 import type { Settings } from '../infra/settings';
+import { forgetWrongPasswords } from '../infra/throttle';
 
 /** A running server looks for expired sessions every second. */
 const SIGN_OUT_MS = 3 * SECOND;
@@ -30,6 +31,7 @@ const replacePassword = async (db: Db, login: string): Promise<string> => {
   const { password, passwordHash } = await issuePassword();
   await db.transaction().execute(async trx => {
     await updateUser(trx, user.id, { passwordHash });
+    await forgetWrongPasswords(trx, user.login);
     // Expired rather than deleted, so that a running server finds them and closes their sockets.
     await trx.updateTable('sessions').set({ expiresAt: 0 }).where('userId', '=', user.id).execute();
   });

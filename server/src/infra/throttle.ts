@@ -26,8 +26,16 @@ export interface Caller {
 const SCOPES = ['account', 'address'] as const;
 
 /** Hashed, since what is typed as a login is sometimes a password. */
-const keyOf = (kind: Kind, scope: keyof Caller, caller: Caller): string =>
-  createHash('sha256').update(`${kind} ${scope} ${caller[scope]}`).digest('base64url');
+const keyOf = (kind: Kind, scope: keyof Caller, who: string): string =>
+  createHash('sha256').update(`${kind} ${scope} ${who}`).digest('base64url');
+
+/** A new password must work at once, also after many wrong tries at the old one. */
+export const forgetWrongPasswords = async (db: Db, login: string): Promise<void> => {
+  await db
+    .deleteFrom('tries')
+    .where('key', '=', keyOf('password', 'account', login))
+    .execute();
+};
 
 /** Gives false, and writes nothing, when the allowance is used up. */
 const takeTry = async (trx: Db, key: string, allowance: number, now: number): Promise<boolean> => {
@@ -59,7 +67,8 @@ export class Throttle {
     const now = this.clock.now();
     await this.db.transaction().execute(async trx => {
       for (const scope of SCOPES) {
-        if (await takeTry(trx, keyOf(kind, scope, caller), ALLOWANCES[kind][scope], now)) continue;
+        const key = keyOf(kind, scope, caller[scope]);
+        if (await takeTry(trx, key, ALLOWANCES[kind][scope], now)) continue;
         const message = `Too many tries. Wait ${WINDOW_MINUTES} minutes and try again.`;
         throw new HttpError(429, 'too_many_tries', message);
       }
@@ -85,7 +94,7 @@ export class Throttle {
         await trx
           .updateTable('tries')
           .set(eb => ({ count: eb('count', '-', 1) }))
-          .where('key', '=', keyOf(kind, scope, caller))
+          .where('key', '=', keyOf(kind, scope, caller[scope]))
           .where('count', '>', 0)
           .execute();
       }

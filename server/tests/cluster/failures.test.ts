@@ -46,12 +46,10 @@ const expectOneAlert = async (phone, teacher: Person, id: string) => {
   expect((await teacher.call(helpApi.unresolved, {})).items).toMatchObject([{ id, alertCount: 1 }]);
 };
 
+const LISTENERS = `from pg_stat_activity where application_name like 'outdoor-learning node %'`;
+
 const cutListeners = () =>
-  queryPostgres(
-    postgres.url,
-    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
-     where starts_with(application_name, 'outdoor-learning node')`
-  );
+  queryPostgres(postgres.url, `select pg_terminate_backend(pid, 5000) ${LISTENERS}`);
 
 test("when the pupil's node is killed under a press, the resent press arrives once", async () => {
   const { teacher, pupil, params, phone } = await underWay();
@@ -110,6 +108,21 @@ test('a node that cannot hear the others trusts no cache, and then has its clien
   for (const node of [first, second]) {
     const { items } = await through(node, teacher).call(membersApi.list, { params });
     expect(items.map(({ userId }) => userId)).not.toContain(removed.id);
+  }
+});
+
+test("when the teacher's node goes deaf with no word of it, the request arrives once", async () => {
+  const { teacher, pupil, params, phone } = await underWay();
+  const listeners = await keepTrying(async () => {
+    const found = await queryPostgres(postgres.url, `select pid ${LISTENERS}`);
+    expect(found).toHaveLength(2);
+    return found;
+  });
+  for (const { pid } of listeners) process.kill(pid, 'SIGSTOP');
+  try {
+    await expectOneAlert(phone, teacher, (await press(pupil, params)).id);
+  } finally {
+    for (const { pid } of listeners) process.kill(pid, 'SIGCONT');
   }
 });
 

@@ -12,7 +12,8 @@ import { MIGRATIONS } from '../../src/infra/database/migrations';
 import { openDatabase } from '../../src/infra/database/open';
 import { test } from '../support/fixtures';
 import { press } from '../support/moves';
-import { databaseForTest, freePort, queryPostgres } from '../support/postgres';
+import { databaseForTest, queryPostgres } from '../support/postgres';
+import { freePorts } from '../support/seaweed';
 
 const { log } = fastify();
 
@@ -46,7 +47,7 @@ test('newer data and an unreachable server each get one line, without the passwo
   await queryPostgres(url, `insert into kysely_migration values ('9999-later', '2999-01-01')`);
   await expect(openDatabase(url)).rejects.toThrow(/^This data was written by a newer version.*$/);
 
-  const port = await freePort();
+  const [port] = await freePorts(1);
   await expect(openDatabase(`postgres://school:hush@127.0.0.1:${port}/school`)).rejects.toThrow(
     new Error(
       `Cannot use the PostgreSQL database in DATABASE_URL: connect ECONNREFUSED 127.0.0.1:${port}`

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
 import pg from 'pg';
+
+import { freePorts } from './seaweed';
 
 export type Postgres = Awaited<ReturnType<typeof startPostgres>>;
 
@@ -22,14 +23,6 @@ export const findPostgres = (): string | undefined =>
       .map(version => path.join(DEBIAN_VERSIONS, version, 'bin')),
     spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim(),
   ].find(folder => folder && existsSync(path.join(folder, 'initdb')));
-
-export const freePort = async () => {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-};
 
 /** PostgreSQL refuses to run as root. */
 const serverUser = () => {
@@ -71,7 +64,7 @@ export const startPostgres = async ({ fsync = true } = {}) => {
   const setUp = ['-D', folder, '-U', 'school', '-A', 'trust', '-E', 'UTF8', '--no-sync'];
   await promisify(execFile)(path.join(programs, 'initdb'), setUp, options);
 
-  const port = await freePort();
+  const [port] = await freePorts(1);
   const settings = Object.entries({
     port,
     listen_addresses: '127.0.0.1',

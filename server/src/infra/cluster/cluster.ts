@@ -20,6 +20,8 @@ export interface Cluster {
   readonly missed: Hook<[]>;
   /** `act` runs on this node for each message from another. */
   topic<Message>(name: string, act: (message: Message) => unknown): Topic<Message>;
+  /** Work may outlive `close` and change something untold: let the others take it for a crash. */
+  skipGoodbye(): void;
   close(): Promise<void>;
 }
 
@@ -28,5 +30,6 @@ export const singleNode = (): Cluster => ({
   inTouch: true,
   missed: new Hook(),
   topic: () => ({ tell: () => undefined, ask: async () => undefined }),
+  skipGoodbye: () => undefined,
   close: async () => undefined,
 });

@@ -39,7 +39,7 @@ interface Peer {
 
 interface Ask {
   letter: Letter;
-  awaited: Set<string>;
+  answered: Set<string>;
   until: number;
   resolve: () => void;
 }
@@ -56,6 +56,8 @@ class PostgresCluster implements Cluster {
   private sentCount = 0;
   private caughtUpAt = -Infinity;
   private wasDeaf = false;
+  private afreshAt = 0;
+  private saysGoodbye = true;
 
   constructor(
     url: string,
@@ -99,9 +101,13 @@ class PostgresCluster implements Cluster {
     };
   }
 
+  skipGoodbye(): void {
+    this.saysGoodbye = false;
+  }
+
   async close(): Promise<void> {
     clearInterval(this.timer);
-    this.send({ kind: 'goodbye' });
+    if (this.saysGoodbye) this.send({ kind: 'goodbye' });
     await this.wire.close();
   }
 
@@ -110,14 +116,14 @@ class PostgresCluster implements Cluster {
     const letter = { kind: 'message', topic, message, askId } as const;
     return new Promise(resolve => {
       const until = performance.now() + ASK_MS;
-      this.asks.set(askId, { letter, awaited: new Set(this.peers.keys()), until, resolve });
+      this.asks.set(askId, { letter, answered: new Set(), until, resolve });
       this.send(letter);
     });
   }
 
   private settleAsks(): void {
-    for (const [askId, { awaited, until, resolve }] of this.asks) {
-      const isDone = this.inTouch && ![...awaited].some(id => this.peers.has(id));
+    for (const [askId, { answered, until, resolve }] of this.asks) {
+      const isDone = this.inTouch && [...this.peers.keys()].every(id => answered.has(id));
       if (!isDone && performance.now() < until) continue;
       this.asks.delete(askId);
       resolve();
@@ -125,6 +131,9 @@ class PostgresCluster implements Cluster {
   }
 
   private beat(): void {
+    // While we cannot hear, our clients learn of help and of sign-outs by reconnecting.
+    const isOverdue = performance.now() > Math.max(this.caughtUpAt, this.afreshAt) + GONE_MS;
+    if (this.wasDeaf && isOverdue) this.startAfresh('still out of touch');
     this.settleAsks();
     for (const { letter } of this.asks.values()) this.send(letter);
     this.send({ kind: 'beat' });
@@ -169,7 +178,7 @@ class PostgresCluster implements Cluster {
     }
     if (letter.kind === 'goodbye') this.peers.delete(from);
     if (letter.kind === 'done' && letter.asker === this.id) {
-      this.asks.get(letter.askId)?.awaited.delete(from);
+      this.asks.get(letter.askId)?.answered.add(from);
     }
     this.settleAsks();
   }
@@ -192,6 +201,7 @@ class PostgresCluster implements Cluster {
   }
 
   private startAfresh(reason: string): void {
+    this.afreshAt = performance.now();
     this.log.warn(`Reading everything afresh: ${reason}`);
     this.missed
       .run()

@@ -2,8 +2,10 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import { Server } from 'socket.io';
 
+import { SECOND } from '@outdoor/contract/time';
+
 import { batched } from '../batcher';
-import { createPool } from '../database/postgres';
+import { createPool, timeLimits } from '../database/postgres';
 
 const PREFIX = 'outdoor-learning';
 const LISTENER = `${PREFIX} node `;
@@ -12,6 +14,8 @@ const CHANNEL = `${PREFIX}#/`;
 const NOTIFY_ALL = `select pg_notify(channel, payload)
   from unnest($1::text[], $2::text[]) as sent(channel, payload)`;
 const PACKETS_PER_STATEMENT = 1000;
+/** Short, since a node uses both connections every second and must soon replace a dead one. */
+const LIMITS = timeLimits(3 * SECOND);
 
 interface Events<Packet> {
   /** This node hears from now on, after a time in which it did not. These nodes listen too. */
@@ -37,8 +41,8 @@ export const openWire = <Packet>(
   nodeId: string,
   events: Events<Packet>
 ): Wire<Packet> => {
-  const listener = createPool(url, 1);
-  const sender = createPool(url, 1);
+  const listener = createPool(url, 1, LIMITS);
+  const sender = createPool(url, 1, LIMITS);
   let lastSent: Promise<unknown> = Promise.resolve();
   let isClosed = false;
 

@@ -11,30 +11,30 @@ import type { Db, Tables } from './tables';
 const CONNECTIONS = 10;
 const CONNECT_MS = 10 * SECOND;
 const STATEMENT_MS = 15 * SECOND;
-/** PostgreSQL cancels a slow statement itself, so this much silence means a dead link. */
-const SILENCE_MS = STATEMENT_MS + 5 * SECOND;
+/** PostgreSQL cancels a slow statement itself, so silence this much longer means a dead link. */
+const ANSWER_MS = 5 * SECOND;
 
 // Times, counts and sums are all well inside the integers that a number holds.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-const TIME_LIMITS: pg.PoolConfig = {
-  statement_timeout: STATEMENT_MS,
+export const timeLimits = (statementMs: number): pg.PoolConfig => ({
+  statement_timeout: statementMs,
   // A node that freezes in a transaction must not keep its locks.
-  idle_in_transaction_session_timeout: STATEMENT_MS,
+  idle_in_transaction_session_timeout: statementMs,
   stream: () => {
     const socket = new Socket();
-    return socket.setTimeout(SILENCE_MS, () =>
+    return socket.setTimeout(statementMs + ANSWER_MS, () =>
       socket.destroy(Object.assign(new Error('PostgreSQL did not answer'), { code: 'ETIMEDOUT' }))
     );
   },
-};
+});
 
 /** A broken connection fails its own query and is replaced. Unheard, it would end the process. */
 const ignore = (): void => undefined;
 
-export const createPool = (url: string, max: number, limits = TIME_LIMITS): pg.Pool =>
+export const createPool = (url: string, max: number, limits = timeLimits(STATEMENT_MS)): pg.Pool =>
   new pg.Pool({
     ...limits,
     connectionString: url,
