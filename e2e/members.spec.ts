@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { coursesApi } from '@outdoor/contract/courses';
 import { parentsApi } from '@outdoor/contract/parents';
+import { schoolAccountsApi } from '@outdoor/contract/school-accounts';
 
 import {
   agree,
@@ -137,6 +138,64 @@ test('a class list becomes accounts that sign in, and a password can be reset', 
   await expect(pupilPage.getByRole('alert')).toBeVisible();
   await signIn(pupilPage, username, newPassword);
   await expect(button(pupilPage, /River walk/)).toBeVisible();
+});
+
+test('a teacher is asked before a parent is refused', async ({ school, phone }) => {
+  const { teacher, pupil, members } = await classOf(school);
+  const parent = await school.parentOf(pupil, undefined, 'Mr Lin');
+  const links = async () => (await parent.call(parentsApi.mine, {})).items;
+  const page = await phone(teacher, members);
+
+  await button(page, 'Refuse Mr Lin').click();
+  await agree(page, 'Cancel');
+  expect(await links()).toHaveLength(1);
+  await button(page, 'Refuse Mr Lin').click();
+  await agree(page, 'Yes, refuse');
+  await expect.poll(links).toEqual([]);
+});
+
+test('a class keeps its accounts in a second course, apart from a namesake', async ({
+  school,
+  phone,
+}) => {
+  const { teacher, course } = await classOf(school);
+  const text = '王小明\nZoë Reed\nTom Berg';
+  const { items } = await teacher.call(schoolAccountsApi.create, {
+    params: { id: course.id },
+    body: { text },
+  });
+  const { id } = await teacher.call(coursesApi.create, { body: { title: 'Hill climb' } });
+  const page = await phone(teacher, { path: `courses/${id}/school-accounts` });
+
+  await field(page, 'Class list').fill(text);
+  await button(page, 'Preview').click();
+  await expect(page.getByRole('switch', { checked: true })).toHaveCount(3);
+  await page.getByRole('switch', { name: 'Tom Berg' }).click();
+  await screenshot(page, 'accounts-namesakes');
+  await button(page, 'Add 3 pupils').click();
+
+  await expect(page.getByTestId('credentials')).toHaveText([/^Tom Berg/]);
+  const pupil = await school.signIn(items[0].username, items[0].password);
+  expect((await pupil.call(coursesApi.list, {})).items).toHaveLength(2);
+});
+
+test('a password change whose reply is lost can be sent again', async ({
+  school,
+  phone,
+  weakLink,
+}) => {
+  const pupil = await school.signUp('pupil', 'Mei Lin');
+  const link = await weakLink({ delayMs: 0, bytesPerSecond: Infinity });
+  const page = await phone(pupil, { path: 'account/password', link });
+  await field(page, 'Current password').fill(pupil.password);
+  await field(page, 'New password').fill('up the hill again');
+
+  await link.loseReply(/^P.*password$/, () => button(page, 'Change password').click());
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  link.restore();
+  await button(page, 'Change password').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await school.signIn(pupil.login, 'up the hill again');
 });
 
 test('a removed pupil loses the course at once, and the code does not let them back', async ({

@@ -64,5 +64,8 @@ export const HELP_CLEARANCE = 156;
 /** From this width up, which the `md:` classes share, pages have columns and sheets are centred. */
 export const TABLET_WIDTH = 768;
 
+/** From this width up, which the `lg:` classes share, a course's tabs stand at the side. */
+export const DESKTOP_WIDTH = 1024;
+
 /** How far text grows in what never scrolls away, so that large text leaves room for the page. */
 export const BAR_TEXT_GROWTH = 1.4;

@@ -18,6 +18,7 @@ import { planImport } from './plan';
 import type { Actor } from '../infra/actor';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict } from '../infra/errors';
+import { forgetWrongPasswords } from '../infra/throttle';
 import { memberOf, requireRoomFor } from '../members/service';
 
 const credentialsOf = (user: UserRow, password: string, groupName?: string): Credentials => ({
@@ -79,6 +80,7 @@ export class SchoolAccounts {
       throw conflict('not_school_account', 'This person signs in with their own e-mail.');
     const { password, passwordHash } = await issuePassword();
     const user = await updateUser(db, userId, { passwordHash });
+    await forgetWrongPasswords(db, user.login);
     await sessions.endAllOf(userId);
     return credentialsOf(
       user,

@@ -63,7 +63,7 @@ export const HelpAlarm = ({ request, waiting }: HelpAlarmProps) => {
             numberOfLines={2}
             maxFontSizeMultiplier={BAR_TEXT_GROWTH}
             color="white"
-            className="text-center"
+            className="w-full text-center"
           >
             {request.late ? 'After the end of ' : ''}
             {course?.title ?? 'Call for help'}
@@ -73,7 +73,7 @@ export const HelpAlarm = ({ request, waiting }: HelpAlarmProps) => {
               <Avatar name={displayName} avatarUrl={avatarUrl} size={120} />
             </View>
           </View>
-          <Text variant="display" color="white" role="heading" className="text-center">
+          <Text variant="display" color="white" role="heading" className="w-full text-center">
             {headline}
           </Text>
           <Text
@@ -81,15 +81,15 @@ export const HelpAlarm = ({ request, waiting }: HelpAlarmProps) => {
             maxFontSizeMultiplier={BAR_TEXT_GROWTH}
             color="white"
             bold={false}
-            className="text-center"
+            className="w-full text-center"
           >
             {way}
           </Text>
-          <Text color="white" className="text-center">
+          <Text color="white" className="w-full text-center">
             Pressed at {formatTime(pressedAt)}, {formatAge(pressedAt, now)}
           </Text>
           {waiting.length > 0 && (
-            <Text color="white" bold className="text-center">
+            <Text color="white" bold className="w-full text-center">
               Also calling: {waiting.map(other => other.displayName).join(', ')}
             </Text>
           )}

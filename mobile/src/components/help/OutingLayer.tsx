@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Layer } from '@/components/common/Layer';
 import { useRingingRequests } from '@/hooks/useAlarm';
 import { onNotificationTap } from '@/services/notifications/device';
 import { openDestination } from '@/services/notifications/open';
@@ -31,7 +32,7 @@ export const OutingLayer = ({ children }: { children: ReactNode }) => {
 
   return (
     <View className="flex-1">
-      <View aria-hidden={!!ringing} collapsable={false} className="flex-1">
+      <Layer covered={!!ringing} className="flex-1">
         <OutingStrips>
           <View className="flex-1">{children}</View>
         </OutingStrips>
@@ -54,7 +55,7 @@ export const OutingLayer = ({ children }: { children: ReactNode }) => {
             <HelpButton />
           </View>
         )}
-      </View>
+      </Layer>
       {ringing && <HelpAlarm key={ringing.id} request={ringing} waiting={waiting} />}
     </View>
   );

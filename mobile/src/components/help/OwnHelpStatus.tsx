@@ -62,7 +62,7 @@ export const OwnHelpStatus = ({ courseId, help, named }: OwnHelpStatusProps) => 
         </View>
         <View
           className={clsx(
-            'flex-row flex-wrap justify-end gap-2',
+            'flex-row justify-end gap-2',
             !status.canCancel && !offerCall && 'hidden'
           )}
         >
@@ -72,7 +72,7 @@ export const OwnHelpStatus = ({ courseId, help, named }: OwnHelpStatusProps) => 
               icon="call"
               variant="danger"
               size="bar"
-              className="grow"
+              className="flex-1"
               onPress={() => dial(phone)}
             />
           )}

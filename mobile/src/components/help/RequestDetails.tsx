@@ -7,6 +7,7 @@ import { useCourse } from '@/hooks/useCourses';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useUser';
 import { useWayTo } from '@/hooks/useWayTo';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatAge, formatDistance, formatTime } from '@/utils/format';
 import { isUnresolved, type HelpRequest } from '@outdoor/contract/help';
 
@@ -23,7 +24,9 @@ const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
 );
 
 const Way = ({ request }: { request: HelpRequest }) => (
-  <Text variant="heading">{useWayTo(request)}</Text>
+  <Text variant="heading" className="shrink">
+    {useWayTo(request)}
+  </Text>
 );
 
 const positionOf = ({ lat, lng, accuracyM, fixAt }: HelpRequest, now: number): string | null =>
@@ -51,19 +54,21 @@ export const RequestDetails = ({ request }: { request: HelpRequest }) => {
   return (
     <Card flush>
       <View className="gap-3 p-3.5">
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="flex-row items-center gap-3">
           <Avatar name={displayName} avatarUrl={request.avatarUrl} size={48} />
-          <View className="shrink grow basis-40">
-            <Text variant="title" role="heading">
+          <View className="flex-1">
+            <Text variant="title" role="heading" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
               {displayName}
             </Text>
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" numberOfLines={1}>
               {course?.title}
             </Text>
           </View>
-          <Pill label={look.label} tone={look.tone} />
         </View>
-        {answering && <Way request={request} />}
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <Pill label={look.label} tone={look.tone} />
+          {answering && <Way request={request} />}
+        </View>
         {answering && <RequestActions request={request} />}
       </View>
       {course && position && isUnresolved(request) && (

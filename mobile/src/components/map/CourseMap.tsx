@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EmptyState, Text } from '@/components/ui';
 import { useUnresolvedHelp } from '@/hooks/useHelpRequests';
 import type { Outing } from '@/hooks/usePeople';
 import type { Person } from '@/services/safety/people';
 import { focusMap, useMapFocusStore, type MapFocus } from '@/store/mapFocusStore';
+import { TABLET_WIDTH } from '@/theme/tokens';
 import type { Course } from '@outdoor/contract/courses';
 import type { HelpRequest } from '@outdoor/contract/help';
 
@@ -32,6 +33,7 @@ const PARENT_NOTE =
   '“No signal” usually means poor coverage, not trouble. The marker stays at the last known place.';
 
 const titleOf = (focus: MapFocus, course: Course, people: Person[]): string => {
+  if (focus.kind === 'all') return 'Everyone';
   if (focus.kind === 'unplaced') return 'Not on the map';
   if (focus.kind === 'group') {
     return course.groups.find(({ id }) => id === focus.groupId)?.name ?? 'Group';
@@ -51,6 +53,8 @@ export const CourseMap = ({ course, outing }: { course: Course; outing: Outing }
   const focus = (status === 'active' && chosenFocus) || EVERYONE;
   const setFocus = useCallback((next: MapFocus) => focusMap(course.id, next), [course.id]);
   const [panelHeight, setPanelHeight] = useState(0);
+  const beside = useWindowDimensions().width >= TABLET_WIDTH;
+  const onHeight = beside ? undefined : setPanelHeight;
 
   const overview = overviewOf(course, outing, requests);
   if (status !== 'active' && overview.length === 0) {
@@ -63,7 +67,7 @@ export const CourseMap = ({ course, outing }: { course: Course; outing: Outing }
 
   const isParent = course.myRole === 'parent';
   const hasChips = status === 'active' && !isParent;
-  const hasPanel = !hasChips || focus.kind !== 'all';
+  const hasPanel = beside || !hasChips || focus.kind !== 'all';
   const listed = isParent ? people : focusedPeople(focus, people);
   const showAll = focus.kind === 'all' ? undefined : () => setFocus({ kind: 'all' });
   const family = people.length > 1 ? 'Your children' : 'Your child';
@@ -75,33 +79,38 @@ export const CourseMap = ({ course, outing }: { course: Course; outing: Outing }
   };
 
   return (
-    <View className="flex-1">
-      <PeopleMap
-        course={course}
-        outing={outing}
-        requests={requests}
-        overview={overview}
-        focus={focus}
-        onFocus={setFocus}
-        onPressGround={() => showAll?.()}
-        onPressHelp={openHelp}
-        covered={{ top: hasChips ? CHIPS_HEIGHT : 0, bottom: hasPanel ? panelHeight : 0 }}
-      />
-      {hasChips && (
-        <FocusChips
-          groups={course.groups.filter(({ id }) => people.some(({ group }) => group?.id === id))}
-          people={people}
+    <View className="flex-1 flex-row-reverse">
+      <View className="flex-1">
+        <PeopleMap
+          course={course}
+          outing={outing}
+          requests={requests}
+          overview={overview}
           focus={focus}
           onFocus={setFocus}
+          onPressGround={() => showAll?.()}
+          onPressHelp={openHelp}
+          covered={{
+            top: hasChips ? CHIPS_HEIGHT : 0,
+            bottom: hasPanel && !beside ? panelHeight : 0,
+          }}
         />
-      )}
+        {hasChips && (
+          <FocusChips
+            groups={course.groups.filter(({ id }) => people.some(({ group }) => group?.id === id))}
+            people={people}
+            focus={focus}
+            onFocus={setFocus}
+          />
+        )}
+      </View>
       {status !== 'active' && (
-        <MapPanel title={IDLE[status].title} onHeight={setPanelHeight}>
+        <MapPanel title={IDLE[status].title} onHeight={onHeight}>
           <Text>{IDLE[status].message}</Text>
         </MapPanel>
       )}
       {status === 'active' && hasPanel && (
-        <MapPanel title={title} onClose={showAll} onHeight={setPanelHeight}>
+        <MapPanel title={title} onClose={showAll} onHeight={onHeight}>
           <FocusList people={listed} outing={outing} requests={unresolved} onFocus={setFocus} />
           {isParent && (
             <Text variant="small" color="muted">

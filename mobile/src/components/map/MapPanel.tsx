@@ -8,24 +8,30 @@ import { useOverlayStore } from '@/store/overlayStore';
 import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 
 /** On a phone, the floating help button stands in the panel's lower right corner. */
-const BESIDE_HELP = 'min-h-[100px] pr-[92px] md:min-h-0 md:pr-4';
+const BESIDE_HELP = 'min-h-[100px] pr-[92px]';
 
 interface MapPanelProps {
   title: string;
   onClose?: () => void;
-  onHeight: (height: number) => void;
+  /** Absent when the panel stands beside the map and covers none of it. */
+  onHeight?: (height: number) => void;
   children: ReactNode;
 }
 
-/** A panel over the foot of the map. Unlike a sheet, it leaves the map in use. */
+/** A panel over the foot of the map, or at its side. Unlike a sheet, it leaves the map in use. */
 export const MapPanel = ({ title, onClose, onHeight, children }: MapPanelProps) => {
-  const besideHelp = useOverlayStore(state => state.helpButtonShown);
+  const besideHelp = useOverlayStore(state => state.helpButtonShown) && onHeight;
   return (
     <View
       role="region"
       aria-label={title}
-      className="absolute bottom-0 max-h-[45%] w-full max-w-content self-center rounded-t-3xl border border-b-0 border-line bg-card md:left-4 md:w-[400px] md:self-start"
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      className={clsx(
+        'border-line bg-card',
+        onHeight
+          ? 'absolute inset-x-0 bottom-0 max-h-[45%] rounded-t-3xl border border-b-0'
+          : 'w-[320px] border-r'
+      )}
+      onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
     >
       <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-2 pt-1">
         <Text

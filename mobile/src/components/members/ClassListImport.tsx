@@ -85,7 +85,7 @@ export const ClassListImport = ({ courseId, onCreated }: ClassListImportProps) =
         control={form.control}
         name="text"
         label="Class list"
-        kind="multiline"
+        kind="list"
         placeholder={'Name, Group\nMei Lin, Otters\nTom Reed, Herons'}
         hint={`One pupil on each line, up to ${LIMITS.classListRows}. You can paste from a spreadsheet.`}
       />

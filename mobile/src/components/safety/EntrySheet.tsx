@@ -11,7 +11,7 @@ import { entryFacts } from './personFacts';
 import { PersonRow } from './PersonRow';
 
 const MARKS: ChoiceOption<Mark['attendance']>[] = [
-  { value: 'present', label: 'Present', icon: 'checkmark' },
+  { value: 'present', label: 'Present', icon: 'person' },
   { value: 'missing', label: 'Missing', icon: 'help' },
   { value: 'not_attending', label: 'Not attending', icon: 'home' },
 ];

@@ -64,6 +64,7 @@ export const TextField = ({ kind = 'text', ref, onSubmit, error, ...props }: Tex
             placeholderTextColor={colors.muted}
             autoFocus={props.autoFocus}
             multiline={input.multiline}
+            numberOfLines={input.numberOfLines}
             inputMode={input.inputMode}
             autoCapitalize={input.autoCapitalize}
             autoComplete={input.autoComplete}

@@ -5,6 +5,8 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 const KINDS = {
   text: {},
   multiline: { multiline: true },
+  /** Many lines of names, which no keyboard may correct. */
+  list: { multiline: true, autoCorrect: false, numberOfLines: 8 },
   name: { autoCapitalize: 'words', autoCorrect: false },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   login: { ...VERBATIM, inputMode: 'email', autoComplete: 'username' },
