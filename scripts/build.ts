@@ -7,6 +7,7 @@ import { build } from 'esbuild';
 
 import manifest from '../package.json';
 import { expoExport } from './expo';
+import { addWebFonts } from './web-fonts';
 
 const WEB_DIR = 'dist/web';
 const WEB_STAMP = 'dist/web.sha256';
@@ -20,7 +21,7 @@ const filesUnder = (entry: string): string[] =>
     : [entry];
 
 const webSourcesHash = (): string =>
-  ['mobile', 'contract', 'package-lock.json', 'scripts/build.ts']
+  ['mobile', 'contract', 'package-lock.json', 'scripts/build.ts', 'scripts/web-fonts.ts']
     .flatMap(filesUnder)
     .reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256'))
     .digest('hex');
@@ -33,7 +34,7 @@ const precompress = (file: string): void => {
   writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
 };
 
-const buildWebApp = (): void => {
+const buildWebApp = async (): Promise<void> => {
   if (
     existsSync(WEB_DIR) &&
     existsSync(WEB_STAMP) &&
@@ -41,12 +42,12 @@ const buildWebApp = (): void => {
   )
     return;
   expoExport(['web'], WEB_DIR);
-  cpSync(
-    'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
-    `${WEB_DIR}/maplibre-gl-worker.mjs`
-  );
+  for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css'])
+    cpSync(`node_modules/maplibre-gl/dist/${file}`, path.join(WEB_DIR, file));
+  const sources = filesUnder('mobile/src').map(file => readFileSync(file, 'utf8'));
+  await addWebFonts(WEB_DIR, sources.join('\n'));
   readdirSync(WEB_DIR, { recursive: true, encoding: 'utf8' })
-    .filter(file => /\.(m?js|css|html|ttf)$/.test(file))
+    .filter(file => /\.(m?js|css|html|ico)$/.test(file))
     .forEach(file => precompress(path.join(WEB_DIR, file)));
   writeFileSync(WEB_STAMP, webSourcesHash());
 };
@@ -69,4 +70,4 @@ const buildServer = async (): Promise<void> => {
 };
 
 await buildServer();
-buildWebApp();
+await buildWebApp();

@@ -1,23 +1,37 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text } from '@/components/ui';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { Icon, Text, type IconName } from '@/components/ui';
+import { AnnouncementsTab } from '@/screens/AnnouncementsTab';
+import { FeedTab } from '@/screens/FeedTab';
+import { FilesTab } from '@/screens/FilesTab';
+import { MapTab } from '@/screens/MapTab';
+import { MembersTab } from '@/screens/MembersTab';
 import type { Course } from '@outdoor/contract/courses';
 
-import { lazyScreen } from './lazyScreen';
-import { COURSE_TABS } from './routes';
+import { COURSE_TAB_NAMES, type CourseTabName, type CourseTabProps } from './types';
 
 const TAB_BAR_HEIGHT = 60;
 
 const Tabs = createBottomTabNavigator();
-const TABS = COURSE_TABS.map(tab => ({ ...tab, Content: lazyScreen(tab.load) }));
+
+const CONTENTS: Record<CourseTabName, { icon: IconName; Content: ComponentType<CourseTabProps> }> =
+  {
+    Feed: { icon: 'images-outline', Content: FeedTab },
+    Map: { icon: 'map-outline', Content: MapTab },
+    Announcements: { icon: 'megaphone-outline', Content: AnnouncementsTab },
+    Files: { icon: 'folder-outline', Content: FilesTab },
+    Members: { icon: 'people-outline', Content: MembersTab },
+  };
+const TABS = COURSE_TAB_NAMES.map(name => ({ name, ...CONTENTS[name] }));
 
 export const CourseTabs = ({ course }: { course: Course }) => {
   const { bottom } = useSafeAreaInsets();
-  const first = TABS.find(({ name }) => name === 'Map' && course.status === 'active') ?? TABS[0];
   return (
     <Tabs.Navigator
-      initialRouteName={first?.name}
+      initialRouteName={course.status === 'active' ? 'Map' : 'Feed'}
       backBehavior="none"
       screenOptions={{
         headerShown: false,
@@ -50,7 +64,11 @@ export const CourseTabs = ({ course }: { course: Course }) => {
             ),
           }}
         >
-          {() => <Content key={course.id} course={course} />}
+          {() => (
+            <ErrorBoundary key={course.id}>
+              <Content course={course} />
+            </ErrorBoundary>
+          )}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

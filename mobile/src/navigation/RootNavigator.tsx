@@ -15,7 +15,7 @@ import { logger } from '@/utils/logger';
 
 import { SIGNED_IN_LINKS, SIGNED_OUT_LINKS } from './linking';
 import { navigationRef } from './navigationRef';
-import { prefetchScreens } from './prefetchScreens';
+import { prefetch } from './prefetch';
 import { SignedInStack, SignedOutStack } from './stacks';
 
 const themeOf = (base: Theme): Theme => {
@@ -50,7 +50,7 @@ export const RootNavigator = () => {
     });
   }, []);
   useEffect(() => dismissQuestion, [userId]);
-  useEffect(() => (userId ? prefetchScreens() : undefined), [userId]);
+  useEffect(() => (userId ? prefetch() : undefined), [userId]);
 
   if (!restored) return null;
   return (

@@ -1,20 +1,21 @@
 import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Button, EmptyState, SkeletonCards } from '@/components/ui';
 
 /**
- * A screen whose code loads when it first opens, inside its own error boundary.
+ * A screen whose code loads when it first opens.
+ * `peek` gives it at once if its code is here already, which spares a frame of skeleton.
  * `React.lazy` would remember a download that failed out of coverage, and never try again.
  */
 export const lazyScreen = <Props extends object>(
-  load: () => Promise<ComponentType<Props>>
+  load: () => Promise<ComponentType<Props>>,
+  peek?: () => ComponentType<Props> | undefined
 ): ComponentType<Props> => {
   let loaded: ComponentType<Props> | undefined;
 
   const LazyScreen = (props: Props) => {
-    const [{ screen, failed }, setState] = useState({ screen: loaded, failed: false });
+    const [{ screen, failed }, setState] = useState({ screen: loaded ?? peek?.(), failed: false });
 
     useEffect(() => {
       if (screen || failed) return;
@@ -24,7 +25,7 @@ export const lazyScreen = <Props extends object>(
       );
     }, [screen, failed]);
 
-    if (screen) return <ErrorBoundary>{createElement(screen, props)}</ErrorBoundary>;
+    if (screen) return createElement(screen, props);
     return (
       <View className="flex-1 bg-page p-4">
         {failed ? (
@@ -48,3 +49,15 @@ export const lazyScreen = <Props extends object>(
   };
   return LazyScreen;
 };
+
+type LaterScreens = typeof import('./laterScreens');
+let laterScreens: LaterScreens | undefined;
+
+export const loadLaterScreens = async (): Promise<LaterScreens> =>
+  (laterScreens ??= await import('./laterScreens'));
+
+export const laterScreen = <Name extends keyof LaterScreens>(name: Name) =>
+  lazyScreen<object>(
+    async () => (await loadLaterScreens())[name] as ComponentType,
+    () => laterScreens?.[name] as ComponentType | undefined
+  ) as LaterScreens[Name];

@@ -1,9 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import { COURSE_TABS } from './routes';
-import { SIGNED_IN_ROUTES } from './signedInRoutes';
-import type { ScreenName, ScreenParams } from './types';
+import { SIGNED_IN_ROUTES } from './routes';
+import { COURSE_TAB_NAMES, type ScreenName, type ScreenParams } from './types';
 
 const linksTo = (screens: object, initialRouteName: ScreenName): LinkingOptions<ScreenParams> => ({
   enabled: Platform.OS === 'web',
@@ -11,7 +10,7 @@ const linksTo = (screens: object, initialRouteName: ScreenName): LinkingOptions<
   config: { path: 'app', initialRouteName, screens },
 });
 
-const TAB_PATHS = Object.fromEntries(COURSE_TABS.map(({ name }) => [name, name.toLowerCase()]));
+const TAB_PATHS = Object.fromEntries(COURSE_TAB_NAMES.map(name => [name, name.toLowerCase()]));
 
 export const SIGNED_IN_LINKS = linksTo(
   Object.fromEntries(

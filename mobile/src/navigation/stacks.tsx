@@ -3,14 +3,14 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Header } from '@/components/common/Header';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUpScreen';
 
-import { lazyScreen } from './lazyScreen';
-import { SIGNED_IN_ROUTES } from './signedInRoutes';
+import { SIGNED_IN_ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator<ParamListBase>();
 
@@ -24,16 +24,19 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   ),
 };
 
-const SCREENS = SIGNED_IN_ROUTES.map(({ name, title, load, options }) => ({
-  name,
-  component: lazyScreen(load as () => Promise<ComponentType>),
-  options: { title, ...options },
-}));
+const guarded = ({ children }: { children: ReactNode }) => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
 
 export const SignedInStack = () => (
-  <Stack.Navigator initialRouteName="Home" screenOptions={SCREEN_OPTIONS}>
-    {SCREENS.map(({ name, component, options }) => (
-      <Stack.Screen key={name} name={name} component={component} options={options} />
+  <Stack.Navigator initialRouteName="Home" screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
+    {SIGNED_IN_ROUTES.map(({ name, title, component, options }) => (
+      <Stack.Screen
+        key={name}
+        name={name}
+        component={component as ComponentType}
+        options={{ title, ...options }}
+      />
     ))}
   </Stack.Navigator>
 );

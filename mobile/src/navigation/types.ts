@@ -1,6 +1,5 @@
-import type { Ionicons } from '@expo/vector-icons';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentProps, ComponentType } from 'react';
+import type { ComponentType } from 'react';
 
 import type { Course } from '@outdoor/contract/courses';
 
@@ -12,27 +11,21 @@ export interface ScreenProps<Name extends ScreenName> {
   route: { params: ScreenParams[Name] };
 }
 
-/** A screen for signed-in users. Its code loads when it is first opened. */
+/** A screen for signed-in users. */
 export type ScreenRoute = {
   [Name in ScreenName]: {
     name: Name;
     /** Its address under /app/ in a browser. */
     path: string;
     title: string;
-    load: () => Promise<ComponentType<ScreenProps<Name>>>;
+    component: ComponentType<ScreenProps<Name>>;
     options?: NativeStackNavigationOptions;
   };
 }[ScreenName];
 
-export type CourseTabName = 'Feed' | 'Map' | 'Announcements' | 'Files' | 'Members';
+export const COURSE_TAB_NAMES = ['Feed', 'Map', 'Announcements', 'Files', 'Members'] as const;
+export type CourseTabName = (typeof COURSE_TAB_NAMES)[number];
 
 export interface CourseTabProps {
   course: Course;
-}
-
-/** A bottom tab of Course detail. */
-export interface CourseTab {
-  name: CourseTabName;
-  icon: ComponentProps<typeof Ionicons>['name'];
-  load: () => Promise<ComponentType<CourseTabProps>>;
 }

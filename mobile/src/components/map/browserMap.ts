@@ -3,8 +3,27 @@ import { createContext } from 'react';
 
 import { MAX_ZOOM, MIN_ZOOM, toLngLat, type Viewpoint } from './viewport';
 
-/** The build copies the worker here, since a page may start workers only from its own origin. */
+// The build copies these two: a page may start workers only from its own origin, and Expo would
+// add an imported style sheet to the first screen.
 const WORKER_PATH = '/app/maplibre-gl-worker.mjs';
+const STYLE_PATH = '/app/maplibre-gl.css';
+
+let styled: Promise<unknown> | undefined;
+
+const loadStyleSheet = (): Promise<unknown> =>
+  (styled ??= new Promise((resolve, reject) => {
+    const link = Object.assign(document.createElement('link'), {
+      rel: 'stylesheet',
+      href: STYLE_PATH,
+    });
+    link.onload = resolve;
+    link.onerror = () => {
+      styled = undefined;
+      link.remove();
+      reject(new Error('The map’s style sheet did not load'));
+    };
+    document.head.append(link);
+  }));
 
 export interface BrowserMap {
   map: Map;
@@ -19,7 +38,7 @@ export const openBrowserMap = async (
   { centre, zoom }: Viewpoint,
   embedded: boolean
 ): Promise<BrowserMap> => {
-  const library = await import('maplibre-gl');
+  const [library] = await Promise.all([import('maplibre-gl'), loadStyleSheet()]);
   library.setWorkerUrl(`${WORKER_PATH}?v=${library.getVersion()}`);
   const map = new library.Map({
     container,

@@ -1,5 +1,6 @@
 import { logger } from '@/utils/logger';
 
+import { laterScreen, lazyScreen, loadLaterScreens } from '../lazyScreen';
 import type { ScreenRoute } from '../types';
 
 declare global {
@@ -13,6 +14,7 @@ declare global {
   }
 }
 
+/** A download of its own: it brings gesture and animation code that an outing never needs. */
 const loadCropScreen = async () => (await import('@/screens/AvatarCropScreen')).AvatarCropScreen;
 
 export const accountRoutes: ScreenRoute[] = [
@@ -20,17 +22,17 @@ export const accountRoutes: ScreenRoute[] = [
     name: 'Account',
     path: 'account',
     title: 'Account',
-    load: async () => {
+    component: lazyScreen(async () => {
       // A browser that then loses its connection can still crop a photo, and send it later.
       loadCropScreen().catch(error => logger.warn('The crop screen was not fetched', error));
-      return (await import('@/screens/AccountScreen')).AccountScreen;
-    },
+      return (await loadLaterScreens()).AccountScreen;
+    }),
   },
   {
     name: 'AvatarCrop',
     path: 'account/photo',
     title: 'Move and zoom',
-    load: loadCropScreen,
+    component: lazyScreen(loadCropScreen),
     // A drag to the right moves the photo, and must not leave the screen.
     options: { gestureEnabled: false },
   },
@@ -38,12 +40,12 @@ export const accountRoutes: ScreenRoute[] = [
     name: 'EditProfile',
     path: 'account/profile',
     title: 'Name and school',
-    load: async () => (await import('@/screens/EditProfileScreen')).EditProfileScreen,
+    component: laterScreen('EditProfileScreen'),
   },
   {
     name: 'ChangePassword',
     path: 'account/password',
     title: 'Change password',
-    load: async () => (await import('@/screens/ChangePasswordScreen')).ChangePasswordScreen,
+    component: laterScreen('ChangePasswordScreen'),
   },
 ];

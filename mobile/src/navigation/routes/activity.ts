@@ -1,3 +1,4 @@
+import { laterScreen } from '../lazyScreen';
 import type { ScreenRoute } from '../types';
 
 declare global {
@@ -14,12 +15,12 @@ export const activityRoutes: ScreenRoute[] = [
     name: 'Activity',
     path: 'activity/:courseId',
     title: 'Tasks and scores',
-    load: async () => (await import('@/screens/ActivityScreen')).ActivityScreen,
+    component: laterScreen('ActivityScreen'),
   },
   {
     name: 'TaskEditor',
     path: 'edit-task/:courseId/:taskId?',
     title: 'Task',
-    load: async () => (await import('@/screens/TaskEditorScreen')).TaskEditorScreen,
+    component: laterScreen('TaskEditorScreen'),
   },
 ];

@@ -1,3 +1,4 @@
+import { laterScreen } from '../lazyScreen';
 import type { ScreenRoute } from '../types';
 
 declare global {
@@ -15,18 +16,18 @@ export const beaconRoutes: ScreenRoute[] = [
     name: 'Beacons',
     path: 'beacons',
     title: 'Beacon resources',
-    load: async () => (await import('@/screens/BeaconsScreen')).BeaconsScreen,
+    component: laterScreen('BeaconsScreen'),
   },
   {
     name: 'Beacon',
     path: 'beacons/:resourceId',
     title: 'Nearby',
-    load: async () => (await import('@/screens/BeaconScreen')).BeaconScreen,
+    component: laterScreen('BeaconScreen'),
   },
   {
     name: 'BeaconEditor',
     path: 'edit-beacon/:resourceId?',
     title: 'Beacon resource',
-    load: async () => (await import('@/screens/BeaconEditorScreen')).BeaconEditorScreen,
+    component: laterScreen('BeaconEditorScreen'),
   },
 ];

@@ -1,4 +1,7 @@
-import type { CourseTab, CourseTabName, ScreenRoute } from '../types';
+import { HomeScreen } from '@/screens/HomeScreen';
+
+import { laterScreen } from '../lazyScreen';
+import type { CourseTabName, ScreenRoute } from '../types';
 
 declare global {
   namespace ReactNavigation {
@@ -18,27 +21,26 @@ export const courseRoutes: ScreenRoute[] = [
     name: 'Home',
     path: '',
     title: 'My courses',
-    load: async () => (await import('@/screens/HomeScreen')).HomeScreen,
+    component: HomeScreen,
+    options: { headerShown: false },
+  },
+  {
+    name: 'CourseDetail',
+    path: 'courses/:courseId',
+    title: 'Course',
+    component: laterScreen('CourseDetailScreen'),
     options: { headerShown: false },
   },
   {
     name: 'CourseEditor',
     path: 'edit-course/:courseId?',
     title: 'Edit course',
-    load: async () => (await import('@/screens/CourseEditorScreen')).CourseEditorScreen,
+    component: laterScreen('CourseEditorScreen'),
   },
   {
     name: 'SchoolAccounts',
     path: 'courses/:courseId/school-accounts',
     title: 'School accounts',
-    load: async () => (await import('@/screens/SchoolAccountsScreen')).SchoolAccountsScreen,
-  },
-];
-
-export const courseTabs: CourseTab[] = [
-  {
-    name: 'Members',
-    icon: 'people-outline',
-    load: async () => (await import('@/screens/MembersTab')).MembersTab,
+    component: laterScreen('SchoolAccountsScreen'),
   },
 ];

@@ -1,4 +1,5 @@
-import type { CourseTab, ScreenRoute } from '../types';
+import { laterScreen } from '../lazyScreen';
+import type { ScreenRoute } from '../types';
 
 declare global {
   namespace ReactNavigation {
@@ -17,37 +18,24 @@ export const feedRoutes: ScreenRoute[] = [
     name: 'Capture',
     path: 'capture/:courseId',
     title: 'New post',
-    load: async () => (await import('@/screens/CaptureScreen')).CaptureScreen,
+    component: laterScreen('CaptureScreen'),
   },
   {
     name: 'PostDetail',
     path: 'posts/:courseId/:postId',
     title: 'Post',
-    load: async () => (await import('@/screens/PostDetailScreen')).PostDetailScreen,
+    component: laterScreen('PostDetailScreen'),
   },
   {
     name: 'FileViewer',
     path: 'files/:courseId/:fileId',
     title: 'File',
-    load: async () => (await import('@/screens/FileViewerScreen')).FileViewerScreen,
+    component: laterScreen('FileViewerScreen'),
   },
   {
     name: 'SchoolPlaces',
     path: 'places',
     title: 'School places',
-    load: async () => (await import('@/screens/SchoolPlacesScreen')).SchoolPlacesScreen,
-  },
-];
-
-export const feedTabs: CourseTab[] = [
-  {
-    name: 'Feed',
-    icon: 'images-outline',
-    load: async () => (await import('@/screens/FeedTab')).FeedTab,
-  },
-  {
-    name: 'Files',
-    icon: 'folder-outline',
-    load: async () => (await import('@/screens/FilesTab')).FilesTab,
+    component: laterScreen('SchoolPlacesScreen'),
   },
 ];

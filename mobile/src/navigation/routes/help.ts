@@ -1,3 +1,5 @@
+import { HelpPanelScreen } from '@/screens/HelpPanelScreen';
+
 import type { ScreenRoute } from '../types';
 
 declare global {
@@ -9,11 +11,12 @@ declare global {
   }
 }
 
+/** In the first bundle, so that a call can be answered when nothing more will download. */
 export const helpRoutes: ScreenRoute[] = [
   {
     name: 'HelpPanel',
     path: 'help',
     title: 'Help requests',
-    load: async () => (await import('@/screens/HelpPanelScreen')).HelpPanelScreen,
+    component: HelpPanelScreen,
   },
 ];

@@ -1,16 +1,14 @@
-import type { CourseTab, CourseTabName, ScreenRoute } from '../types';
+import type { ScreenRoute } from '../types';
 import { accountRoutes } from './account';
 import { activityRoutes } from './activity';
 import { beaconRoutes } from './beacon';
-import { courseRoutes, courseTabs } from './course';
-import { feedRoutes, feedTabs } from './feed';
+import { courseRoutes } from './course';
+import { feedRoutes } from './feed';
 import { helpRoutes } from './help';
 import { liveRoutes } from './live';
-import { safetyRoutes, safetyTabs } from './safety';
+import { safetyRoutes } from './safety';
 
-const TAB_ORDER: CourseTabName[] = ['Feed', 'Map', 'Announcements', 'Files', 'Members'];
-
-export const SCREEN_ROUTES: ScreenRoute[] = [
+export const SIGNED_IN_ROUTES: ScreenRoute[] = [
   ...courseRoutes,
   ...helpRoutes,
   ...safetyRoutes,
@@ -20,7 +18,3 @@ export const SCREEN_ROUTES: ScreenRoute[] = [
   ...activityRoutes,
   ...beaconRoutes,
 ];
-
-export const COURSE_TABS: CourseTab[] = [...courseTabs, ...safetyTabs, ...feedTabs].sort(
-  (a, b) => TAB_ORDER.indexOf(a.name) - TAB_ORDER.indexOf(b.name)
-);

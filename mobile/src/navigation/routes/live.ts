@@ -1,3 +1,4 @@
+import { laterScreen } from '../lazyScreen';
 import type { ScreenRoute } from '../types';
 
 declare global {
@@ -15,12 +16,12 @@ export const liveRoutes: ScreenRoute[] = [
     name: 'GoLive',
     path: 'go-live/:courseId',
     title: 'Go Live',
-    load: async () => (await import('@/screens/GoLiveScreen')).GoLiveScreen,
+    component: laterScreen('GoLiveScreen'),
   },
   {
     name: 'WatchLive',
     path: 'live/:courseId/:sessionId',
     title: 'Live stream',
-    load: async () => (await import('@/screens/WatchLiveScreen')).WatchLiveScreen,
+    component: laterScreen('WatchLiveScreen'),
   },
 ];

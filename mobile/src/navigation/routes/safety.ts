@@ -1,4 +1,5 @@
-import type { CourseTab, ScreenRoute } from '../types';
+import { laterScreen } from '../lazyScreen';
+import type { ScreenRoute } from '../types';
 
 declare global {
   namespace ReactNavigation {
@@ -14,25 +15,12 @@ export const safetyRoutes: ScreenRoute[] = [
     name: 'SafetyBoard',
     path: 'courses/:courseId/safety',
     title: 'Safety board',
-    load: async () => (await import('@/screens/SafetyBoardScreen')).SafetyBoardScreen,
+    component: laterScreen('SafetyBoardScreen'),
   },
   {
     name: 'RollCall',
     path: 'courses/:courseId/roll-call',
     title: 'Roll call',
-    load: async () => (await import('@/screens/RollCallScreen')).RollCallScreen,
-  },
-];
-
-export const safetyTabs: CourseTab[] = [
-  {
-    name: 'Map',
-    icon: 'map-outline',
-    load: async () => (await import('@/screens/MapTab')).MapTab,
-  },
-  {
-    name: 'Announcements',
-    icon: 'megaphone-outline',
-    load: async () => (await import('@/screens/AnnouncementsTab')).AnnouncementsTab,
+    component: laterScreen('RollCallScreen'),
   },
 ];

@@ -1,0 +1,20 @@
+// One download, since Expo adds whatever two downloads share to the first screen.
+export { AccountScreen } from '@/screens/AccountScreen';
+export { ActivityScreen } from '@/screens/ActivityScreen';
+export { BeaconEditorScreen } from '@/screens/BeaconEditorScreen';
+export { BeaconScreen } from '@/screens/BeaconScreen';
+export { BeaconsScreen } from '@/screens/BeaconsScreen';
+export { CaptureScreen } from '@/screens/CaptureScreen';
+export { ChangePasswordScreen } from '@/screens/ChangePasswordScreen';
+export { CourseDetailScreen } from '@/screens/CourseDetailScreen';
+export { CourseEditorScreen } from '@/screens/CourseEditorScreen';
+export { EditProfileScreen } from '@/screens/EditProfileScreen';
+export { FileViewerScreen } from '@/screens/FileViewerScreen';
+export { GoLiveScreen } from '@/screens/GoLiveScreen';
+export { PostDetailScreen } from '@/screens/PostDetailScreen';
+export { RollCallScreen } from '@/screens/RollCallScreen';
+export { SafetyBoardScreen } from '@/screens/SafetyBoardScreen';
+export { SchoolAccountsScreen } from '@/screens/SchoolAccountsScreen';
+export { SchoolPlacesScreen } from '@/screens/SchoolPlacesScreen';
+export { TaskEditorScreen } from '@/screens/TaskEditorScreen';
+export { WatchLiveScreen } from '@/screens/WatchLiveScreen';
