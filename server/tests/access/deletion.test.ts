@@ -13,7 +13,10 @@ import { removeVideos } from '../support/videos';
 afterAll(removeVideos);
 
 test('a deleted account leaves no trace in any table, and no file', async ({ school }) => {
-  const { people, help } = await buildWorld(school);
+  const { people, help, stream } = await buildWorld(school);
+  // A clip on its way from one node to another.
+  const parcel = { id: stream.id, sessionId: stream.id, bytes: Buffer.from('clip') };
+  await school.db.insertInto('liveParcels').values(parcel).execute();
   const before = await dumpTables(school);
   // A new table must get rows in the world, or this test would pass over it.
   expect(Object.keys(before).filter(table => before[table].length === 0)).toEqual([]);
@@ -23,6 +26,7 @@ test('a deleted account leaves no trace in any table, and no file', async ({ sch
 
   const traces = [
     ...leavers.flatMap(({ id, login, name }) => [id, login, name]),
+    stream.id,
     ...Object.values(PLACES).map(({ lat }) => String(lat)),
     'Old temple gate',
     'Built in 1738',

@@ -1,8 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { cpSync } from 'node:fs';
-import path from 'node:path';
-
-import { sql } from 'kysely';
 
 import { tasksApi } from '@outdoor/contract/activities';
 import { announcementsApi } from '@outdoor/contract/announcements';
@@ -18,12 +14,15 @@ import { safetyApi } from '@outdoor/contract/safety';
 import { schoolAccountsApi } from '@outdoor/contract/school-accounts';
 import { SECOND } from '@outdoor/contract/time';
 
+import { snapshotOf } from './snapshot';
 import { press, report } from '../support/moves';
 import { cardJpeg } from '../support/pictures';
 import { pdfOf, postPhoto, sendFile } from '../support/posts';
 import type { School } from '../support/school';
 import { phoneClip, startStream } from '../support/streams';
 import { sendFiles } from '../support/uploads';
+
+export { dumpTables } from './snapshot';
 
 /** Where the pupil is, where they called for help, and where they posted. Each is unmistakable. */
 export const PLACES = {
@@ -36,18 +35,6 @@ export const BEACON = { beaconUuid: randomUUID(), major: 1, minor: 2, title: 'Wa
 
 export type World = Awaited<ReturnType<typeof buildWorld>>;
 export type Who = keyof World['people'];
-
-export const dumpTables = async ({ db }: School) => {
-  const tables = await db.introspection.getTables();
-  const contents = tables.map(async ({ name }) => [
-    name,
-    (await sql`select * from ${sql.table(name)}`.execute(db)).rows,
-  ]);
-  return Object.fromEntries(await Promise.all(contents)) as Record<
-    string,
-    Record<string, unknown>[]
-  >;
-};
 
 /** A running course in which one pupil has done everything, and everyone who might want to look. */
 export const buildWorld = async (school: School) => {
@@ -138,24 +125,11 @@ export const buildWorld = async (school: School) => {
   await owner.fetch(`/live/${stream.id}/index.m3u8`);
   await school.advanceClock(10 * SECOND);
 
-  const tables = await dumpTables(school);
-  const [media, mediaCopy] = ['media', 'media-copy'].map(name => path.join(school.dataDir, name));
-  cpSync(media, mediaCopy, { recursive: true });
-
+  const putBack = await snapshotOf(school);
   /** Puts the database and the media back as they were built. */
   const restore = async () => {
-    await sql`pragma foreign_keys = off`.execute(school.db);
-    for (const [table, rows] of Object.entries(tables)) {
-      await school.db.deleteFrom(table as never).execute();
-      if (rows.length > 0)
-        await school.db
-          .insertInto(table as never)
-          .values(rows as never)
-          .execute();
-    }
-    await sql`pragma foreign_keys = on`.execute(school.db);
+    await putBack();
     await school.core.rosters.drop([course.id, elsewhere.course.id]);
-    cpSync(mediaCopy, media, { recursive: true });
   };
 
   const endOuting = () => owner.call(coursesApi.end, { params });
