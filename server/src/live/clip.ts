@@ -4,6 +4,7 @@ import { LIVE_LIMITS, type Turn } from '@outdoor/contract/live';
 import { boxesIn } from '@outdoor/contract/live-boxes';
 
 import { UnusableUpload } from './errors';
+import { giveWay } from './slices';
 
 export interface Frame {
   data: Uint8Array;
@@ -108,6 +109,7 @@ const demux = async (input: Input): Promise<Clip> => {
     bytes += frame.data.length;
     check(frames.length <= LIVE_LIMITS.clipFrames, 'The clip has too many frames');
     check(bytes <= LIVE_LIMITS.clipBytes, 'The clip is too large');
+    await giveWay(frames.length);
   }
 
   const [first, ...rest] = frames;

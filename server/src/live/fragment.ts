@@ -10,6 +10,7 @@ import {
 import { SOUND_RATE } from '@outdoor/contract/live-sound';
 
 import type { Frame, PictureFormat } from './clip';
+import { giveWay } from './slices';
 import { SAMPLES_PER_PACKET } from './sound-encoder';
 
 export interface FragmentContent {
@@ -62,9 +63,10 @@ export const writeFragment = async (
 
   // The muxer works out every duration but the last from the times.
   const lastSeconds = (content.endMs - Math.max(...content.frames.map(({ atMs }) => atMs))) / 1000;
-  for (const { data, isKey, atMs } of content.frames) {
+  for (const [index, { data, isKey, atMs }] of content.frames.entries()) {
     const packet = new EncodedPacket(data, isKey ? 'key' : 'delta', atMs / 1000, lastSeconds);
     await picture.add(packet, { decoderConfig: content.format });
+    await giveWay(index + 1);
   }
   for (const [index, data] of content.sound.entries()) {
     const seconds = (content.firstSoundPacket + index) * PACKET_SECONDS;

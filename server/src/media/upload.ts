@@ -34,6 +34,8 @@ export interface Upload {
 const OVERHEAD_BYTES = 2 * 1024 * 1024;
 const STALL_MS = 2 * MINUTE;
 const ABANDONED_MS = 5 * MINUTE;
+/** Each write wakes a thread, which can push the main one aside: so few and large ones. */
+const WRITE_BYTES = 256 * 1024;
 const PART_LIMITS = { fileSize: Infinity, parts: 10, fieldSize: 1024 };
 
 const noFile = (): HttpError =>
@@ -57,7 +59,7 @@ const saveParts = async (
         yield chunk;
       }
     };
-    await pipeline(source, counted, createWriteStream(path));
+    await pipeline(source, counted, createWriteStream(path, { highWaterMark: WRITE_BYTES }));
     return sizeBytes;
   };
 

@@ -1,5 +1,5 @@
-// Run as a process of its own by video.ts, with no build step, so this file is JavaScript.
-// Usage: node video-copier.js SOURCE TARGET MAX_MS. Prints one line of JSON.
+// Run as a process of its own by copiers.ts, with no build step, so this file is JavaScript.
+// It answers each job that it is sent, and ends with the server.
 import { setPriority, constants } from 'node:os';
 
 import {
@@ -35,16 +35,11 @@ const firstPlayable = async (tracks, format) => {
 /**
  * Copies one picture track and one sound track, packet by packet, into a new file. Whatever else
  * the source holds stays behind: tags, vendors' boxes, and the GPS tracks of action cameras.
- * @param {string} source
- * @param {string} target
- * @param {number} maxMs
- * @returns {Promise<import('./video').CopyResult>}
+ * @param {Input} input
+ * @param {import('./copiers').CopyJob} job
+ * @returns {Promise<import('./copiers').CopyResult>}
  */
-const copy = async (source, target, maxMs) => {
-  const input = new Input({
-    source: new FilePathSource(source, { maxCacheSize: BUFFER_BYTES }),
-    formats: [MP4, QTFF, WEBM, MATROSKA],
-  });
+const copy = async (input, { target, maxMs }) => {
   const picture = await input.getPrimaryVideoTrack();
   if (!picture) return { problem: 'no_picture' };
   const codec = await picture.getCodec();
@@ -87,10 +82,16 @@ const copy = async (source, target, maxMs) => {
 };
 
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
-const [source = '', target = '', maxMs] = process.argv.slice(2);
-const result = await copy(source, target, Number(maxMs)).catch(error => {
+process.on('disconnect', () => process.exit());
+process.on('message', async (/** @type {import('./copiers').CopyJob} */ job) => {
+  const input = new Input({
+    source: new FilePathSource(job.source, { maxCacheSize: BUFFER_BYTES }),
+    formats: [MP4, QTFF, WEBM, MATROSKA],
+  });
   // A fault of the disk is ours, and the upload is worth another try.
-  if (error.syscall) throw error;
-  return { problem: 'damaged' };
+  const answer = await copy(input, job).catch(error =>
+    error.syscall ? { diskError: error.code } : { problem: 'damaged' }
+  );
+  input.dispose();
+  process.send?.(answer);
 });
-process.stdout.write(JSON.stringify(result));

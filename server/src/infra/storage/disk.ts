@@ -112,8 +112,8 @@ export const diskStorage = (root: string, patienceMs = PATIENCE_MS): Storage => 
     },
 
     hasRoomFor: async bytes => {
-      await make(root);
-      return step(() => diskHasRoomFor(root, bytes));
+      const ask = (): Promise<boolean> => step(() => diskHasRoomFor(root, bytes));
+      return (await ask().catch(nullIfMissing)) ?? make(root).then(ask);
     },
   };
 };

@@ -3,6 +3,7 @@ import { open, stat } from 'node:fs/promises';
 import { StorageError, type Content, type StreamedContent } from './types';
 
 const SAFE_KEY = /^[\w-]+\/[\w-][\w.-]*$/;
+const READ_BYTES = 512 * 1024;
 
 export const isKey = (key: string): boolean => SAFE_KEY.test(key);
 
@@ -18,7 +19,7 @@ export const checkedFolder = (folder: string): string => {
 
 export const fileContent = async (path: string): Promise<StreamedContent> => ({
   sizeBytes: (await stat(path)).size,
-  open: async () => (await open(path)).createReadStream(),
+  open: async () => (await open(path)).createReadStream({ highWaterMark: READ_BYTES }),
 });
 
 export const sizeOf = (content: Content): number =>
