@@ -32,7 +32,6 @@ export interface Upload {
 
 /** Room for the multipart framing and a poster, when judging by the request's length. */
 const OVERHEAD_BYTES = 2 * 1024 * 1024;
-const STALL_MS = 2 * MINUTE;
 const ABANDONED_MS = 5 * MINUTE;
 /** Each write wakes a thread, which can push the main one aside: so few and large ones. */
 const WRITE_BYTES = 256 * 1024;
@@ -48,12 +47,10 @@ const saveParts = async (
 ): Promise<Upload> => {
   // The parser would wait for ever on a request that was cut before it began to listen.
   if (request.raw.destroyed) throw noFile();
-  const stall = setTimeout(() => request.raw.destroy(), STALL_MS);
   const save = async (source: Readable, path: string, limit: number): Promise<number> => {
     let sizeBytes = 0;
     const counted = async function* (chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
       for await (const chunk of chunks) {
-        stall.refresh();
         sizeBytes += chunk.length;
         if (sizeBytes > limit) throw tooLarge(limit);
         yield chunk;
@@ -82,9 +79,9 @@ const saveParts = async (
     request.raw.unpipe().resume();
     const isOurs = error instanceof HttpError || (error as NodeJS.ErrnoException).syscall;
     throw isOurs && !request.raw.errored ? error : noFile();
-  } finally {
-    clearTimeout(stall);
   }
+  // The server cuts a silent connection, but from here on the silence is ours.
+  request.raw.socket.setTimeout(0);
   if (!file) throw noFile();
   if (file.sizeBytes === 0) throw invalid('file', 'This file is empty.');
   const type = await fileTypeFromFile(path).catch(() => undefined);

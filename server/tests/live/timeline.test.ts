@@ -5,7 +5,8 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { boxesIn } from '@outdoor/contract/live-boxes';
 
-import { readClip, UnusableUpload, type Clip } from '../../src/live/clip';
+import { readClip, type Clip } from '../../src/live/clip';
+import { UnusableUpload } from '../../src/live/errors';
 import { Packager } from '../../src/live/packager';
 import { Timeline, type Cut } from '../../src/live/timeline';
 import { decodeStream, phoneClip, tone } from '../support/streams';
