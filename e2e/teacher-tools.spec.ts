@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { helpApi } from '@outdoor/contract/help';
 import { parentsApi } from '@outdoor/contract/parents';
 import { safetyApi } from '@outdoor/contract/safety';
 import { MINUTE } from '@outdoor/contract/time';
 
-import { button, expect, field, screenshot, test } from './support/fixtures';
+import { agree, button, expect, field, screenshot, test } from './support/fixtures';
 import { GATE, riverWalk, spot } from './support/riverWalk';
 
 test.use({ viewport: { width: 360, height: 740 } });
 
 const ROLL = { Otters: ['Mia Chen', 'Noah Patel', 'Zoe Berg'] };
-
-const agree = (page: Page, action: string) =>
-  page.getByRole('alertdialog').getByRole('button', { name: action }).click();
 
 test('notices leave the summary and the caller’s name uncovered', async ({
   school,

@@ -6,6 +6,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import type { Point } from '@outdoor/contract/geo';
 
 import { storageOf } from './chromium';
+import { settle } from './inspect';
 import { openLink, type Link, type LinkSpeed } from './link';
 import { launchSchool, type LaunchedSchool } from '../../server/tests/support/launch';
 
@@ -121,11 +122,7 @@ export const screenshot = async (page: Page, name: string): Promise<void> => {
   if (!folder) return;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    // An animation runs on real frames, which the test's clock does not touch.
-    await page.evaluate(async () => {
-      await document.fonts.ready;
-      await document.body.animate([], 400).finished;
-    });
+    await settle(page, 400);
     await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
   }
 };

@@ -16,7 +16,7 @@ const VIEWS = {
 const BEHIND = '[aria-hidden=true], [inert]';
 
 /** Lets the app answer a change of size or colour. The test's clock does not touch animations. */
-const settle = (page: Page, ms: number): Promise<void> =>
+export const settle = (page: Page, ms: number): Promise<void> =>
   page.evaluate(async duration => {
     await document.fonts.ready;
     await document.body.animate([], duration).finished;
