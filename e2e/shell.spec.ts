@@ -15,8 +15,7 @@ test('icons follow the system between light and dark', async ({ school, phone })
 test('a screen that was never opened still opens out of coverage', async ({ school, phone }) => {
   const { pupil } = await school.outing({ start: false });
   const page = await phone(pupil);
-  // Course detail is the last screen to be fetched.
-  await (await page.waitForResponse(/CourseDetailScreen/)).finished();
+  await (await page.waitForResponse(/laterScreens/)).finished();
 
   await page.context().setOffline(true);
   await button(page, /River walk/).click();

@@ -74,11 +74,12 @@ export const test = base.extend<Fixtures & { clock: { aheadMs: number; pages: Pa
       await context.addInitScript(stampPositionsWithPageClock);
       const page = await context.newPage();
       clock.pages.push(page);
-      page.on('pageerror', error => errors.push(error.stack ?? error.message));
+      page.on('pageerror', error => errors.push(error.stack || `${error.name}: ${error.message}`));
       // The app's error boundaries keep a crashed screen from becoming a page error.
       page.on(
         'console',
-        line => line.text().startsWith('A screen failed') && errors.push(line.text())
+        line =>
+          /^A screen failed|Content Security Policy/.test(line.text()) && errors.push(line.text())
       );
       if (at) await moveTo(page, at);
       await page.goto(path || '.');

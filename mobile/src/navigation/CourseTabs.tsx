@@ -1,9 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
-import { Icon, Text, type IconName } from '@/components/ui';
+import type { IconName } from '@/components/ui';
 import { AnnouncementsTab } from '@/screens/AnnouncementsTab';
 import { FeedTab } from '@/screens/FeedTab';
 import { FilesTab } from '@/screens/FilesTab';
@@ -11,9 +10,8 @@ import { MapTab } from '@/screens/MapTab';
 import { MembersTab } from '@/screens/MembersTab';
 import type { Course } from '@outdoor/contract/courses';
 
+import { TabPage, useTabLook } from './tabLook';
 import { COURSE_TAB_NAMES, type CourseTabName, type CourseTabProps } from './types';
-
-const TAB_BAR_HEIGHT = 60;
 
 const Tabs = createBottomTabNavigator();
 
@@ -28,46 +26,20 @@ const CONTENTS: Record<CourseTabName, { icon: IconName; Content: ComponentType<C
 const TABS = COURSE_TAB_NAMES.map(name => ({ name, ...CONTENTS[name] }));
 
 export const CourseTabs = ({ course }: { course: Course }) => {
-  const { bottom } = useSafeAreaInsets();
+  const lookOf = useTabLook();
   return (
     <Tabs.Navigator
       initialRouteName={course.status === 'active' ? 'Map' : 'Feed'}
       backBehavior="none"
-      screenOptions={{
-        headerShown: false,
-        tabBarHideOnKeyboard: true,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-      }}
     >
       {TABS.map(({ name, icon, Content }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            tabBarAccessibilityLabel: name,
-            // "Announcements" needs more than a fifth of a small phone.
-            tabBarItemStyle: { flexGrow: Math.max(9, name.length + 2) },
-            tabBarIcon: ({ focused }) => (
-              <Icon name={icon} size={24} color={focused ? 'brand' : 'muted'} />
-            ),
-            tabBarLabel: ({ focused }) => (
-              <Text
-                variant="caption"
-                color={focused ? 'brand' : 'muted'}
-                bold={focused}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-              >
-                {name}
-              </Text>
-            ),
-          }}
-        >
+        <Tabs.Screen key={name} name={name} options={lookOf(name, icon)}>
           {() => (
-            <ErrorBoundary key={course.id}>
-              <Content course={course} />
-            </ErrorBoundary>
+            <TabPage>
+              <ErrorBoundary key={course.id}>
+                <Content course={course} />
+              </ErrorBoundary>
+            </TabPage>
           )}
         </Tabs.Screen>
       ))}

@@ -69,3 +69,6 @@ export const DESKTOP_WIDTH = 1024;
 
 /** How far text grows in what never scrolls away, so that large text leaves room for the page. */
 export const BAR_TEXT_GROWTH = 1.4;
+
+/** Labels on the map grow only so far as their neighbours leave room. */
+export const PIN_TEXT_GROWTH = 1.2;

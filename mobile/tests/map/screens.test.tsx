@@ -101,7 +101,7 @@ test('a red marker opens the help panel, and outlives the outing', async () => {
   await teacher.call(coursesApi.end, { params });
   await screen.findByText('The outing has ended');
   expect(screen.queryByLabelText(/^Noah Patel/)).toBeNull();
-  await press('Help is coming: Mia Chen');
+  await press('Mia Chen: Help is coming');
   expect(await screen.findByRole('button', { name: /Resolve/ })).toBeTruthy();
 });
 

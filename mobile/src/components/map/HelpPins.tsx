@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
+import { PIN_TEXT_GROWTH } from '@/theme/tokens';
 import { formatSpan } from '@/utils/format';
 import type { Point } from '@outdoor/contract/geo';
 import type { HelpRequest } from '@outdoor/contract/help';
@@ -34,11 +35,12 @@ export const HelpPins = ({ requests, zoom, now, onPress }: HelpPinsProps) =>
         const status = request.status === 'open' ? 'Needs help' : 'Help is coming';
         const age = request.fixAt ? ageMs(request.fixAt, now) : 0;
         const old = age >= STALE_AFTER_MS ? formatSpan(age) : null;
+        const caption = old ? `Help · here ${old} ago` : status;
         return (
           <MapPin
             key={request.id}
             at={request}
-            label={`${status}: ${request.displayName}${old ? `, here ${old} ago` : ''}`}
+            label={`${request.displayName}: ${caption}`}
             anchor="bottom"
             drop={7}
             level={3 + items.length - floor}
@@ -55,11 +57,22 @@ export const HelpPins = ({ requests, zoom, now, onPress }: HelpPinsProps) =>
                   color="white"
                 />
                 <View className="shrink">
-                  <Text variant="caption" color="white" bold numberOfLines={1}>
+                  <Text
+                    variant="caption"
+                    color="white"
+                    bold
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={PIN_TEXT_GROWTH}
+                  >
                     {request.displayName}
                   </Text>
-                  <Text variant="caption" color="white" numberOfLines={1}>
-                    {old ? `Help · here ${old} ago` : status}
+                  <Text
+                    variant="caption"
+                    color="white"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={PIN_TEXT_GROWTH}
+                  >
+                    {caption}
                   </Text>
                 </View>
               </View>

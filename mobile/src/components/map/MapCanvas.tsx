@@ -1,8 +1,9 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, EmptyState, IconButton } from '@/components/ui';
 import { useMapTiles, type MapTiles } from '@/hooks/useMapTiles';
+import { onSocketConnected } from '@/services/socket/events';
 import { useColors } from '@/theme/useColors';
 import type { Point } from '@outdoor/contract/geo';
 
@@ -16,6 +17,8 @@ import type { Size, Viewpoint } from './viewport';
 /** What a marker needs around its point, with the legend below it. A small map has only pins. */
 const MARKER_ROOM = { top: 40, right: 40, bottom: 80, left: 40 };
 const PIN_ROOM = { top: 52, right: 40, bottom: 10, left: 40 };
+/** A help sign is wide, and must not lie under the zoom buttons. */
+const SIGN_ROOM = { right: 96, left: 50 };
 const CONTROL = 'border border-line bg-card';
 
 export interface MapCanvasProps {
@@ -27,6 +30,7 @@ export interface MapCanvasProps {
   /** How much of the map is covered by cards at its top and its bottom. */
   covered?: { top: number; bottom: number };
   embedded?: boolean;
+  hasSigns?: boolean;
 }
 
 export const MapCanvas = ({ size, map }: { size: Size; map: MapCanvasProps }) => {
@@ -35,11 +39,13 @@ export const MapCanvas = ({ size, map }: { size: Size; map: MapCanvasProps }) =>
   const room = embedded ? PIN_ROOM : MARKER_ROOM;
   const control = useCamera(frame, size, {
     ...room,
+    ...(map.hasSigns && SIGN_ROOM),
     top: room.top + covered.top,
     bottom: room.bottom + covered.bottom,
   });
   const { view } = control;
   const [failed, setFailed] = useState(false);
+  useEffect(() => onSocketConnected(() => setFailed(false)), []);
 
   const offered = useMapTiles().tiles;
   const [rejected, setRejected] = useState<MapTiles | null>(null);

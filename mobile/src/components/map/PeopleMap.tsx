@@ -149,6 +149,7 @@ export const PeopleMap = ({
       renderPins={renderPins}
       onPress={props.onPressGround}
       covered={props.covered}
+      hasSigns={requests.length > 0}
       embedded={props.embedded}
     />
   );

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon, Text, type IconName } from '@/components/ui';
+import { PIN_TEXT_GROWTH } from '@/theme/tokens';
 import type { Point } from '@outdoor/contract/geo';
 
 import { MapPin } from './MapPin';
@@ -19,7 +20,14 @@ export const PlacePin = ({ at, title, label = title, icon = 'flag' }: PlacePinPr
     <View className="items-center">
       <View className="max-w-[160px] flex-row items-center gap-1 rounded-lg border border-brand bg-brand-soft px-2 py-1">
         <Icon name={icon} size={13} color="brand" />
-        <Text variant="caption" color="brand" bold numberOfLines={1} className="shrink">
+        <Text
+          variant="caption"
+          color="brand"
+          bold
+          numberOfLines={1}
+          maxFontSizeMultiplier={PIN_TEXT_GROWTH}
+          className="shrink"
+        >
           {title}
         </Text>
       </View>
