@@ -1,7 +1,7 @@
 import { Scoreboard } from '@/components/activities/Scoreboard';
 import { TaskList } from '@/components/activities/TaskList';
 import { QueryState } from '@/components/common/QueryState';
-import { EmptyState, Screen } from '@/components/ui';
+import { Column, Columns, EmptyState, Screen } from '@/components/ui';
 import { useCourse } from '@/hooks/useCourses';
 import type { ScreenProps } from '@/navigation/types';
 import { refreshActivity } from '@/services/activities/cache';
@@ -12,9 +12,19 @@ export const ActivityScreen = ({ route }: ScreenProps<'Activity'>) => (
       course.activityType === 'free' ? (
         <EmptyState icon="trail-sign-outline" title="A free activity has no tasks" />
       ) : (
-        <Screen onRefresh={() => refreshActivity(course.id)}>
-          <Scoreboard course={course} />
-          {course.myRole !== 'parent' && <TaskList course={course} />}
+        <Screen wide={course.myRole !== 'parent'} onRefresh={() => refreshActivity(course.id)}>
+          {course.myRole === 'parent' ? (
+            <Scoreboard course={course} />
+          ) : (
+            <Columns>
+              <Column side>
+                <Scoreboard course={course} />
+              </Column>
+              <Column>
+                <TaskList course={course} />
+              </Column>
+            </Columns>
+          )}
         </Screen>
       )
     }

@@ -6,6 +6,7 @@ import { QueryState } from '@/components/common/QueryState';
 import {
   Button,
   confirm,
+  EmptyState,
   IconButton,
   Screen,
   SettingsGroup,
@@ -32,6 +33,7 @@ export const BeaconsScreen = () => {
       <View className="flex-1">
         <SettingsRow
           icon="bluetooth"
+          trailing={false}
           label={resource.title}
           description={`Major ${resource.major}, minor ${resource.minor}`}
           onPress={() => navigation.navigate('BeaconEditor', { resourceId: resource.id })}
@@ -54,7 +56,13 @@ export const BeaconsScreen = () => {
       </Text>
       <Button title="Add resource" icon="add" onPress={() => navigation.navigate('BeaconEditor')} />
       <QueryState inline query={query}>
-        {items => items.length > 0 && <SettingsGroup>{items.map(renderResource)}</SettingsGroup>}
+        {items =>
+          items.length > 0 ? (
+            <SettingsGroup>{items.map(renderResource)}</SettingsGroup>
+          ) : (
+            <EmptyState icon="bluetooth" title="No beacon resources yet" />
+          )
+        }
       </QueryState>
     </Screen>
   );

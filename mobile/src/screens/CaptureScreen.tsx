@@ -9,8 +9,8 @@ import { useCourse } from '@/hooks/useCourses';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/types';
-import { messageOf } from '@/services/api/errors';
-import { CaptureError, locateDraft, submitDraft, usePreparingStore } from '@/services/feed/capture';
+import { captureMessageOf, submitDraft, usePreparingStore } from '@/services/feed/capture';
+import { locateDraft } from '@/services/feed/draftPlace';
 import { draftKey, draftOf, openDraft, useDraftStore } from '@/services/feed/drafts';
 import { useConnectionStore } from '@/store/connectionStore';
 import { toast } from '@/store/overlayStore';
@@ -45,7 +45,7 @@ export const CaptureScreen = ({ route }: ScreenProps<'Capture'>) => {
     submitDraft(slot).then(
       () => setQueuedId(postId),
       (error: unknown) => {
-        const message = error instanceof CaptureError ? error.message : messageOf(error);
+        const message = captureMessageOf(error);
         if (navigation.isFocused()) setProblem(message);
         else toast(message, 'danger');
       }
@@ -75,7 +75,7 @@ export const CaptureScreen = ({ route }: ScreenProps<'Capture'>) => {
         <EmptyState
           icon="cloud-upload-outline"
           title={`${step}, ${Math.round(progress * 100)}%`}
-          message="You can go back. Your post is sent while the app is open."
+          message="You need not wait here. Keep the app open, and it is sent by itself."
         />
         <View className="gap-4 px-4">
           <ProgressBar value={progress} label={step} />

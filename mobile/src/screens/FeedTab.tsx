@@ -3,19 +3,21 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 
+import { MoreButton } from '@/components/common/MoreButton';
 import { QueryState } from '@/components/common/QueryState';
 import { Outbox } from '@/components/feed/Outbox';
 import { PostCard } from '@/components/feed/PostCard';
 import { GoLiveButton } from '@/components/live/GoLiveButton';
 import { LiveNow } from '@/components/live/LiveNow';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, ButtonRow, EmptyState } from '@/components/ui';
+import { useStreams } from '@/hooks/useLive';
 import { usePosts } from '@/hooks/usePosts';
 import type { CourseTabProps } from '@/navigation/types';
 import { isRefusal } from '@/services/api/errors';
 import { HELP_CLEARANCE } from '@/theme/tokens';
 import type { Post } from '@outdoor/contract/feed';
 
-const COLUMN = 'w-full max-w-content self-center px-4 pb-4';
+const COLUMN = 'w-full max-w-content self-center px-4 pb-4 md:px-6';
 
 const TOP_OF_LIST = 200;
 
@@ -32,6 +34,8 @@ export const FeedTab = ({ course }: CourseTabProps) => {
   const list = useRef<FlashListRef<Post>>(null);
   const isAtTop = useRef(true);
   const mayPost = course.myRole !== 'parent';
+  const pupilsMayStream = useStreams(course.id).data?.pupilsMayStream !== false;
+  const mayStream = course.myRole === 'teacher' || pupilsMayStream;
 
   // The list holds its place when a post arrives above. A reader at the top is shown the new one.
   const newestId = posts.data?.[0]?.id;
@@ -55,44 +59,40 @@ export const FeedTab = ({ course }: CourseTabProps) => {
       <View />
       <LiveNow courseId={course.id} />
       {mayPost && (
-        <View className="flex-row gap-3">
+        <ButtonRow>
           <Button
             title="New post"
             icon="camera"
-            className="flex-1"
             onPress={() => navigation.navigate('Capture', { courseId: course.id })}
           />
-          <GoLiveButton course={course} />
-        </View>
+          {mayStream && <GoLiveButton courseId={course.id} />}
+        </ButtonRow>
       )}
       <Outbox courseId={course.id} stored={posts.data} />
     </View>
   );
   const empty = (
-    <QueryState query={posts}>
-      {() => (
-        <EmptyState
-          icon="images-outline"
-          title="No posts yet"
-          message={
-            mayPost
-              ? 'Post a photo or a video of what you find.'
-              : 'Photos and videos from the class appear here as they are posted.'
-          }
-        />
-      )}
-    </QueryState>
-  );
-  const footer = posts.hasNextPage ? (
     <View className={COLUMN}>
-      <Button
-        title="Show older posts"
-        variant="plain"
-        busy={posts.isFetchingNextPage}
-        onPress={loadOlder}
-      />
+      <QueryState inline query={posts}>
+        {() => (
+          <EmptyState
+            icon="images-outline"
+            title="No posts yet"
+            message={
+              mayPost
+                ? 'Post a photo or a video of what you find.'
+                : 'Photos and videos from the class appear here as they are posted.'
+            }
+          />
+        )}
+      </QueryState>
     </View>
-  ) : null;
+  );
+  const footer = (
+    <View className={COLUMN}>
+      <MoreButton title="Show older posts" query={posts} />
+    </View>
+  );
 
   return (
     <View className="flex-1 bg-page">

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { ACTIVITIES } from '@/components/courses/labels';
 import { Icon, Text } from '@/components/ui';
 import { useScoreboard, useTasks } from '@/hooks/useActivity';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatCount } from '@/utils/format';
 import type { Course } from '@outdoor/contract/courses';
 
@@ -23,10 +24,16 @@ export const ActivityLink = ({ course }: { course: Course }) => {
     >
       <View className="min-h-11 w-full max-w-content flex-row items-center gap-2 self-center pl-4 pr-2">
         <Icon name={icon} color="brand" />
-        <Text variant="small" bold numberOfLines={1} className="flex-1">
+        <Text
+          variant="small"
+          bold
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          className="flex-1"
+        >
           {own?.points ? `${label} · ${formatCount(own.points, 'point')}` : label}
         </Text>
-        <Text variant="small" color="brand" bold>
+        <Text variant="small" color="brand" bold maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
           {course.myRole === 'parent' ? 'Scores' : 'Tasks and scores'}
         </Text>
         <Icon name="chevron-forward" size={18} color="brand" />

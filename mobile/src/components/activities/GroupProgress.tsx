@@ -29,15 +29,20 @@ export const GroupProgress = ({ course, task }: { course: Course; task: Task }) 
     const { id, postId, rejected, completedAt } = completion;
     const group = groupOf(completion);
     return (
-      <View key={id} className="flex-row items-center gap-2 border-t border-line pt-3">
-        <Text variant="small" color={rejected ? 'muted' : 'success'} bold className="flex-1">
-          {`${group} · ${rejected ? 'rejected' : formatTime(completedAt)}`}
+      <View key={id} className="flex-row flex-wrap items-center gap-2 border-t border-line pt-3">
+        <Text
+          variant="small"
+          color={rejected ? 'muted' : 'success'}
+          bold
+          className="max-w-full grow"
+        >
+          {`${group} · ${rejected ? 'rejected' : `done at ${formatTime(completedAt)}`}`}
         </Text>
         {postId && !rejected && (
-          <>
+          <View className="max-w-full flex-row flex-wrap gap-2">
             <Button
               title="See photo"
-              label={`See the photo of ${group}`}
+              label={`See photo of ${group}`}
               variant="outline"
               size="small"
               onPress={() => navigation.navigate('PostDetail', { courseId: course.id, postId })}
@@ -49,7 +54,7 @@ export const GroupProgress = ({ course, task }: { course: Course; task: Task }) 
               size="small"
               onPress={() => reject.run(completion)}
             />
-          </>
+          </View>
         )}
       </View>
     );

@@ -18,9 +18,9 @@ export const TaskCard = ({ task, done, children }: TaskCardProps) => {
   const tone = done ? 'success' : 'brand';
   return (
     <Card testID={`task-${task.number}`} className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <IconTile icon={done ? 'checkmark' : icon} tone={tone} size={36} />
-        <Text variant="small" color="muted" bold className="flex-1">
+        <Text variant="small" color="muted" bold className="shrink grow basis-32">
           {`${task.number}. ${label}`}
         </Text>
         <Pill label={formatCount(task.points, 'point')} tone={tone} />

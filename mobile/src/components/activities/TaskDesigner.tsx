@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { QueryState } from '@/components/common/QueryState';
-import { Button, confirm, IconButton, Text } from '@/components/ui';
+import { confirm, IconButton, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useTasks } from '@/hooks/useActivity';
 import { deleteTask, moveTask } from '@/services/activities/design';
 import type { Task } from '@outdoor/contract/activities';
 import type { Course } from '@outdoor/contract/courses';
 
+import { AddTaskButton } from './AddTaskButton';
 import { TaskCard } from './TaskCard';
 
 /** A saved course's tasks. Each change is stored at once, apart from the course's own Save. */
 export const TaskDesigner = ({ course }: { course: Course }) => {
   const navigation = useNavigation();
   const query = useTasks(course.id);
-  const edit = (taskId?: string): void =>
+  const edit = (taskId: string): void =>
     navigation.navigate('TaskEditor', { courseId: course.id, taskId });
   const move = useAction(({ task, steps }: { task: Task; steps: number }) =>
     moveTask(query.data ?? [], task, steps)
@@ -71,7 +72,7 @@ export const TaskDesigner = ({ course }: { course: Course }) => {
       <QueryState inline query={query}>
         {tasks => tasks.map(renderTask)}
       </QueryState>
-      <Button title="Add task" icon="add" variant="outline" onPress={() => edit()} />
+      <AddTaskButton courseId={course.id} />
     </>
   );
 };

@@ -4,11 +4,13 @@ import { useTasks } from '@/hooks/useActivity';
 import type { Task } from '@outdoor/contract/activities';
 import type { Course } from '@outdoor/contract/courses';
 
+import { AddTaskButton } from './AddTaskButton';
 import { GroupProgress } from './GroupProgress';
 import { PupilTask } from './PupilTask';
 
 const whyEmpty = ({ myRole, myGroupId, status }: Course): string => {
-  if (myRole === 'teacher') return 'No tasks yet. Add them in the course editor.';
+  if (myRole === 'teacher')
+    return status === 'ended' ? 'This outing had no tasks.' : 'No tasks yet.';
   if (!myGroupId) return 'Tasks are done in groups. Ask your teacher to put you in one.';
   return status === 'draft'
     ? 'Your tasks appear here when the outing starts.'
@@ -40,6 +42,9 @@ export const TaskList = ({ course }: { course: Course }) => {
       <QueryState inline query={useTasks(course.id)}>
         {renderTasks}
       </QueryState>
+      {course.myRole === 'teacher' && course.status !== 'ended' && (
+        <AddTaskButton courseId={course.id} />
+      )}
     </Section>
   );
 };

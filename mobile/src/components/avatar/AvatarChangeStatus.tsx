@@ -31,7 +31,9 @@ export const AvatarChangeStatus = ({ change }: { change: QueuedItem<AvatarChange
         tone="warning"
         icon="time"
         title="Waiting to send"
-        message={!offline && message ? message : `${what} when you are back online.`}
+        message={
+          !offline && message ? `${message} ${what} later.` : `${what} when you are back online.`
+        }
         action={{ title: 'Undo change', onPress: discard.run }}
       />
     );

@@ -6,6 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import type { AvatarPicker } from '@/hooks/useAvatarPicker';
 import type { OwnAvatar } from '@/hooks/useOwnAvatar';
 import { queueAvatarRemoval } from '@/services/avatar/pending';
+import { useWebcamStore } from '@/services/mediaPicker/webcam';
 import { confirm } from '@/store/overlayStore';
 
 import { PickProblemNotice } from './PickProblemNotice';
@@ -21,6 +22,7 @@ interface AvatarSheetProps {
 
 export const AvatarSheet = ({ visible, name, avatar, picker, onClose }: AvatarSheetProps) => {
   const { pick, busyWith, problem } = picker;
+  const webcamOpen = useWebcamStore(state => state.session !== null);
   const remove = useAction(async () => {
     const agreed = await confirm({
       title: 'Remove your photo?',
@@ -34,12 +36,9 @@ export const AvatarSheet = ({ visible, name, avatar, picker, onClose }: AvatarSh
   });
 
   return (
-    <Sheet visible={visible} title="Profile photo" onClose={onClose}>
-      <View className="items-center gap-3">
+    <Sheet visible={visible && !webcamOpen} title="Profile photo" onClose={onClose}>
+      <View className="items-center">
         <Avatar name={name} avatarUrl={avatar.avatarUrl} localUri={avatar.localUri} size={120} />
-        <Text variant="small" color="muted" className="text-center">
-          A clear face helps people find you outdoors.{'\n'}Only those in your courses can see it.
-        </Text>
       </View>
       {problem && <PickProblemNotice problem={problem} />}
       <View className="flex-row overflow-hidden rounded-2xl border border-line">
@@ -59,6 +58,9 @@ export const AvatarSheet = ({ visible, name, avatar, picker, onClose }: AvatarSh
           onPress={() => pick('album')}
         />
       </View>
+      <Text variant="small" color="muted" className="text-center">
+        A clear face helps people find you outdoors.{'\n'}Only those in your courses can see it.
+      </Text>
       {!!(avatar.localUri ?? avatar.avatarUrl) && (
         <Button title="Remove photo" icon="trash" variant="dangerOutline" onPress={remove.run} />
       )}

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import type { AvatarPicker } from '@/hooks/useAvatarPicker';
 import { useCrop } from '@/hooks/useCrop';
@@ -33,7 +33,7 @@ export const CropEditor = ({ draft: { photo, source }, picker, onSaved }: CropEd
   });
 
   return (
-    <View className="flex-1 bg-card">
+    <View className="flex-1 bg-card lg:flex-row">
       <View
         testID="crop-stage"
         className="min-h-48 flex-1 bg-black"
@@ -43,7 +43,7 @@ export const CropEditor = ({ draft: { photo, source }, picker, onSaved }: CropEd
           {stage && <CropStage photo={photo} crop={crop} stage={stage} />}
         </GestureHandlerRootView>
       </View>
-      <ScrollView className="grow-0">
+      <ScrollView className="grow-0 lg:w-[380px]" contentContainerClassName="grow justify-center">
         <View
           className="w-full max-w-content gap-4 self-center px-4 pt-2"
           style={{ paddingBottom: bottom + clearance }}
@@ -52,23 +52,16 @@ export const CropEditor = ({ draft: { photo, source }, picker, onSaved }: CropEd
           {picker.problem && (
             <PickProblemNotice problem={picker.problem} onUseAlbum={() => picker.pick('album')} />
           )}
-          <View className="flex-row gap-3">
+          <ButtonRow>
             <Button
               title={source === 'camera' ? 'Retake' : 'Choose again'}
               variant="outline"
               busy={picker.busyWith !== null}
               disabled={save.busy}
               onPress={() => picker.pick(source)}
-              className="flex-1"
             />
-            <Button
-              title="Save"
-              icon="checkmark"
-              busy={save.busy}
-              onPress={save.run}
-              className="flex-1"
-            />
-          </View>
+            <Button title="Save" icon="checkmark" busy={save.busy} onPress={save.run} />
+          </ButtonRow>
         </View>
       </ScrollView>
     </View>

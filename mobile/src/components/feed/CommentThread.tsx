@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { MoreButton } from '@/components/common/MoreButton';
 import { QueryState } from '@/components/common/QueryState';
-import { Button, IconButton, Screen, Skeleton, Text } from '@/components/ui';
+import { IconButton, Skeleton, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useComments } from '@/hooks/useComments';
 import { useQueued } from '@/hooks/useQueued';
@@ -17,14 +18,8 @@ import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { UnsentCard } from './UnsentCard';
 
-interface CommentThreadProps {
-  post: Post;
-  /** Scrolls with the comments, above them. */
-  header?: ReactNode;
-}
-
 /** A post's comments, those that wait to be sent, and the field for a new one. */
-export const CommentThread = ({ post, header }: CommentThreadProps) => {
+export const CommentThread = ({ post }: { post: Post }) => {
   const user = useUser();
   const comments = useComments(post.courseId, post.id);
   const unsent = useQueued(queuedComments).filter(
@@ -53,8 +48,7 @@ export const CommentThread = ({ post, header }: CommentThreadProps) => {
   );
 
   return (
-    <Screen onRefresh={comments.refetch}>
-      {header}
+    <View className="gap-4">
       <Text variant="overline" color="muted" role="heading">
         {post.commentCount > 0 ? formatCount(post.commentCount, 'comment') : 'Comments'}
       </Text>
@@ -68,14 +62,7 @@ export const CommentThread = ({ post, header }: CommentThreadProps) => {
           {items => items.map(rowOf)}
         </QueryState>
       )}
-      {comments.hasNextPage && (
-        <Button
-          title="Show later comments"
-          variant="plain"
-          busy={comments.isFetchingNextPage}
-          onPress={comments.fetchNextPage}
-        />
-      )}
+      <MoreButton title="Show later comments" query={comments} />
       {unsent.map(item =>
         item.status === 'refused' ? (
           <UnsentCard
@@ -97,6 +84,6 @@ export const CommentThread = ({ post, header }: CommentThreadProps) => {
         )
       )}
       <CommentComposer post={post} />
-    </Screen>
+    </View>
   );
 };

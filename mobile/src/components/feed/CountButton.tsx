@@ -1,6 +1,7 @@
 import { Pressable } from 'react-native';
 
 import { Icon, Pill, Text, type IconName } from '@/components/ui';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 
 interface CountButtonProps {
   icon: IconName;
@@ -20,7 +21,7 @@ export const CountButton = ({ icon, color, count, label, waiting, onPress }: Cou
     className="min-h-11 min-w-11 flex-row items-center gap-1.5 pr-3 active:opacity-60"
   >
     <Icon name={icon} size={24} color={color} />
-    <Text variant="small" bold color={color}>
+    <Text variant="small" bold color={color} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
       {count}
     </Text>
     {waiting && <Pill label="Waiting" tone="warning" icon="time-outline" />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { Banner, Button, Screen, Text, TextField } from '@/components/ui';
+import { Banner, Button, Screen, TextField } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import {
   changeDraft,
@@ -14,8 +14,10 @@ import { confirm } from '@/store/overlayStore';
 import { FEED_LIMITS, newPostSchema } from '@outdoor/contract/feed';
 import { countCharacters } from '@outdoor/contract/fields';
 
+import { DraftInvitation } from './DraftInvitation';
 import { DraftPreview } from './DraftPreview';
 import { MediaChooser } from './MediaChooser';
+import { PictureAndWords } from './PictureAndWords';
 import { PlaceField } from './PlaceField';
 
 const wordsSchema = newPostSchema.pick({ caption: true, placeName: true });
@@ -47,18 +49,19 @@ export const DraftForm = ({ slot, draft, problem, onPost }: DraftFormProps) => {
     await discardDraft(key);
   });
 
-  return (
-    <Screen>
+  const picture = (
+    <>
       {draft.media ? (
         <DraftPreview key={draft.media.name} media={draft.media} />
       ) : (
-        <Text color="muted">
-          {slot.taskId
-            ? 'Take the photo for your task. It is posted to the Feed too.'
-            : 'Share what you see: a photo, or a video of up to 3 minutes.'}
-        </Text>
+        <DraftInvitation forTask={!!slot.taskId} />
       )}
       <MediaChooser slot={slot} compact={!!draft.media} />
+    </>
+  );
+
+  const words = (
+    <>
       <TextField
         label="Caption"
         kind="multiline"
@@ -75,6 +78,12 @@ export const DraftForm = ({ slot, draft, problem, onPost }: DraftFormProps) => {
       {(!!draft.media || !!draft.caption) && (
         <Button title="Discard draft" variant="plain" onPress={discard.run} />
       )}
+    </>
+  );
+
+  return (
+    <Screen wide>
+      <PictureAndWords picture={picture} words={words} />
     </Screen>
   );
 };

@@ -14,7 +14,7 @@ export const DraftPreview = ({ media }: { media: DraftMedia }) => {
   useEffect(() => void localFileUri(media.name).then(setUri), [media.name]);
 
   return (
-    <View className="aspect-video max-h-80 w-full overflow-hidden rounded-2xl bg-black">
+    <View className="aspect-video w-full overflow-hidden rounded-2xl bg-black">
       {uri && media.kind === 'video' && <VideoPlayer key={uri} uri={uri} />}
       {uri && media.kind === 'photo' && !unreadable && (
         <Image

@@ -4,10 +4,11 @@ import { Pressable, View } from 'react-native';
 import { PermissionNotice } from '@/components/media/PermissionNotice';
 import { WebcamSheet } from '@/components/media/WebcamSheet';
 import { Banner, IconTile, Text, type IconName } from '@/components/ui';
-import { messageOf } from '@/services/api/errors';
-import { attachMedia, CaptureError, locateDraft } from '@/services/feed/capture';
+import { attachMedia, captureMessageOf } from '@/services/feed/capture';
+import { locateDraft } from '@/services/feed/draftPlace';
 import { draftKey, type DraftSlot } from '@/services/feed/drafts';
 import { pickMedia, recoverPick, type PickRequest, type PickResult } from '@/services/mediaPicker';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 
 interface Source extends Pick<PickRequest, 'kind' | 'source'> {
   title: string;
@@ -40,8 +41,7 @@ export const MediaChooser = ({ slot, compact }: MediaChooserProps) => {
       await attachMedia(key, result.media);
       await locateDraft(slot);
     } catch (error) {
-      const message = error instanceof CaptureError ? error.message : messageOf(error);
-      setOutcome({ status: 'failed', message });
+      setOutcome({ status: 'failed', message: captureMessageOf(error) });
     }
   };
 
@@ -59,7 +59,12 @@ export const MediaChooser = ({ slot, compact }: MediaChooserProps) => {
             className="flex-1 items-center justify-center gap-2 rounded-2xl border border-line bg-card px-1 py-3 active:opacity-70"
           >
             {!compact && <IconTile icon={icon} />}
-            <Text variant="small" bold className="text-center">
+            <Text
+              variant="small"
+              bold
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+              className="text-center"
+            >
               {title}
             </Text>
           </Pressable>

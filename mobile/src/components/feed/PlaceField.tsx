@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button, Text, TextField } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { locateDraft } from '@/services/feed/capture';
+import { locateDraft } from '@/services/feed/draftPlace';
 import { changeDraft, draftKey, type Draft, type DraftSlot } from '@/services/feed/drafts';
 import { improveLocationAccess, refreshLocationAccess } from '@/services/location/position';
 import { PLACES_CREDIT } from '@outdoor/contract/places';

@@ -8,10 +8,10 @@ import { Age } from './Age';
 
 /** Who posted, when and where. */
 export const PostHeading = ({ post }: { post: Post }) => (
-  <View className="flex-row items-center gap-3 p-3.5">
+  <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 p-3.5">
     <Avatar name={post.authorName} avatarUrl={post.authorAvatarUrl} />
-    <View className="flex-1">
-      <Text bold numberOfLines={1}>
+    <View className="shrink grow basis-36">
+      <Text bold numberOfLines={2}>
         {post.authorName}
       </Text>
       <Text variant="small" color="muted" numberOfLines={2}>

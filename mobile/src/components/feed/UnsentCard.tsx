@@ -14,8 +14,13 @@ interface UnsentCardProps {
   icon: IconName;
 }
 
-const statusOf = ({ status, progress, message }: QueuedItem, offline: boolean): string => {
-  if (status === 'sending') return `Uploading, ${Math.round(progress * 100)}%`;
+/** After a failure the queue tries every few seconds, which must not make the card flicker. */
+const isMoving = ({ status, progress, message }: QueuedItem): boolean =>
+  status === 'sending' && (progress > 0 || !message);
+
+const statusOf = (item: QueuedItem, offline: boolean): string => {
+  const { status, progress, message } = item;
+  if (isMoving(item)) return `Uploading, ${Math.round(progress * 100)}%`;
   if (status === 'refused') return `Not sent. ${message}`;
   if (offline) return 'Waiting for a connection. It will be sent by itself.';
   return message ? `${message} It is kept, and will be sent by itself.` : 'Waiting for its turn';
@@ -48,13 +53,13 @@ export const UnsentCard = ({ item, noun, title, icon }: UnsentCardProps) => {
           </Text>
         </View>
       </View>
-      {item.status === 'sending' && <ProgressBar value={item.progress} label="Upload" />}
+      {isMoving(item) && <ProgressBar value={item.progress} label="Upload" />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           title="Retry"
           variant="outline"
           size="small"
-          disabled={item.status === 'sending'}
+          disabled={isMoving(item)}
           onPress={retry.run}
         />
         <Button title="Discard" variant="plain" size="small" onPress={discard.run} />

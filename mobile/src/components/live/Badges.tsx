@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Icon, Text, type IconName } from '@/components/ui';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatCount } from '@/utils/format';
 
 interface StageBadgeProps {
@@ -21,11 +22,18 @@ export const StageBadge = ({
 }: StageBadgeProps) => (
   <View
     accessible
+    role="img"
     aria-label={label}
     className={clsx('flex-row items-center gap-1.5 rounded-lg px-2.5 py-1', ground)}
   >
     {icon && <Icon name={icon} size={14} color="white" />}
-    <Text variant="small" color="white" bold style={{ fontVariant: ['tabular-nums'] }}>
+    <Text
+      variant="small"
+      color="white"
+      bold
+      maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
       {text}
     </Text>
   </View>

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/ui';
-import { useStreams } from '@/hooks/useLive';
 import { noteGoLiveTap } from '@/services/live/intent';
-import type { Course } from '@outdoor/contract/courses';
 
-export const GoLiveButton = ({ course }: { course: Course }) => {
+export const GoLiveButton = ({ courseId }: { courseId: string }) => {
   const navigation = useNavigation();
-  const switchedOff = useStreams(course.id).data?.pupilsMayStream === false;
-  if (course.myRole === 'parent' || (course.myRole === 'pupil' && switchedOff)) return null;
 
   const goLive = (): void => {
     noteGoLiveTap();
-    navigation.navigate('GoLive', { courseId: course.id });
+    navigation.navigate('GoLive', { courseId });
   };
   return (
     <Button
@@ -20,7 +16,7 @@ export const GoLiveButton = ({ course }: { course: Course }) => {
       icon="radio"
       variant="outline"
       hint="Starts streaming your camera and sound to this course"
-      className="flex-1"
+
       onPress={goLive}
     />
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useComments } from '@/hooks/useComments';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import type { LiveSession } from '@outdoor/contract/live';
 
 const SHOWN = 4;
@@ -22,8 +23,13 @@ export const HostComments = ({ session }: { session: LiveSession }) => {
         .slice(-SHOWN)
         .map(({ id, authorName, text }) => (
           <View key={id} className="max-w-full rounded-xl bg-black/60 px-3 py-1.5">
-            <Text variant="small" color="white" numberOfLines={3}>
-              <Text variant="small" color="white" bold>
+            <Text
+              variant="small"
+              color="white"
+              numberOfLines={3}
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            >
+              <Text variant="small" color="white" bold maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
                 {authorName}
               </Text>{' '}
               {text}

@@ -12,8 +12,8 @@ import { LiveBadge, StageBadge, ViewerBadge } from './Badges';
 const WARNING_MS = 5 * MINUTE;
 
 const LINKS = {
-  good: { text: 'Good', icon: 'cellular', ground: 'bg-success-fill', notice: null },
-  weak: { text: 'Weak', icon: 'cellular-outline', ground: 'bg-warning-fill', notice: null },
+  good: { text: 'Good signal', icon: 'cellular', ground: 'bg-success-fill', notice: null },
+  weak: { text: 'Weak signal', icon: 'cellular-outline', ground: 'bg-warning-fill', notice: null },
   sound_only: {
     text: 'Sound only',
     icon: 'volume-high',
@@ -47,7 +47,7 @@ export const HostStatus = ({ session, link, muted }: HostStatusProps) => {
         <StageBadge text={elapsed} label={`Running for ${elapsed}`} />
         <ViewerBadge count={session.viewerCount} />
         {muted && <StageBadge icon="mic-off" text="Muted" />}
-        <View className="flex-1" />
+
         <StageBadge text={text} icon={icon} ground={ground} label={`Connection: ${text}`} />
       </View>
       {notice && <Banner tone="warning" message={notice} />}

@@ -18,16 +18,18 @@ export const LiveNow = ({ courseId }: { courseId: string }) => {
       onPress={() => navigation.navigate('WatchLive', { courseId, sessionId: session.id })}
     >
       <Avatar name={session.hostName} avatarUrl={session.hostAvatarUrl} size={48} />
-      <View className="flex-1">
+      <View className="flex-1 gap-1">
         <Text bold numberOfLines={2}>
           {session.hostName}
         </Text>
-        <Text variant="small" color="muted">
-          {session.hostState === 'paused' && 'Paused · '}
-          {session.viewerCount > 0 ? `${session.viewerCount} watching` : 'Tap to watch'}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <LiveBadge />
+          <Text variant="small" color="muted" className="shrink">
+            {session.hostState === 'paused' && 'Paused · '}
+            {session.viewerCount > 0 ? `${session.viewerCount} watching` : 'Tap to watch'}
+          </Text>
+        </View>
       </View>
-      <LiveBadge />
       <Icon name="play-circle" size={32} color="brand" />
     </Card>
   ));

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { PermissionNotice } from '@/components/media/PermissionNotice';
 import { Banner, Button, EmptyState, Screen, Text } from '@/components/ui';
+import { useUser } from '@/hooks/useUser';
 import type { Stage } from '@/services/live/broadcast';
 import { formatDuration } from '@/utils/format';
 import { LIVE_UNAVAILABLE, type EndReason } from '@outdoor/contract/live';
@@ -23,6 +24,7 @@ interface OffAirProps {
 /** What the host sees before a stream, after it, and when it could not start. */
 export const OffAir = ({ courseId, stage, onStart }: OffAirProps) => {
   const navigation = useNavigation();
+  const isTeacher = useUser().role === 'teacher';
   const session = stage.name === 'started' ? stage.session : null;
   const reason = session?.endReason ?? 'stopped';
 
@@ -55,7 +57,7 @@ export const OffAir = ({ courseId, stage, onStart }: OffAirProps) => {
           <Button title="Back to the Feed" onPress={() => navigation.dispatch(toFeed)} />
           <Button title="Go Live again" variant="plain" onPress={onStart} />
         </EmptyState>
-        {session.clipGapMs !== null && (
+        {isTeacher && session.clipGapMs !== null && (
           <Text variant="caption" color="muted" className="text-center">
             This camera paused for {session.clipGapMs} ms between clips.
           </Text>

@@ -51,9 +51,14 @@ export const OnAir = ({ stage, state: { facing, muted, away }, broadcast }: OnAi
         className="flex-1"
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >
-        <View className="w-full max-w-content flex-1 justify-between gap-3 self-center p-4">
+        <View className="flex-1 justify-between gap-3 p-4 md:p-6">
           <HostStatus session={session} link={link} muted={muted} />
-          <View className={clsx('shrink gap-3', helpButtonShown && 'pr-[88px]')}>
+          <View
+            className={clsx(
+              'shrink gap-3 md:w-[400px] md:self-center md:pr-0',
+              helpButtonShown && 'pr-[88px]'
+            )}
+          >
             {session.status === 'live' && <HostComments session={session} />}
             <View className="flex-row items-center gap-3">
               <IconButton

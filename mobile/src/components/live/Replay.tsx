@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { Button, IconButton, Text } from '@/components/ui';
 import { serverUrlOf } from '@/store/sessionStore';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { formatDuration } from '@/utils/format';
 import { degreesAt, type LiveSession } from '@outdoor/contract/live';
+import { SECOND } from '@outdoor/contract/time';
 
 import { unlessFailed, type PlaybackStatus } from './playback';
 import { StageMessage } from './StageMessage';
@@ -76,6 +78,9 @@ export const Replay = ({ session, fromMs, fullScreen, onToggleFullScreen }: Repl
         />
         <Slider
           aria-label="Position in the replay"
+          aria-valuemin={0}
+          aria-valuemax={Math.round(session.durationMs / SECOND)}
+          aria-valuenow={Math.round(positionMs / SECOND)}
           style={{ flex: 1, height: 44 }}
           maximumValue={session.durationMs}
           value={draggedMs ?? positionMs}
@@ -90,6 +95,7 @@ export const Replay = ({ session, fromMs, fullScreen, onToggleFullScreen }: Repl
           variant="caption"
           color="white"
           className="pl-2"
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
           style={{ fontVariant: ['tabular-nums'] }}
         >
           {formatDuration(positionMs)} / {formatDuration(session.durationMs)}

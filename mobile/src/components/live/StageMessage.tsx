@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, Text, type IconName } from '@/components/ui';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 interface StageMessageProps {
@@ -23,13 +24,23 @@ export const StageMessage = ({ title, message, icon, children }: StageMessagePro
       {icon ? (
         <Icon name={icon} size={40} color="white" />
       ) : (
-        <ActivityIndicator size="large" color={white} />
+        <ActivityIndicator aria-hidden size="large" color={white} />
       )}
-      <Text variant="heading" color="white" className="text-center">
+      <Text
+        variant="heading"
+        color="white"
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        className="text-center"
+      >
         {title}
       </Text>
       {!!message && (
-        <Text variant="small" color="white" className="max-w-[300px] text-center">
+        <Text
+          variant="small"
+          color="white"
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          className="max-w-[300px] text-center"
+        >
           {message}
         </Text>
       )}

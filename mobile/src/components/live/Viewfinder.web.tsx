@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { CameraPreview } from '@/components/media/CameraPreview';
 import { recordClips, sendPoster, withDevice } from '@/services/live/capture/browserRecorder';
 import type { ViewfinderProps } from '@/services/live/capture/types';
 import { sleep } from '@/utils/sleep';
@@ -17,25 +18,12 @@ export const Viewfinder = ({ settings, sink }: ViewfinderProps) => {
       if (!preview) return;
       preview.srcObject = stream;
       // A camera needs a moment to find its exposure.
-      void sleep(SECOND, signal).then(() => signal.aborted || sendPoster(preview, sink));
+      void sleep(SECOND, signal).then(() =>
+        signal.aborted ? undefined : sendPoster(preview, sink)
+      );
       await recordClips(stream, () => currentSettings(), sink, signal);
     });
   }, [facing, sink]);
 
-  return (
-    <video
-      ref={video}
-      aria-label="Camera preview"
-      autoPlay
-      muted
-      playsInline
-      style={{
-        position: 'absolute',
-        width: '100%',
-        height: '100%',
-        objectFit: 'contain',
-        transform: facing === 'front' ? 'scaleX(-1)' : undefined,
-      }}
-    />
-  );
+  return <CameraPreview ref={video} mirrored={facing === 'front'} />;
 };

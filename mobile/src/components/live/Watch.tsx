@@ -51,9 +51,9 @@ export const Watch = ({ session, fromMs, onTrouble }: WatchProps) => {
   const clearance = replaying && helpButtonShown ? HELP_CLEARANCE : 0;
 
   return (
-    <View className="flex-1 bg-page">
+    <View className="flex-1 bg-page lg:flex-row">
       <View
-        className={clsx('bg-black', fullScreen ? 'flex-1' : 'h-[48%]')}
+        className={clsx('bg-black', fullScreen ? 'flex-1' : 'h-[48%] lg:h-auto lg:flex-1')}
         style={fullScreen && { paddingTop: insets.top, paddingBottom: insets.bottom + clearance }}
       >
         {focused && replaying && (
@@ -67,12 +67,14 @@ export const Watch = ({ session, fromMs, onTrouble }: WatchProps) => {
         {focused && !replaying && (
           <View className="flex-1">
             <LivePlayer session={session} onTrouble={onTrouble} ended={ended} />
-            <View className="absolute inset-x-3 top-2 flex-row items-center gap-2">
+            <View className="absolute inset-x-3 top-2 flex-row flex-wrap items-center gap-2">
               {session.status === 'live' && (
                 <>
                   <LiveBadge />
                   <ViewerBadge count={session.viewerCount} />
-                  {session.muted && <StageBadge icon="mic-off" text="Muted by the host" />}
+                  {session.muted && (
+                    <StageBadge icon="mic-off" text="Muted" label="Muted by the host" />
+                  )}
                 </>
               )}
               <IconButton
@@ -87,7 +89,7 @@ export const Watch = ({ session, fromMs, onTrouble }: WatchProps) => {
         )}
       </View>
       {/* Hidden and not removed, so that a half-written comment is kept. */}
-      <View className={fullScreen ? 'hidden' : 'flex-1'}>
+      <View className={fullScreen ? 'hidden' : 'shrink grow basis-0 lg:grow-0 lg:basis-[400px]'}>
         <WatchDetails session={session} />
       </View>
     </View>

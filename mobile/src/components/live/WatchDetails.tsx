@@ -3,24 +3,25 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { CommentThread } from '@/components/feed/CommentThread';
 import { LikeButton } from '@/components/feed/LikeButton';
-import { Button, Text } from '@/components/ui';
+import { Button, Screen, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { usePost } from '@/hooks/usePosts';
 import { useUser } from '@/hooks/useUser';
 import { call } from '@/services/api/client';
 import { storeLiveSession } from '@/services/live/cache';
 import { confirm } from '@/store/overlayStore';
+import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatTime } from '@/utils/format';
 import { liveApi, type LiveSession } from '@outdoor/contract/live';
 
-/** Under the player: the host, likes, comments and, for a teacher, the way to stop the stream. */
+/** Under or beside the player: the host, likes, comments and, for a teacher, the way to stop the stream. */
 export const WatchDetails = ({ session }: { session: LiveSession }) => {
   const { id, courseId, hostName } = session;
   const user = useUser();
   const { data: post, error } = usePost(courseId, id);
   const stop = useAction(async () => {
     const agreed = await confirm({
-      title: `Stop ${hostName}'s stream?`,
+      title: `Stop the stream of ${hostName}?`,
       message:
         user.id === session.hostId
           ? 'It ends for everyone at once.'
@@ -40,10 +41,10 @@ export const WatchDetails = ({ session }: { session: LiveSession }) => {
         <View className="w-full max-w-content flex-row items-center gap-3 self-center px-4 py-2">
           <Avatar name={hostName} avatarUrl={session.hostAvatarUrl} />
           <View className="flex-1">
-            <Text bold numberOfLines={1}>
+            <Text bold numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
               {hostName}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
               Started at {formatTime(session.startedAt)}
             </Text>
           </View>
@@ -53,13 +54,17 @@ export const WatchDetails = ({ session }: { session: LiveSession }) => {
               title="Stop"
               label="Stop this stream"
               variant="dangerOutline"
-              size="small"
+              size="bar"
               onPress={stop.run}
             />
           )}
         </View>
       </View>
-      {shown && <CommentThread post={shown} />}
+      {shown && (
+        <Screen>
+          <CommentThread post={shown} />
+        </Screen>
+      )}
     </>
   );
 };

@@ -11,6 +11,8 @@ import {
 import { formatDuration } from '@/utils/format';
 import { FEED_LIMITS } from '@outdoor/contract/feed';
 
+import { CameraPreview } from './CameraPreview';
+
 interface Recording {
   startedAt: number;
   stop: () => void;
@@ -42,26 +44,18 @@ export const WebcamView = ({ session }: { session: WebcamSession }) => {
     if (!video.current) return;
     if (kind === 'photo') void takeStill(video.current).then(finish);
     else if (recording) recording.stop();
-    else setRecording({ startedAt: performance.now(), stop: record(session, video.current) });
+    else setRecording({ startedAt: performance.now(), stop: record(session) });
   };
 
   return (
     <>
       <View className="aspect-[4/3] max-h-[55vh] overflow-hidden rounded-2xl bg-black">
-        <video
+        <CameraPreview
           ref={video}
-          aria-label="Camera preview"
-          autoPlay
-          muted
-          playsInline
+          mirrored={mirrored}
+          fit={kind === 'photo' && mirrored ? 'cover' : 'contain'}
           onPlaying={() => setReady(true)}
           onEnded={() => recording ?? finish(WEBCAM_FAILED)}
-          style={{
-            width: '100%',
-            height: '100%',
-            objectFit: kind === 'photo' && mirrored ? 'cover' : 'contain',
-            transform: mirrored ? 'scaleX(-1)' : undefined,
-          }}
         />
         {recording && (
           <View className="absolute left-3 top-3">

@@ -1,12 +1,15 @@
 import { commentsQuery } from '@/hooks/useComments';
 import { filesQuery } from '@/hooks/useFiles';
-import { postQuery, postsQuery } from '@/hooks/usePosts';
+import { feedKey, postQuery, postsQuery } from '@/hooks/usePosts';
 import { queryClient } from '@/services/api/queryClient';
 import { patchQuery } from '@/services/courses/patchQuery';
 import type { Comment, Post } from '@outdoor/contract/feed';
 import type { CourseFile } from '@outdoor/contract/files';
 
 import { including, mapItems, newestFirst, oldestFirst, without } from './pages';
+
+export const refreshFeed = (courseId: string): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: feedKey(courseId) });
 
 export const updatePost = (post: Post): void => {
   const newer = (known: Post): Post =>

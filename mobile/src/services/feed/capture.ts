@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
-import { call } from '@/services/api/client';
+import { messageOf } from '@/services/api/errors';
 import { deleteLocalFile, keepFile, localFileUri } from '@/services/localFiles';
-import { currentPosition } from '@/services/location/position';
 import type { PickedMedia } from '@/services/mediaPicker';
 import { dropScratchFile } from '@/services/scratchFiles';
 import { serverNow } from '@/store/connectionStore';
@@ -10,15 +9,14 @@ import { currentUser } from '@/store/sessionStore';
 import { logger } from '@/utils/logger';
 import { newId } from '@/utils/newId';
 import { LONGEST_VIDEO_MS, VIDEO_TOO_LONG } from '@outdoor/contract/feed';
-import { placesApi } from '@outdoor/contract/places';
-import { MINUTE, toIso } from '@outdoor/contract/time';
+import { toIso } from '@outdoor/contract/time';
 
+import { placeOfDraft } from './draftPlace';
 import {
   changeDraft,
   closeDraft,
   draftKey,
   draftOf,
-  type Draft,
   type DraftMedia,
   type DraftSlot,
 } from './drafts';
@@ -27,7 +25,10 @@ import { shrinkPhoto } from './photo';
 import type { ShrunkFile } from './shrinking';
 
 /** Its message tells the user what to do. The draft is as it was. */
-export class CaptureError extends Error {}
+class CaptureError extends Error {}
+
+export const captureMessageOf = (error: unknown): string =>
+  error instanceof CaptureError ? error.message : messageOf(error);
 
 /** How far each draft that is being posted has been compressed, from 0 to 1. */
 export const usePreparingStore = create<Record<string, number | undefined>>(() => ({}));
@@ -70,41 +71,6 @@ export const attachMedia = async (key: string, picked: PickedMedia): Promise<voi
   if (replaced) await deleteLocalFile(replaced.name);
 };
 
-/** With no new fix, an older position than this would tag the post with the wrong place. */
-const POSITION_LIFETIME_MS = 10 * MINUTE;
-
-const locating = new Map<string, Promise<void>>();
-
-const suggestPlace = async (slot: DraftSlot, position: Draft['position']): Promise<void> => {
-  const key = draftKey(slot);
-  if (!position) return;
-  const body = { lat: position.lat, lng: position.lng };
-  // Offline this gives nothing, and the server names the place when the post arrives.
-  const reply = await call(placesApi.name, { params: { id: slot.courseId }, body }).catch(
-    () => null
-  );
-  const draft = draftOf(key);
-  if (draft.position !== position || draft.placeEdited) return;
-  await changeDraft(key, { placeName: reply?.placeName ?? '' });
-};
-
-/** Gives the draft this device's position, where that is allowed, and the name of the place. */
-export const locateDraft = async (slot: DraftSlot): Promise<void> => {
-  const key = draftKey(slot);
-  const located = currentPosition().then(async fix => {
-    const now = serverNow();
-    const { position, placeEdited, placeName } = draftOf(key);
-    if (fix) {
-      await changeDraft(key, { position: { lat: fix.lat, lng: fix.lng, locatedAt: toIso(now) } });
-    } else if (position && now - Date.parse(position.locatedAt) > POSITION_LIFETIME_MS) {
-      await changeDraft(key, { position: null, placeName: placeEdited ? placeName : '' });
-    }
-  });
-  locating.set(key, located);
-  await located;
-  await suggestPlace(slot, draftOf(key).position);
-};
-
 const shrink = async (
   media: DraftMedia,
   onProgress: (fraction: number) => void
@@ -126,12 +92,6 @@ const shrink = async (
   return { compressed: video && (await keep(video)), poster: poster && (await keep(poster)) };
 };
 
-const placeOf = ({ position, placeName, placeEdited }: Draft): Partial<OutgoingPost['details']> => {
-  if (!placeEdited) return { ...position };
-  // Whoever clears the tag does not want the place known.
-  return placeName.trim() ? { ...position, placeName } : { placeName: null };
-};
-
 /** Compresses the draft's media and moves it to the Outbox. It goes on if the screen is left. */
 export const submitDraft = async (slot: DraftSlot): Promise<void> => {
   const key = draftKey(slot);
@@ -145,15 +105,14 @@ export const submitDraft = async (slot: DraftSlot): Promise<void> => {
   try {
     const files = await shrink(media, setProgress);
     unqueued = Object.values(files);
-    if (!draftOf(key).position) await locating.get(key);
+    const place = await placeOfDraft(key);
     // The queue sends as whoever is signed in. After a sign-out, the draft waits for its author.
     if (currentUser()?.id !== slot.userId) return;
-    const draft = draftOf(key);
     const outgoing: OutgoingPost = {
       courseId: slot.courseId,
       taskId: slot.taskId,
       submittedAt,
-      details: { type: media.kind, caption: draft.caption, ...placeOf(draft) },
+      details: { type: media.kind, caption: draftOf(key).caption, ...place },
       original: { name: media.name, mime: media.mime },
       ...files,
     };

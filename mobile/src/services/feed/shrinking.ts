@@ -1,10 +1,7 @@
+import type { Size } from '@/services/avatar/crop';
+
 /** 720p: the short edge of what is posted. */
 export const SHORT_EDGE = 720;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface VideoFacts extends Size {
   durationMs: number;

@@ -1,8 +1,10 @@
-import { feedKey } from '@/hooks/usePosts';
+import { AppState } from 'react-native';
+
 import { navigationRef } from '@/navigation/navigationRef';
 import { queryClient } from '@/services/api/queryClient';
 import { interruptedPurpose } from '@/services/mediaPicker';
 import { onServerEvent } from '@/services/socket/events';
+import { currentUser } from '@/store/sessionStore';
 import { commentEvents, postEvents } from '@outdoor/contract/feed';
 import { fileEvents } from '@outdoor/contract/files';
 
@@ -10,6 +12,7 @@ import {
   addFile,
   addPost,
   putComment,
+  refreshFeed,
   removeComment,
   removeFile,
   removePost,
@@ -33,15 +36,17 @@ export const startFeed = (): void => {
   onServerEvent(postEvents.new, addPost);
   onServerEvent(postEvents.update, updatePost);
   onServerEvent(postEvents.removed, ({ courseId, postId }) => removePost(courseId, postId));
-  onServerEvent(
-    postEvents.reset,
-    ({ courseId }) => void queryClient.invalidateQueries({ queryKey: feedKey(courseId) })
-  );
+  onServerEvent(postEvents.reset, ({ courseId }) => void refreshFeed(courseId));
   onServerEvent(commentEvents.update, putComment);
   onServerEvent(commentEvents.removed, ({ courseId, postId, commentId }) =>
     removeComment(courseId, postId, commentId)
   );
   onServerEvent(fileEvents.new, addFile);
   onServerEvent(fileEvents.removed, ({ courseId, fileId }) => removeFile(courseId, fileId));
+  // A pupil's phone is sent no posts, likes or comments while it is in a pocket.
+  AppState.addEventListener('change', state => {
+    if (state !== 'active' || currentUser()?.role !== 'pupil') return;
+    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[2] === 'feed' });
+  });
   navigationRef.addListener('ready', () => void resumeCapture());
 };

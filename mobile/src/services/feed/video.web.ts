@@ -12,7 +12,7 @@ import {
   WEBM,
 } from 'mediabunny';
 
-import { takeStill } from '@/services/mediaPicker/webcam';
+import { stillOf } from '@/utils/stillOf';
 import { SECOND } from '@outdoor/contract/time';
 
 import {
@@ -86,10 +86,10 @@ const firstFrame = async (uri: string): Promise<ShrunkFile | undefined> => {
     setTimeout(() => resolve(false), POSTER_TIMEOUT_MS);
     video.src = uri;
   });
-  const still = shown ? await takeStill(video) : undefined;
+  const still = shown ? await stillOf(video, 0.85) : null;
   video.removeAttribute('src');
   video.load();
-  return still?.status === 'picked' ? still.media : undefined;
+  return still ? { uri: URL.createObjectURL(still), mime: still.type } : undefined;
 };
 
 export const shrinkVideo = async (

@@ -22,7 +22,7 @@ const openAlbum = async (request: PickRequest): Promise<PickResult> => {
     return { status: 'failed', message };
   }
   const kind = mime.startsWith('video/') ? 'video' : 'photo';
-  const media = { kind, uri: file.uri, mime, width: 0, height: 0, durationMs: null } as const;
+  const media = { kind, uri: file.uri, mime, durationMs: null } as const;
   return { status: 'picked', media };
 };
 

@@ -34,8 +34,6 @@ export const resultOf = ({ assets }: ImagePickerResult): PickResult => {
       kind: isVideo ? 'video' : 'photo',
       uri: asset.uri,
       mime: asset.mimeType ?? (isVideo ? 'video/mp4' : 'image/jpeg'),
-      width: asset.width,
-      height: asset.height,
       durationMs: isVideo && durationMs > 0 && Number.isFinite(durationMs) ? durationMs : null,
     },
   };

@@ -15,9 +15,6 @@ export interface PickedMedia {
   /** A temporary file. Pass it on to `keepFile` or `dropScratchFile`. */
   uri: string;
   mime: string;
-  /** 0 when the system does not say. */
-  width: number;
-  height: number;
   /** Null for a photo, and for a video of unknown length. */
   durationMs: number | null;
 }

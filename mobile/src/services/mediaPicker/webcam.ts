@@ -1,11 +1,12 @@
 import { create } from 'zustand';
 
+import { stillOf } from '@/utils/stillOf';
+
 import type { PickedMedia, PickRequest, PickResult } from './types';
 
 export interface WebcamSession {
   stream: MediaStream;
   kind: 'photo' | 'video';
-  /** People expect to see themselves as in a mirror. The picture that is kept is not. */
   mirrored: boolean;
   /** Releases the camera, and answers whoever asked for it. */
   finish: (result: PickResult) => void;
@@ -63,34 +64,19 @@ const picked = (blob: Blob, media: Omit<PickedMedia, 'uri' | 'mime'>): PickResul
   media: { ...media, uri: URL.createObjectURL(blob), mime: blob.type.replace(/;.*/, '') },
 });
 
-export const takeStill = (video: HTMLVideoElement): Promise<PickResult> => {
-  const { videoWidth: width, videoHeight: height } = video;
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  canvas.getContext('2d')?.drawImage(video, 0, 0);
-  return new Promise(resolve =>
-    canvas.toBlob(
-      blob =>
-        resolve(
-          blob ? picked(blob, { kind: 'photo', width, height, durationMs: null }) : WEBCAM_FAILED
-        ),
-      'image/jpeg',
-      0.92
-    )
-  );
+export const takeStill = async (video: HTMLVideoElement): Promise<PickResult> => {
+  const still = await stillOf(video, 0.92);
+  return still ? picked(still, { kind: 'photo', durationMs: null }) : WEBCAM_FAILED;
 };
 
 /** Records until the returned function is called, or the camera goes away. */
-export const record = (
-  { stream, finish }: WebcamSession,
-  video: HTMLVideoElement
-): (() => void) => {
-  const { videoWidth: width, videoHeight: height } = video;
+export const record = ({ stream, finish }: WebcamSession): (() => void) => {
   const mimeType = RECORDING_TYPES.find(type => MediaRecorder.isTypeSupported(type));
   const recorder = new MediaRecorder(stream, { mimeType, videoBitsPerSecond: 2_000_000 });
   const startedAt = performance.now();
   recorder.ondataavailable = ({ data }) => {
     const durationMs = Math.round(performance.now() - startedAt);
-    finish(data.size ? picked(data, { kind: 'video', width, height, durationMs }) : WEBCAM_FAILED);
+    finish(data.size ? picked(data, { kind: 'video', durationMs }) : WEBCAM_FAILED);
   };
   recorder.start();
   return () => recorder.stop();

@@ -1,5 +1,6 @@
 import { logger } from '@/utils/logger';
 import { sleep } from '@/utils/sleep';
+import { stillOf } from '@/utils/stillOf';
 
 import type { CaptureSettings, CaptureSink } from './types';
 
@@ -49,12 +50,9 @@ export const recordClips = async (
   endClip?.();
 };
 
-export const sendPoster = (preview: HTMLVideoElement, sink: CaptureSink): void => {
-  const canvas = document.createElement('canvas');
-  canvas.width = preview.videoWidth;
-  canvas.height = preview.videoHeight;
-  canvas.getContext('2d')?.drawImage(preview, 0, 0);
-  canvas.toBlob(blob => void blob?.arrayBuffer().then(sink.poster), 'image/jpeg', 0.7);
+export const sendPoster = async (preview: HTMLVideoElement, sink: CaptureSink): Promise<void> => {
+  const still = await stillOf(preview, 0.7);
+  if (still) sink.poster(await still.arrayBuffer());
 };
 
 /** Opens a camera or microphone for `capture`. The returned function releases it. */
