@@ -51,12 +51,16 @@ const installSubjects = async (core: Core, staffCode: string): Promise<void> => 
 };
 
 const stop = async (
-  { app, realtime, scheduler }: Core,
+  { app, cluster, realtime, scheduler }: Core,
   connections: Connections
 ): Promise<void> => {
   const drain = async (): Promise<void> => {
     const cut = await connections.finishRequests(REQUESTS_LIMIT_MS);
-    if (cut > 0) app.log.warn({ cut }, 'Some requests did not finish in time');
+    if (cut > 0) {
+      app.log.warn({ cut }, 'Some requests did not finish in time');
+      // One of them may yet store a change that it can no longer tell the other nodes.
+      cluster.skipGoodbye();
+    }
     // Sockets go last, so that a help press that was in flight still reaches its teachers.
     realtime.close();
     await connections.cutAfter(SOCKETS_LIMIT_MS);
@@ -70,12 +74,17 @@ export const startServer = async (
 ): Promise<RunningServer> => {
   const core = await createCore(environment);
   const { app, db, scheduler, settings } = core;
-  const staffCode = await staffCodeOf(db, settings);
-  await installSubjects(core, staffCode);
-  if (webRoot) await serveWebApp(app, webRoot, settings);
-  const connections = new Connections(app.server);
+  try {
+    const staffCode = await staffCodeOf(db, settings);
+    await installSubjects(core, staffCode);
+    if (webRoot) await serveWebApp(app, webRoot, settings);
+    const connections = new Connections(app.server);
 
-  const url = await app.listen({ port: settings.port, host: settings.host });
-  scheduler.start();
-  return { url, staffCode, core, close: () => stop(core, connections) };
+    const url = await app.listen({ port: settings.port, host: settings.host });
+    scheduler.start();
+    return { url, staffCode, core, close: () => stop(core, connections) };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
 };

@@ -10,6 +10,8 @@ import { HttpError, unavailable } from './errors';
 import { isOutage } from './outage';
 
 const RETRY_AFTER_SECONDS = 2;
+/** A record went away under the request. A second try gets the right answer, be it yes or no. */
+const DELETED_MEANWHILE = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
 const HELP_PRESS = `${helpApi.raise.method} ${helpApi.raise.path}`;
 
 /** The pattern, since an address holds ids and signatures. */
@@ -29,7 +31,7 @@ const asHttpError = (error: FastifyError | HttpError): HttpError => {
   const status = error.statusCode ?? 500;
   if (status < 500)
     return new HttpError(status, status === 413 ? 'too_large' : 'bad_request', error.message);
-  if (isOutage(error)) return unavailable();
+  if (isOutage(error) || DELETED_MEANWHILE.includes(error.code)) return unavailable();
   return new HttpError(500, 'server_error', 'The server had a problem. Please try again.');
 };
 
