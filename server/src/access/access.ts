@@ -1,3 +1,5 @@
+import { sql, type SqlBool } from 'kysely';
+
 import type { Person, Roster, RosterSource } from './rosters';
 import { isTeacher } from './visibility';
 import type { Actor } from '../infra/actor';
@@ -41,9 +43,26 @@ const coursesOf = (db: Db, userIds: string[]) =>
         .where('confirmedAt', 'is not', null)
     );
 
-/** The courses that any of these users may view. */
-export const courseIdsOf = async (db: Db, userIds: string[]): Promise<string[]> =>
-  (await coursesOf(db, userIds).execute()).map(row => row.courseId);
+/** Yet to come, running, or ended so lately that it still has its fixes and takes calls for help. */
+const IS_CURRENT = sql<SqlBool>`(courses.status != 'ended' or courses."purgeAt" is not null)`;
+
+/**
+ * The courses that any of these users may view. Past ones pile up over the years, so a change to a
+ * person is shown at once only in the current ones.
+ */
+export const courseIdsOf = async (
+  db: Db,
+  userIds: string[]
+): Promise<{ current: string[]; past: string[] }> => {
+  const courses = await db
+    .selectFrom('courses')
+    .select(['id', IS_CURRENT.as('isCurrent')])
+    .where('id', 'in', coursesOf(db, userIds))
+    .execute();
+  const idsWhere = (current: boolean): string[] =>
+    courses.filter(({ isCurrent }) => Boolean(isCurrent) === current).map(({ id }) => id);
+  return { current: idsWhere(true), past: idsWhere(false) };
+};
 
 /** Answers "may this user do that". Every service method opens with one of these checks. */
 export class Access {
@@ -76,8 +95,12 @@ export class Access {
     return coursesOf(this.db, [userId]);
   }
 
-  courseIdsOf(userId: string): Promise<string[]> {
-    return courseIdsOf(this.db, [userId]);
+  async courseIdsOf(userId: string): Promise<string[]> {
+    return this.currentCourseIdsOf(userId);
+  }
+
+  async currentCourseIdsOf(userId: string): Promise<string[]> {
+    return (await courseIdsOf(this.db, [userId])).current;
   }
 
   async shareACourse(userId: string, otherId: string): Promise<boolean> {
@@ -91,23 +114,37 @@ export class Access {
     return shared !== undefined;
   }
 
-  /** The teachers of any course that this pupil is in. Nobody else has teachers. */
-  async teachersOf(pupilId: string): Promise<string[]> {
+  async currentTeachersOf(pupilId: string): Promise<string[]> {
     const teachers = await this.db
-      .selectFrom('users as pupil')
-      .innerJoin('memberships as own', 'own.userId', 'pupil.id')
-      .innerJoin('memberships as other', 'other.courseId', 'own.courseId')
-      .innerJoin('users as teacher', 'teacher.id', 'other.userId')
-      .select('teacher.id')
+      .selectFrom('memberships')
+      .select('userId')
       .distinct()
-      .where('pupil.id', '=', pupilId)
-      .where('pupil.role', '=', 'pupil')
-      .where('teacher.role', '=', 'teacher')
+      .where('courseId', 'in', this.coursesOfPupil(pupilId).where(IS_CURRENT))
+      .where(({ selectFrom, eb }) =>
+        eb(selectFrom('users').select('role').whereRef('id', '=', 'userId'), '=', 'teacher')
+      )
       .execute();
-    return teachers.map(teacher => teacher.id);
+    return teachers.map(teacher => teacher.userId);
   }
 
-  async requireTeacherOf(asker: Asker, pupilId: string): Promise<void> {
-    if (!(await this.teachersOf(pupilId)).includes(asker.userId)) throw noAccess();
+  /** For a teacher of any course, past or current, that this pupil is in. */
+  async requireTeacherOf(asker: Actor, pupilId: string): Promise<void> {
+    requireTeacher(asker);
+    await this.coursesOfPupil(pupilId)
+      .innerJoin('memberships as taught', 'taught.courseId', 'courses.id')
+      .where('taught.userId', '=', asker.userId)
+      .limit(1)
+      .executeTakeFirstOrThrow(noAccess);
+  }
+
+  /** None for anyone else: only pupils have teachers. */
+  private coursesOfPupil(pupilId: string) {
+    return this.db
+      .selectFrom('users as pupil')
+      .innerJoin('memberships as own', 'own.userId', 'pupil.id')
+      .innerJoin('courses', 'courses.id', 'own.courseId')
+      .select('courses.id')
+      .where('pupil.id', '=', pupilId)
+      .where('pupil.role', '=', 'pupil');
   }
 }

@@ -6,11 +6,12 @@ import { memberEvents } from '@outdoor/contract/members';
 import { courseView } from './views';
 import { courseIdsOf } from '../access/access';
 import { loadRoster, type Person, type Roster, type Rosters } from '../access/rosters';
-import { idsOf, peopleIn, seesMember } from '../access/visibility';
+import { idsOf, isTracked, looksAfter, peopleIn, seesMember } from '../access/visibility';
 import type { AvatarUrlOf } from '../accounts/views';
 import { lock } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
 import { noAccess } from '../infra/errors';
+import { groupBy } from '../infra/group-by';
 import { Hook } from '../infra/hook';
 import type { Realtime } from '../infra/realtime';
 import { memberView } from '../members/views';
@@ -29,6 +30,11 @@ export const courseLock = (courseId: string): string => `course ${courseId}`;
 
 /** Held while a user's courses must stay the same. It is always taken before any course's. */
 export const userLock = (userId: string): string => `user ${userId}`;
+
+/** Many times quicker than `isDeepStrictEqual`, and `loadRoster` keeps the fields in one order. */
+const differ = (a?: object, b?: object): boolean => JSON.stringify(a) !== JSON.stringify(b);
+
+const outwardly = (person: Person): object => ({ ...person, attendance: isTracked(person) });
 
 /**
  * Every write that touches a roster goes through here, as a transaction that has the course to
@@ -63,7 +69,7 @@ export class RosterChanges {
     });
   }
 
-  /** For a write that shows in every course of these users. */
+  /** For a write that shows in every course of these users. Past courses hear nothing of it. */
   forUsers<Result>(userIds: string[], write: (trx: Db) => Promise<Result>): Promise<Result> {
     return this.change(userIds, undefined, trx => write(trx));
   }
@@ -79,12 +85,14 @@ export class RosterChanges {
       .transaction()
       .execute(async trx => {
         await lock(trx, userIds.map(userLock));
-        const ids = courseIds ?? (await courseIdsOf(trx, userIds));
+        const { current: ids, past } = courseIds
+          ? { current: courseIds, past: [] }
+          : await courseIdsOf(trx, userIds);
         await lock(trx, ids.map(courseLock));
         const load = () => Promise.all(ids.map(id => loadRoster(trx, id)));
         const found = await load();
         const change = { befores: found, result: await write(trx, found), afters: await load() };
-        written = ids;
+        written = [...ids, ...past];
         return change;
       })
       .catch((error: unknown) => {
@@ -119,28 +127,50 @@ export class RosterChanges {
   }
 
   private publishCourse(before: Roster | undefined, roster: Roster): void {
-    for (const viewer of roster.people.values()) {
+    const { course, groups, people } = roster;
+    const isSame = isDeepStrictEqual([before?.course, before?.groups], [course, groups]);
+    const hasChanged = (userId: string): boolean =>
+      differ(before?.people.get(userId), people.get(userId));
+    const concerned = peopleIn(
+      roster,
+      ({ userId, childIds }) => !isSame || hasChanged(userId) || childIds.some(hasChanged)
+    );
+    // Viewers with the same place in the course, before and now, are sent the same.
+    const placeOf = (person?: Person): unknown =>
+      person && [person.role, person.groupId, person.childIds];
+    const alike = groupBy(concerned, viewer =>
+      JSON.stringify([placeOf(before?.people.get(viewer.userId)), placeOf(viewer)])
+    );
+
+    for (const viewers of alike.values()) {
+      const viewer = viewers[0]!;
       const formerly = before?.people.get(viewer.userId);
       const old = before && formerly && courseView({ roster: before, viewer: formerly });
-      const course = courseView({ roster, viewer });
-      if (isDeepStrictEqual(old, course)) continue;
-      const event = old && old.status !== course.status ? courseEvents.status : courseEvents.update;
-      this.needs.realtime.publish(event, [viewer.userId], { ...course, courseId: course.id });
+      const view = courseView({ roster, viewer });
+      if (isDeepStrictEqual(old, view)) continue;
+      const event = old && old.status !== view.status ? courseEvents.status : courseEvents.update;
+      this.needs.realtime.publish(event, idsOf(viewers), { ...view, courseId: view.id });
     }
   }
 
   private publishMembers(before: Roster, roster: Roster): void {
     const { realtime, avatarUrlOf } = this.needs;
-    const hasChanged = (member: Person): boolean =>
-      !isDeepStrictEqual(before.people.get(member.userId), member);
+    // Whoever has just arrived gets the course, and reads its members then.
+    const present = peopleIn(roster, viewer => before.people.has(viewer.userId));
 
-    for (const member of peopleIn(roster, hasChanged)) {
-      realtime.publishEach(
-        memberEvents.update,
-        // Whoever has just arrived gets the course, and reads its members then.
-        peopleIn(roster, viewer => before.people.has(viewer.userId) && seesMember(viewer, member)),
-        viewer => memberView({ roster, viewer }, member, avatarUrlOf)
-      );
+    for (const member of roster.people.values()) {
+      const formerly = before.people.get(member.userId);
+      if (!differ(formerly, member)) continue;
+      const viewOf = (viewer: Person) => memberView({ roster, viewer }, member, avatarUrlOf);
+      const isCarer = (viewer: Person): boolean => looksAfter(viewer, member.userId);
+      realtime.publishEach(memberEvents.update, present.filter(isCarer), viewOf);
+
+      // A roll call changes every pupil, in a way that the others cannot see.
+      if (formerly && !differ(outwardly(formerly), outwardly(member))) continue;
+      const others = present.filter(viewer => !isCarer(viewer) && seesMember(viewer, member));
+      // Only a picture's address is signed for each viewer.
+      if (member.avatarId) realtime.publishEach(memberEvents.update, others, viewOf);
+      else if (others[0]) realtime.publish(memberEvents.update, idsOf(others), viewOf(others[0]));
     }
   }
 }

@@ -1,6 +1,7 @@
 import { coursesApi } from '@outdoor/contract/courses';
 
 import type { Core } from '../core';
+import { listCourses } from './listing';
 import { Outings } from './outings';
 import { CourseService } from './service';
 
@@ -9,7 +10,7 @@ export const installCourses = (core: Core): void => {
   const courses = new CourseService(core);
   const outings = new Outings(core);
 
-  route(coursesApi.list, ({ actor, query }) => courses.list(actor, query.cursor));
+  route(coursesApi.list, ({ actor, query }) => listCourses(core, actor, query.cursor));
   route(coursesApi.create, ({ actor, body }) => courses.create(actor, body));
   route(coursesApi.get, ({ actor, params }) => courses.get(actor, params.id));
   route(coursesApi.update, ({ actor, params, body }) => courses.update(actor, params.id, body));

@@ -10,7 +10,6 @@ import { defaultSchedule, reschedule } from './schedule';
 import { autoEndOf, courseView } from './views';
 import type { Actor } from '../infra/actor';
 import { flag } from '../infra/database/columns';
-import { newestFirst, type Page } from '../infra/database/paging';
 import type { CourseRow } from '../infra/database/tables/core';
 import { conflict, invalid } from '../infra/errors';
 import { insertMember } from '../members/queries';
@@ -38,23 +37,6 @@ export class CourseService {
 
   async get(actor: Actor, courseId: string): Promise<Course> {
     return courseView(await this.core.access.require(actor, courseId, 'view'));
-  }
-
-  async list(actor: Actor, cursor: string | undefined): Promise<Page<Course>> {
-    const { access, db } = this.core;
-    const mine = db
-      .selectFrom('courses')
-      .select(['id', 'createdAt'])
-      .where('id', 'in', access.coursesOf(actor.userId));
-    const active = cursor
-      ? []
-      : await mine.where('status', '=', 'active').orderBy('createdAt', 'desc').execute();
-    const rest = await newestFirst(mine.where('status', '!=', 'active'), 'courses', cursor);
-
-    const grants = await Promise.all(
-      [...active, ...rest.items].map(({ id }) => access.find(actor, id, 'view'))
-    );
-    return { ...rest, items: grants.flatMap(grant => (grant ? [courseView(grant)] : [])) };
   }
 
   async create(actor: Actor, { id = randomUUID(), ...details }: NewCourse): Promise<Course> {

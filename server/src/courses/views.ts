@@ -2,8 +2,7 @@ import { AUTO_END_DELAY_MS, type Course } from '@outdoor/contract/courses';
 import type { Point } from '@outdoor/contract/geo';
 import { toIso } from '@outdoor/contract/time';
 
-import type { Grant } from '../access/access';
-import { isTeacher } from '../access/visibility';
+import type { Person, Roster } from '../access/rosters';
 import type { CourseRow } from '../infra/database/tables/core';
 
 export const autoEndOf = (course: Pick<CourseRow, 'endAt'>): number =>
@@ -12,7 +11,13 @@ export const autoEndOf = (course: Pick<CourseRow, 'endAt'>): number =>
 export const meetingPointOf = ({ meetingLat: lat, meetingLng: lng }: CourseRow): Point | null =>
   lat === null || lng === null ? null : { lat, lng };
 
-export const courseView = ({ roster, viewer }: Grant): Course => {
+/** The part of a grant that shows in a course. */
+interface Seen {
+  roster: Omit<Roster, 'people'> & { people: Map<string, Pick<Person, 'displayName'>> };
+  viewer: Pick<Person, 'role' | 'groupId' | 'childIds'>;
+}
+
+export const courseView = ({ roster, viewer }: Seen): Course => {
   const { course } = roster;
   const meetingPoint = meetingPointOf(course);
   return {
@@ -26,7 +31,7 @@ export const courseView = ({ roster, viewer }: Grant): Course => {
     meetingPoint: meetingPoint && { ...meetingPoint, label: course.meetingLabel ?? '' },
     activityType: course.activityType,
     status: course.status,
-    joinCode: isTeacher(viewer) ? course.joinCode : null,
+    joinCode: viewer.role === 'teacher' ? course.joinCode : null,
     createdAt: toIso(course.createdAt),
     groups: roster.groups.map(({ id, courseId, name, color }) => ({ id, courseId, name, color })),
     joiningOpen: Boolean(course.joiningOpen),

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Role } from '@outdoor/contract/accounts';
+import { courseEvents } from '@outdoor/contract/courses';
 import { normaliseCode } from '@outdoor/contract/fields';
 import { LIMITS } from '@outdoor/contract/limits';
 import { parentEvents, type ParentLink } from '@outdoor/contract/parents';
 import { toIso } from '@outdoor/contract/time';
 
+import { courseIdsOf } from '../access/access';
 import { findUser, newLinkCode } from '../accounts/queries';
 import type { Core } from '../core';
 import {
@@ -110,14 +112,20 @@ export class ParentLinks {
   }
 
   async unlink(parentId: string, childIds: string[]): Promise<void> {
-    const links = await this.core.rosterChanges.forUsers(childIds, trx =>
-      trx
+    const { realtime, rosterChanges } = this.core;
+    const { links, lost } = await rosterChanges.forUsers(childIds, async trx => {
+      const before = await courseIdsOf(trx, [parentId]);
+      const deleted = await trx
         .deleteFrom('parentLinks')
         .where('parentId', '=', parentId)
         .where('childId', 'in', childIds)
         .returningAll()
-        .execute()
-    );
+        .execute();
+      const kept = new Set((await courseIdsOf(trx, [parentId])).past);
+      return { links: deleted, lost: before.past.filter(id => !kept.has(id)) };
+    });
+    // The parent's phone must also forget the past courses, of which a roster change says nothing.
+    for (const courseId of lost) realtime.publish(courseEvents.gone, [parentId], { courseId });
     for (const link of links) await this.publish(link);
   }
 
@@ -138,7 +146,11 @@ export class ParentLinks {
 
   private async publish(link: Pick<NamedLink, 'id' | 'parentId' | 'childId'>): Promise<void> {
     const { access, realtime } = this.core;
-    const concerned = [link.parentId, link.childId, ...(await access.teachersOf(link.childId))];
+    const concerned = [
+      link.parentId,
+      link.childId,
+      ...(await access.currentTeachersOf(link.childId)),
+    ];
     realtime.publish(parentEvents.changed, concerned, { id: link.id });
   }
 }

@@ -12,6 +12,12 @@ import { correctTime } from '../infra/clock';
 import { insertable } from '../infra/database/insertable';
 import { exclusively } from '../infra/database/locks';
 import { conflict, invalid } from '../infra/errors';
+import { groupBy } from '../infra/group-by';
+
+const MARKED_TABLES = [
+  ['memberships', 'userId'],
+  ['listedPupils', 'id'],
+] as const;
 
 export class SafetyService {
   constructor(private readonly core: Core) {}
@@ -55,16 +61,18 @@ export class SafetyService {
 
       // A roll call that waited for a signal must not undo a later word on the same pupil.
       const isLatest = sql<SqlBool>`coalesce("markedAt", 0) <= ${takenAt}`;
-      for (const { pupilId, attendance } of marks) {
+      for (const [attendance, alike] of groupBy(marks, mark => mark.attendance)) {
         const mark = { attendance, markedAt: takenAt };
-        const update = listed.has(pupilId)
-          ? trx.updateTable('listedPupils').set(mark).where('id', '=', pupilId).where(isLatest)
-          : trx
-              .updateTable('memberships')
-              .set(mark)
-              .where(eb => eb.and({ courseId, userId: pupilId }))
-              .where(isLatest);
-        await update.execute();
+        const ids = alike.map(({ pupilId }) => pupilId);
+        for (const [table, key] of MARKED_TABLES) {
+          await trx
+            .updateTable(table)
+            .set(mark)
+            .where('courseId', '=', courseId)
+            .where(key, 'in', ids)
+            .where(isLatest)
+            .execute();
+        }
       }
     });
     return this.publish(courseId);

@@ -7,6 +7,9 @@ export interface Page<Item> {
   nextCursor?: string;
 }
 
+export const cursorAfter = ({ createdAt, id }: { createdAt: number; id: string }): string =>
+  `${createdAt}_${id}`;
+
 /** One page of `table`, newest first. It seeks by key, so a late page costs what the first does. */
 export const newestFirst = async <
   Schema,
@@ -31,5 +34,5 @@ export const newestFirst = async <
     .limit(size + 1)
     .execute()) as Row[];
   const last = rows.length > size ? rows[size - 1] : undefined;
-  return { items: rows.slice(0, size), nextCursor: last && `${last.createdAt}_${last.id}` };
+  return { items: rows.slice(0, size), nextCursor: last && cursorAfter(last) };
 };

@@ -19,6 +19,8 @@ export const addLookupIndexes = async (db: Kysely<unknown>): Promise<void> => {
   for (const [table, columns] of Object.entries(REFERENCES)) {
     for (const column of columns) await addIndex(db, table, [column]);
   }
+  // For those who are told that the beacon resources have changed.
+  for (const column of ['role', 'beaconNotify']) await addIndex(db, 'users', [column]);
   await addIndex(db, 'media', ['ownerId', 'rule']);
   await db.schema
     .createIndex('helpRequests_with_coordinates')
