@@ -18,8 +18,8 @@ import { storageOf } from '../../src/infra/storage';
 import { refusal } from '../support/fixtures';
 import { GATE } from '../support/moves';
 import { PASSWORD } from '../support/people';
-import { freePort } from '../support/postgres';
 import { postPhoto } from '../support/posts';
+import { freePorts } from '../support/seaweed';
 import { emptyStores, fileHashesIn, newFolder, serving } from '../support/stores';
 
 const expectOneLine = async (args: string[], env, line: RegExp) => {
@@ -52,7 +52,7 @@ describe('one line and a failing exit answer', () => {
   });
 
   test('a database that is down, without its password', async () => {
-    const DATABASE_URL = `postgres://school:hunter2@127.0.0.1:${await freePort()}/school`;
+    const DATABASE_URL = `postgres://school:hunter2@127.0.0.1:${await freePorts(1)}/school`;
     await expectOneLine(['serve'], { DATABASE_URL }, /^(?!.*hunter2).*DATABASE_URL.*ECONNREFUSED/);
   });
 
