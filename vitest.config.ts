@@ -1,14 +1,22 @@
 import { fileURLToPath } from 'node:url';
 
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
+import type { ProjectConfig } from 'vitest/node';
 
 import { findSeaweed } from './server/tests/support/buckets';
 import { findPostgres } from './server/tests/support/postgres';
 
 const NEEDS_POSTGRES = 'server/tests/cluster/**';
-const NEEDS_NO_DATABASE =
-  'server/tests/{cli/package,live/timeline,media/disk,media/pictures,straying}.test.ts';
 const NEEDS_S3 = 'server/tests/s3/**';
+/** These open no database of the project's, but for the simulation, which is about the phone's code. */
+const RUN_ONCE = [
+  'cli/package',
+  'live/timeline',
+  'media/disk',
+  'media/pictures',
+  'outing-simulation',
+  'straying',
+].map(name => `server/tests/${name}.test.ts`);
 
 const isInstalled = (name: string, program: string | undefined, what: string): boolean => {
   if (program) return true;
@@ -24,32 +32,28 @@ const hasPostgres = isInstalled(
 );
 const hasS3 = isInstalled('SeaweedFS', findSeaweed(), 'the tests on S3');
 
-const sqlite: TestProjectConfiguration = {
-  extends: true,
-  test: {
-    name: 'sqlite',
-    include: ['{contract,server}/tests/**/*.test.ts'],
-    exclude: [NEEDS_POSTGRES, NEEDS_S3],
-  },
-};
-
-const postgres: TestProjectConfiguration = {
-  extends: true,
-  test: {
-    name: 'postgres',
-    include: ['server/tests/**/*.test.ts'],
-    exclude: hasS3 ? [NEEDS_NO_DATABASE] : [NEEDS_NO_DATABASE, NEEDS_S3],
-    globalSetup: 'server/tests/support/start-services.ts',
-    setupFiles: 'server/tests/support/use-services.ts',
-  },
-};
-
-export default defineConfig({
+const project = (test: ProjectConfig): TestProjectConfiguration => ({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
   test: {
-    projects: hasPostgres ? [sqlite, postgres] : [sqlite],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
+    ...test,
   },
 });
+
+const sqlite = project({
+  name: 'sqlite',
+  include: ['{contract,server}/tests/**/*.test.ts'],
+  exclude: [NEEDS_POSTGRES, NEEDS_S3],
+});
+
+const postgres = project({
+  name: 'postgres',
+  include: ['server/tests/**/*.test.ts'],
+  exclude: hasS3 ? RUN_ONCE : [...RUN_ONCE, NEEDS_S3],
+  globalSetup: 'server/tests/support/start-services.ts',
+  setupFiles: 'server/tests/support/use-services.ts',
+});
+
+export default defineConfig({ test: { projects: hasPostgres ? [sqlite, postgres] : [sqlite] } });
