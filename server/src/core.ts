@@ -74,10 +74,11 @@ const URGENT_CONNECTIONS = 6;
 const connectNode = async (
   { db, settings: { databaseUrl } }: Pick<Environment, 'db' | 'settings'>,
   app: FastifyInstance,
-  scheduler: Scheduler
+  scheduler: Scheduler,
+  secret: string
 ): Promise<{ cluster: Cluster; urgentDb: Db }> => {
   if (!databaseUrl) return { cluster: singleNode(), urgentDb: db };
-  const cluster = await joinCluster(databaseUrl, app.log);
+  const cluster = await joinCluster({ url: databaseUrl, secret }, app.log);
   const urgentDb = databaseOn(createPool(databaseUrl, URGENT_CONNECTIONS));
   app.addHook('onClose', async () => {
     // Due work that is under way must still be able to tell the other nodes.
@@ -94,8 +95,9 @@ export const createCore = async ({
   const { clock, db, settings } = given;
   const app = await createHttpApp(settings);
   const scheduler = new Scheduler(clock, app.log);
-  const { cluster, urgentDb } = await connectNode(given, app, scheduler);
-  const sessions = new Sessions(db, clock, cluster, await keptSecret(db, 'access-tokens'));
+  const secret = await keptSecret(db, 'access-tokens');
+  const { cluster, urgentDb } = await connectNode(given, app, scheduler, secret);
+  const sessions = new Sessions(db, clock, cluster, secret);
   const realtime = new Realtime(app.server, sessions.authenticate, cluster);
   sessions.revoked.add(sessionId => realtime.disconnectSession(sessionId));
 

@@ -16,6 +16,7 @@ import { databaseForTest, queryPostgres } from '../support/postgres';
 import { freePorts } from '../support/seaweed';
 
 const { log } = fastify();
+const secret = 'known to the nodes';
 
 const newDatabase = async () => {
   const { url, drop } = await databaseForTest();
@@ -24,7 +25,7 @@ const newDatabase = async () => {
 };
 
 const join = async (url: string) => {
-  const cluster = await joinCluster(url, log);
+  const cluster = await joinCluster({ url, secret }, log);
   onTestFinished(() => cluster.close());
   return cluster;
 };
@@ -94,7 +95,7 @@ test('a node knows when it is alone again, and a goodbye costs no one their cach
   let timesMissed = 0;
   stayer.missed.add(() => timesMissed++);
   expect(stayer.hasPeers).toBe(false);
-  const leaver = await joinCluster(url, log);
+  const leaver = await joinCluster({ url, secret }, log);
   expect([stayer.hasPeers, leaver.hasPeers]).toEqual([true, true]);
   await leaver.close();
   await expect.poll(() => stayer.hasPeers).toBe(false);

@@ -6,7 +6,7 @@ import { SECOND } from '@outdoor/contract/time';
 
 import { Hook } from '../hook';
 import type { Cluster, Topic } from './cluster';
-import { openWire, type Wire } from './wire';
+import { openWire, type Meeting, type Wire } from './wire';
 
 const BEAT_MS = SECOND;
 /** A node trusts its caches for this long after it last knew that it had heard everything. */
@@ -60,11 +60,11 @@ class PostgresCluster implements Cluster {
   private saysGoodbye = true;
 
   constructor(
-    url: string,
+    meeting: Meeting,
     private readonly log: FastifyBaseLogger,
     private readonly onCaughtUp: () => void
   ) {
-    this.wire = openWire(url, this.id, {
+    this.wire = openWire(meeting, this.id, {
       listening: nodeIds => {
         for (const id of [...nodeIds, ...this.peers.keys()]) {
           this.peers.set(id, { heardAt: performance.now(), pieces: [] });
@@ -210,10 +210,10 @@ class PostgresCluster implements Cluster {
 }
 
 /** Resolves once this node hears the others, and they know of it. */
-export const joinCluster = async (url: string, log: FastifyBaseLogger): Promise<Cluster> => {
+export const joinCluster = async (meeting: Meeting, log: FastifyBaseLogger): Promise<Cluster> => {
   let settle: (isListening: boolean) => void;
   const listening = new Promise<boolean>(resolve => (settle = resolve));
-  const cluster = new PostgresCluster(url, log, () => settle(true));
+  const cluster = new PostgresCluster(meeting, log, () => settle(true));
   const giveUp = setTimeout(() => settle(false), JOIN_MS);
   if (!(await listening.finally(() => clearTimeout(giveUp)))) {
     await cluster.close();

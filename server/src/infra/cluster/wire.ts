@@ -1,3 +1,5 @@
+import { createHmac } from 'node:crypto';
+
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import { Server } from 'socket.io';
@@ -7,15 +9,18 @@ import { SECOND } from '@outdoor/contract/time';
 import { batched } from '../batcher';
 import { createPool, timeLimits } from '../database/postgres';
 
-const PREFIX = 'outdoor-learning';
-const LISTENER = `${PREFIX} node `;
-/** The adapter's channel for the main namespace. */
-const CHANNEL = `${PREFIX}#/`;
+const LISTENER = 'outdoor-learning node ';
 const NOTIFY_ALL = `select pg_notify(channel, payload)
   from unnest($1::text[], $2::text[]) as sent(channel, payload)`;
 const PACKETS_PER_STATEMENT = 1000;
 /** Short, since a node uses both connections every second and must soon replace a dead one. */
 const LIMITS = timeLimits(3 * SECOND);
+
+export interface Meeting {
+  url: string;
+  /** Known only to those who may read the database's tables. */
+  secret: string;
+}
 
 interface Events<Packet> {
   /** This node hears from now on, after a time in which it did not. These nodes listen too. */
@@ -37,10 +42,14 @@ export interface Wire<Packet> {
  * by side, out of order, and would not say when it had stopped listening.
  */
 export const openWire = <Packet>(
-  url: string,
+  { url, secret }: Meeting,
   nodeId: string,
   events: Events<Packet>
 ): Wire<Packet> => {
+  // Any PostgreSQL user who can connect may listen on any channel, if they know its name.
+  const channelPrefix = createHmac('sha256', secret).update('channels').digest('base64url');
+  const sharedChannel = `${channelPrefix}#/`;
+  const ownChannel = channelPrefix + nodeId;
   const listener = createPool(url, 1, LIMITS);
   const sender = createPool(url, 1, LIMITS);
   let lastSent: Promise<unknown> = Promise.resolve();
@@ -49,14 +58,14 @@ export const openWire = <Packet>(
   // Notifications arrive in the order of their commits, so our own marks how far we have heard.
   const notify = batched(async (payloads: string[]) => {
     await sender.query(NOTIFY_ALL, [
-      [...payloads.map(() => CHANNEL), nodeId],
+      [...payloads.map(() => sharedChannel), ownChannel],
       [...payloads, String(performance.now())],
     ]);
     return payloads;
   }, PACKETS_PER_STATEMENT);
 
   const listen = async (client: pg.PoolClient): Promise<string[]> => {
-    await client.query(`listen "${CHANNEL}"; listen "${nodeId}"`);
+    await client.query(`listen "${sharedChannel}"; listen "${ownChannel}"`);
     await client.query(`set application_name = '${LISTENER}${nodeId}'`);
     const { rows } = await client.query<{ name: string }>(
       `select application_name as name from pg_stat_activity
@@ -77,7 +86,7 @@ export const openWire = <Packet>(
       throw new Error('The node has stopped');
     }
     client.on('notification', ({ channel, payload }) => {
-      if (channel === nodeId) events.caughtUp(Number(payload));
+      if (channel === ownChannel) events.caughtUp(Number(payload));
     });
     client.once('end', () => {
       if (isClosed) return;
@@ -98,7 +107,7 @@ export const openWire = <Packet>(
     },
   };
   const io = new Server({
-    adapter: createAdapter(pool as unknown as pg.Pool, { channelPrefix: PREFIX }),
+    adapter: createAdapter(pool as unknown as pg.Pool, { channelPrefix }),
   });
   io.on('packet', events.packet);
 
