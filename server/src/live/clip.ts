@@ -1,10 +1,13 @@
-import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
+import { BufferSource, EncodedPacketSink, Input, Logging, LogLevel, MP4, QTFF } from 'mediabunny';
 
 import { LIVE_LIMITS, type Turn } from '@outdoor/contract/live';
 import { boxesIn } from '@outdoor/contract/live-boxes';
 
 import { UnusableUpload } from './errors';
 import { giveWay } from './slices';
+
+// It would print its complaints about a damaged clip, with bytes of the clip, among our log lines.
+Logging.level = LogLevel.Silent;
 
 export interface Frame {
   data: Uint8Array;

@@ -74,7 +74,7 @@ export class Avatars {
   private async announce(userId: string): Promise<void> {
     const { db, access, rosters, realtime, avatarUrlOf } = this.core;
     const viewers = new Map([[userId, { userId }]]);
-    for (const courseId of await access.courseIdsOf(userId)) {
+    for (const courseId of await access.currentCourseIdsOf(userId)) {
       const roster = await rosters.get(courseId);
       roster?.people.forEach((person, id) => viewers.set(id, person));
     }

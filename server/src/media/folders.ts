@@ -1,12 +1,16 @@
+import pLimit from 'p-limit';
+
 import { HOUR, MINUTE } from '@outdoor/contract/time';
 
 import type { MediaStore } from './store';
 import type { Clock } from '../infra/clock';
+import { unheldRows } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
 
 const FILLING_MS = HOUR;
 const RETRY_MS = MINUTE;
 const FOLDERS_PER_SWEEP = 500;
+const FOLDERS_AT_ONCE = 4;
 
 /** Keeps a row for every folder in the store, so that none outlives its record for long. */
 export class Folders {
@@ -32,19 +36,32 @@ export class Folders {
    * Does nothing to a folder that has a record, as after a commit whose answer was lost. The claim
    * keeps other nodes off it, and sets the time of the next attempt.
    */
-  async discard(id: string, dueBy = Number.MAX_SAFE_INTEGER): Promise<void> {
+  async discard(ids: string[], dueBy = Number.MAX_SAFE_INTEGER): Promise<void> {
     const { db, clock, store } = this.parts;
+    const due = db
+      .selectFrom('mediaFolders')
+      .select('id')
+      .where('id', 'in', ids)
+      .where('mediaId', 'is', null)
+      .where('keepUntil', '<=', dueBy);
     const claimed = await db
       .updateTable('mediaFolders')
       .set('keepUntil', clock.now() + RETRY_MS)
-      .where('id', '=', id)
-      .where('mediaId', 'is', null)
-      .where('keepUntil', '<=', dueBy)
+      .where('id', 'in', unheldRows(db, due))
       .returning('id')
-      .executeTakeFirst();
-    if (!claimed) return;
-    await store.removeFolder(id);
-    await db.deleteFrom('mediaFolders').where('id', '=', id).execute();
+      .execute();
+
+    const removed: string[] = [];
+    const inTurn = pLimit(FOLDERS_AT_ONCE);
+    try {
+      await inTurn.map(claimed, ({ id }) => store.removeFolder(id).then(() => removed.push(id)));
+    } finally {
+      // After one failure the store is probably down, and the rest would each wait for it.
+      inTurn.clearQueue();
+      if (removed.length > 0) {
+        await db.deleteFrom('mediaFolders').where('id', 'in', removed).execute();
+      }
+    }
   }
 
   /** For a file that was written after its record had gone, and perhaps its folder too. */
@@ -54,7 +71,7 @@ export class Folders {
       .values({ id, mediaId: null, keepUntil: 0 })
       .onConflict(conflict => conflict.doNothing())
       .execute();
-    await this.discard(id);
+    await this.discard([id]);
   }
 
   async sweep(now: number): Promise<void> {
@@ -66,6 +83,7 @@ export class Folders {
       .orderBy('keepUntil')
       .limit(FOLDERS_PER_SWEEP)
       .execute();
-    for (const { id } of abandoned) await this.discard(id, now);
+    const ids = abandoned.map(({ id }) => id);
+    if (ids.length > 0) await this.discard(ids, now);
   }
 }

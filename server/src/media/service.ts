@@ -131,7 +131,7 @@ export class Media {
         return record;
       });
     } catch (error) {
-      await tidy(this.folders.discard(id));
+      await tidy(this.folders.discard([id]));
       const first = await this.findUpload(details.ownerId, details.uploadId);
       if (first) return first;
       throw error;
@@ -167,7 +167,7 @@ export class Media {
   /** Not for use inside a transaction. There, delete the row, and the sweep takes the files. */
   async remove(id: string): Promise<void> {
     await this.db.deleteFrom('media').where('id', '=', id).execute();
-    await tidy(this.folders.discard(id));
+    await tidy(this.folders.discard([id]));
   }
 
   /** After records have gone with a user or a course. */

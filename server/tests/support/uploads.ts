@@ -36,12 +36,6 @@ export const readMedia = async (school, url: string, { person = null, headers = 
   return { status: reply.status, headers: Object.fromEntries(reply.headers), bytes };
 };
 
-/** The folders of stored media and of uploads under way. */
-export const foldersOnDisk = (school): string[] =>
-  ['media', 'uploads']
-    .map(name => join(school.dataDir, name))
-    .flatMap(dir => (existsSync(dir) ? readdirSync(dir) : []));
-
 /** The folders of stored media, on a disk or in a bucket, and of uploads under way. */
 export const foldersKept = async (school): Promise<string[]> => {
   const stored = new Set<string>();
