@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { unusedCode } from '../infra/codes';
+import { randomCode, unusedCode } from '../infra/codes';
 import type { Db } from '../infra/database/tables';
 import type { UserRow } from '../infra/database/tables/core';
 
@@ -34,6 +34,25 @@ export const insertUser = async (db: Db, user: NewUser): Promise<UserRow | undef
     .onConflict(conflict => conflict.column('login').doNothing())
     .returningAll()
     .executeTakeFirst();
+
+/** Gives those stored. One whose login or random link code is taken is left out. */
+export const insertPupils = (
+  db: Db,
+  pupils: Omit<NewUser & { id: string }, 'role'>[]
+): Promise<{ id: string }[]> =>
+  db
+    .insertInto('users')
+    .values(
+      pupils.map(pupil => ({
+        ...pupil,
+        role: 'pupil',
+        beaconNotify: 0,
+        linkCode: randomCode(LINK_CODE_LENGTH),
+      }))
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .execute();
 
 export const updateUser = (db: Db, id: string, change: Partial<UserRow>): Promise<UserRow> =>
   db.updateTable('users').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();

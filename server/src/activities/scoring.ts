@@ -5,7 +5,7 @@ import { DAY } from '@outdoor/contract/time';
 
 import { checkClaim } from './checks';
 import { announceChange, type ActivityParts } from './parts';
-import { activityOf, findTask, selectCompletions } from './queries';
+import { activityOf, findTask, selectCompletions, totalsOf } from './queries';
 import { completionView, scoresOf, tasksFor } from './views';
 import type { Grant } from '../access/access';
 import { isTracked } from '../access/visibility';
@@ -36,8 +36,8 @@ export class Scoring {
 
   async scoreboard(actor: Actor, courseId: string): Promise<{ items: Score[]; taskCount: number }> {
     const { roster } = await this.parts.access.require(actor, courseId, 'view');
-    const activity = await activityOf(this.parts.db, roster);
-    return { items: scoresOf(roster, activity), taskCount: activity.tasks.length };
+    const { groups, taskCount } = await totalsOf(this.parts.db, roster);
+    return { items: scoresOf(roster, groups), taskCount };
   }
 
   async complete(actor: Actor, taskId: string, attempt: Attempt): Promise<Completion> {
@@ -54,7 +54,7 @@ export class Scoring {
 
     const madeAt = clock.now() - waitedMs(attempt);
     const groupId = requirePlayingGroup(grant, madeAt, clock.now());
-    const revealed = tasksFor(grant, await activityOf(db, grant.roster));
+    const revealed = tasksFor(grant, await activityOf(db, grant));
     if (!revealed.some(each => each.id === taskId)) {
       throw conflict('task_not_open', 'Your group has not reached this task.');
     }

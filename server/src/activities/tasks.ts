@@ -95,7 +95,7 @@ export class Tasks {
   }
 
   private async read(grant: Grant): Promise<Task[]> {
-    return tasksFor(grant, await activityOf(this.parts.db, grant.roster));
+    return tasksFor(grant, await activityOf(this.parts.db, grant));
   }
 
   private async publish(grant: Grant, id: string): Promise<Task> {

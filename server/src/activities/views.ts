@@ -1,7 +1,7 @@
 import type { Completion, Score, Task } from '@outdoor/contract/activities';
 import { toIso } from '@outdoor/contract/time';
 
-import type { Activity } from './queries';
+import type { Activity, Totals } from './queries';
 import type { Grant } from '../access/access';
 import type { Roster } from '../access/rosters';
 import { isTeacher } from '../access/visibility';
@@ -18,8 +18,7 @@ export const completionView = (row: CompletionRow, courseId: string): Completion
 /** The tasks that this viewer may know of. Every reply and every attempt passes through here. */
 export const tasksFor = ({ roster: { course }, viewer }: Grant, activity: Activity): Task[] => {
   const teaches = isTeacher(viewer);
-  const visible = activity.completions.filter(row => teaches || row.groupId === viewer.groupId);
-  const byTask = groupBy(visible, row => row.taskId);
+  const byTask = groupBy(activity.completions, row => row.taskId);
   const tasks = activity.tasks.map(({ answer, ...task }, index) => ({
     ...task,
     number: index + 1,
@@ -35,15 +34,11 @@ export const tasksFor = ({ roster: { course }, viewer }: Grant, activity: Activi
   return tasks.filter(task => task === next || task.completions.length > 0);
 };
 
-export const scoresOf = ({ groups }: Roster, { tasks, completions }: Activity): Score[] => {
-  const worth = new Map(tasks.map(task => [task.id, task.points]));
-  const counted = completions.filter(row => !row.rejected);
-  const byGroup = groupBy(counted, row => row.groupId);
+export const scoresOf = ({ groups }: Roster, done: Totals['groups']): Score[] => {
   const totals = groups
     .map(({ id, name, color }) => {
-      const done = byGroup.get(id) ?? [];
-      const points = done.reduce((sum, row) => sum + (worth.get(row.taskId) ?? 0), 0);
-      return { groupId: id, name, color, points, tasksDone: done.length };
+      const earned = done.find(({ groupId }) => groupId === id);
+      return { groupId: id, name, color, points: 0, tasksDone: 0, ...earned };
     })
     .sort((a, b) => b.points - a.points);
   return totals.map(total => ({

@@ -17,6 +17,7 @@ import type { Db } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
 import type { AnnouncementRow } from '../infra/database/tables/outing';
 import { idInUse } from '../infra/errors';
+import { groupBy } from '../infra/group-by';
 
 type NamedAnnouncement = AnnouncementRow & { authorName: string | null };
 
@@ -62,9 +63,10 @@ export class Announcements {
 
     if (deliver) {
       const named = { ...row, authorName: grant.viewer.displayName };
-      realtime.publishEach(announcementEvents.new, roster.people.values(), viewer =>
-        this.view({ roster, viewer }, named, recipients)
-      );
+      for (const viewers of groupBy(roster.people.values(), isTeacher).values()) {
+        const view = this.view({ roster, viewer: viewers[0]! }, named, recipients);
+        realtime.publish(announcementEvents.new, idsOf(viewers), view);
+      }
       deliver();
     }
     const [announcement] = await this.byIds(grant, [id]);

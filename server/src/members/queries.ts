@@ -7,13 +7,12 @@ export interface MemberKey {
   userId: string;
 }
 
-export const insertMember = async (
-  db: Db,
-  member: MemberKey & { joinedAt: number; groupId?: string; listedName?: string }
-): Promise<void> => {
+export type NewMember = MemberKey & { joinedAt: number; groupId?: string; listedName?: string };
+
+export const insertMember = async (db: Db, ...members: NewMember[]): Promise<void> => {
   await db
     .insertInto('memberships')
-    .values({ ...member, attendance: 'expected' })
+    .values(members.map(member => ({ ...member, attendance: 'expected' })))
     .onConflict(conflict => conflict.doNothing())
     .execute();
 };

@@ -149,8 +149,10 @@ export class Notices {
       .where(isDue(db, 'nextTryAt', now))
       .returningAll()
       .execute();
-    for (const row of due) {
-      if (await this.stillAllowed(row)) this.push([row.userId], noticeView(row));
+    for (const rows of groupBy(due, row => row.id).values()) {
+      const allowed = await Promise.all(rows.map(row => this.stillAllowed(row)));
+      const userIds = rows.filter((_row, index) => allowed[index]).map(row => row.userId);
+      this.push(userIds, noticeView(rows[0]!));
     }
   }
 

@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import type { ListedName } from './class-list';
-import { planImport, sameName } from './plan';
+import { nameKey, planImport } from './plan';
 import type { Roster } from '../access/rosters';
-import { insertUser } from '../accounts/queries';
+import { insertPupils } from '../accounts/queries';
 import { replaceGroups } from '../courses/queries';
 import { randomCode } from '../infra/codes';
 import type { Db } from '../infra/database/tables';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict } from '../infra/errors';
-import { insertMember, updateMember } from '../members/queries';
+import { insertMember, updateMember, type NewMember } from '../members/queries';
 import { requireRoomFor } from '../members/service';
 
 /** By row, the account that a newcomer has, or the password hash for the one that they get. */
@@ -27,12 +29,17 @@ const usernameFor = (displayName: string): string => {
   return `${letters.length > 1 ? letters : 'pupil'}.${randomCode(4).toLowerCase()}`;
 };
 
-const insertPupil = async (
-  trx: Db,
-  pupil: Pick<UserRow, 'displayName' | 'passwordHash' | 'schoolName' | 'createdAt'>
-): Promise<UserRow> =>
-  (await insertUser(trx, { ...pupil, role: 'pupil', login: usernameFor(pupil.displayName) })) ??
-  insertPupil(trx, pupil);
+type NewPupil = Pick<UserRow, 'id' | 'displayName' | 'passwordHash' | 'schoolName' | 'createdAt'>;
+
+const createAccounts = async (trx: Db, pupils: NewPupil[]): Promise<void> => {
+  if (pupils.length === 0) return;
+  const named = pupils.map(pupil => ({ ...pupil, login: usernameFor(pupil.displayName) }));
+  const stored = new Set((await insertPupils(trx, named)).map(({ id }) => id));
+  await createAccounts(
+    trx,
+    pupils.filter(({ id }) => !stored.has(id))
+  );
+};
 
 /** Puts every listed pupil in the course and in their group. */
 export const enrol = async (
@@ -49,10 +56,13 @@ export const enrol = async (
     ...plan.groups,
     ...plan.newGroups,
   ]);
+  const groupsByName = new Map(groups.toReversed().map(group => [nameKey(group.name), group]));
   const enrolled: Enrolled[] = [];
+  const accounts: NewPupil[] = [];
+  const members: NewMember[] = [];
 
   for (const { row, displayName, groupName, known } of plan.pupils) {
-    const group = groups.find(({ name }) => sameName(name, groupName));
+    const group = groupsByName.get(nameKey(groupName));
     if (known) {
       const { userId } = known;
       if (group && !known.groupName)
@@ -63,18 +73,13 @@ export const enrol = async (
     const arrival = arrivals.get(row);
     if (!arrival) throw conflict('course_changed', 'The members changed meanwhile. Try again.');
     const isNew = 'passwordHash' in arrival;
-    const userId = isNew
-      ? (
-          await insertPupil(trx, {
-            displayName,
-            passwordHash: arrival.passwordHash,
-            schoolName,
-            createdAt: now,
-          })
-        ).id
-      : arrival.userId;
+    const userId = isNew ? randomUUID() : arrival.userId;
+    if (isNew) {
+      const { passwordHash } = arrival;
+      accounts.push({ id: userId, displayName, passwordHash, schoolName, createdAt: now });
+    }
     // Joining in the list's order lets a repeat give children with one name the same rows.
-    await insertMember(trx, {
+    members.push({
       courseId,
       userId,
       groupId: group?.id,
@@ -83,5 +88,7 @@ export const enrol = async (
     });
     enrolled.push({ row, userId, groupName: group?.name, isNew });
   }
+  await createAccounts(trx, accounts);
+  if (members.length > 0) await insertMember(trx, ...members);
   return enrolled;
 };

@@ -1,21 +1,31 @@
 import type { Namesake } from '@outdoor/contract/school-accounts';
+import { DAY } from '@outdoor/contract/time';
 
 import { nameKey, type ImportPlan } from './plan';
 import type { Db } from '../infra/database/tables';
+import { groupBy } from '../infra/group-by';
+
+/** Fifteen months, so that last year's trip counts. */
+const LOOK_BACK_MS = 456 * DAY;
 
 interface Earlier extends Omit<Namesake, 'likely'> {
   courseId: string;
   name: string;
 }
 
-/** The school accounts in the teacher's other courses that could join this one, newest first. */
-const earlierPupils = (db: Db, teacherId: string, courseId: string): Promise<Earlier[]> => {
+/** The school accounts in the teacher's recent courses that could join this one, newest first. */
+const earlierPupils = (
+  db: Db,
+  teacherId: string,
+  courseId: string,
+  now: number
+): Promise<Earlier[]> => {
   const idsIn = (table: 'memberships' | 'removals') =>
     db.selectFrom(table).select('userId').where('courseId', '=', courseId);
   return db
     .selectFrom('memberships as taught')
     .innerJoin('courses', 'courses.id', 'taught.courseId')
-    .innerJoin('memberships', 'memberships.courseId', 'taught.courseId')
+    .innerJoin('memberships', 'memberships.courseId', 'courses.id')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(({ fn }) => [
       'users.id as userId',
@@ -25,21 +35,13 @@ const earlierPupils = (db: Db, teacherId: string, courseId: string): Promise<Ear
       fn.coalesce('memberships.listedName', 'users.displayName').as('name'),
     ])
     .where('taught.userId', '=', teacherId)
+    .where('courses.endAt', '>', now - LOOK_BACK_MS)
     .where('users.login', 'not like', '%@%')
     .where('users.id', 'not in', idsIn('memberships'))
     .where('users.id', 'not in', idsIn('removals'))
     .orderBy('courses.createdAt', 'desc')
     .orderBy('users.login')
     .execute();
-};
-
-const groupBy = <Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> => {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return groups;
 };
 
 /**
@@ -51,11 +53,12 @@ export const findNamesakes = async (
   db: Db,
   teacherId: string,
   courseId: string,
-  { pupils }: ImportPlan
+  { pupils }: ImportPlan,
+  now: number
 ): Promise<Map<number, Namesake>> => {
   const newcomers = pupils.filter(({ known }) => !known);
   const rowsByName = groupBy(newcomers, ({ displayName }) => nameKey(displayName));
-  const matching = (await earlierPupils(db, teacherId, courseId)).filter(({ name }) =>
+  const matching = (await earlierPupils(db, teacherId, courseId, now)).filter(({ name }) =>
     rowsByName.has(nameKey(name))
   );
   const courses = [...groupBy(matching, pupil => pupil.courseId).values()].sort(

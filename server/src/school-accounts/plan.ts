@@ -25,7 +25,7 @@ export const nameKey = (name: string | null): string =>
     .toLowerCase()
     .replace(/[\p{P}\p{Z}]/gu, '');
 
-export const sameName = (a: string | null, b: string | null): boolean => nameKey(a) === nameKey(b);
+const sameName = (a: string | null, b: string | null): boolean => nameKey(a) === nameKey(b);
 
 const knownPupils = (db: Db, courseId: string): Promise<KnownPupil[]> =>
   db
@@ -75,11 +75,12 @@ export const planImport = async (
     .orderBy('position')
     .execute();
   const newGroups: GroupInput[] = [];
+  const taken = new Set(groups.map(group => nameKey(group.name)));
   for (const { groupName, known } of pupils) {
-    const all = [...groups, ...newGroups];
     // A pupil whom the teacher has already placed stays where they are.
-    if (!groupName || known?.groupName || all.some(group => sameName(group.name, groupName)))
-      continue;
+    if (!groupName || known?.groupName || taken.has(nameKey(groupName))) continue;
+    taken.add(nameKey(groupName));
+    const all = [...groups, ...newGroups];
     if (all.length >= LIMITS.groupsPerCourse) {
       throw invalid('text', `A course has at most ${LIMITS.groupsPerCourse} groups.`);
     }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import pLimit from 'p-limit';
+
 import type {
   ClassListImport,
   ClassListPreview,
@@ -20,6 +22,9 @@ import type { UserRow } from '../infra/database/tables/core';
 import { conflict } from '../infra/errors';
 import { forgetWrongPasswords } from '../infra/throttle';
 import { memberOf, requireRoomFor } from '../members/service';
+
+/** No more than can run at once, so that a sign-in never queues behind a whole year group. */
+const HASHES_AT_ONCE = 2;
 
 const credentialsOf = (user: UserRow, password: string, groupName?: string): Credentials => ({
   userId: user.id,
@@ -55,12 +60,12 @@ export class SchoolAccounts {
     const { plan, namesakes } = await this.plan(actor, courseId, text);
     const passwordOf = passwordsOf(id, courseId, plan.pupils);
     const arrivals: Arrivals = new Map();
-    // One hash at a time, so that sign-ins do not queue behind a whole year group.
-    for (const { row } of plan.pupils.filter(({ known }) => !known)) {
+    const newcomers = plan.pupils.filter(({ known }) => !known);
+    await pLimit(HASHES_AT_ONCE).map(newcomers, async ({ row }) => {
       const userId = namesakes.get(row)?.userId;
       const isSame = userId !== undefined && samePupils.includes(userId);
       arrivals.set(row, isSame ? { userId } : await issuePassword(passwordOf(row)));
-    }
+    });
     await access.require(actor, courseId, 'teach');
     const schoolName = (await findUser(db, 'id', actor.userId))?.schoolName ?? null;
 
@@ -90,26 +95,34 @@ export class SchoolAccounts {
   }
 
   private async plan(actor: Actor, courseId: string, text: string) {
-    const { access, db } = this.core;
+    const { access, clock, db } = this.core;
     const { roster } = await access.require(actor, courseId, 'teach');
     const plan = await planImport(db, courseId, readClassList(text));
     requireRoomFor(roster, plan.pupils.filter(pupil => !pupil.known).length);
-    return { plan, namesakes: await findNamesakes(db, actor.userId, courseId, plan) };
+    return { plan, namesakes: await findNamesakes(db, actor.userId, courseId, plan, clock.now()) };
   }
 
   private async credentialsFor(
     enrolled: Enrolled[],
     passwordOf: (row: number) => string
   ): Promise<Credentials[]> {
-    const issued: Credentials[] = [];
-    for (const { row, userId, groupName, isNew } of enrolled) {
-      const user = await findUser(this.core.db, 'id', userId);
-      if (!user || !usernameOf(user)) continue;
-      const password = passwordOf(row);
-      if (isNew || (await passwordMatches(user.passwordHash, password))) {
-        issued.push(credentialsOf(user, password, groupName));
+    const ids = enrolled.map(({ userId }) => userId);
+    const rows = await this.core.db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', 'in', ids)
+      .execute();
+    const users = new Map(rows.map(user => [user.id, user]));
+    const issued = await pLimit(HASHES_AT_ONCE).map(
+      enrolled,
+      async ({ row, userId, groupName, isNew }) => {
+        const user = users.get(userId);
+        if (!user || !usernameOf(user)) return [];
+        const password = passwordOf(row);
+        const isTheirs = isNew || (await passwordMatches(user.passwordHash, password));
+        return isTheirs ? [credentialsOf(user, password, groupName)] : [];
       }
-    }
-    return issued;
+    );
+    return issued.flat();
   }
 }
