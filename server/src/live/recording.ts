@@ -9,6 +9,7 @@ import { reviseRunning, selectSegments } from './queries';
 import type { Take } from './relay';
 import { Timeline, type Cut } from './timeline';
 import { turnsOf } from './views';
+import { heldRows } from '../infra/database/locks';
 import type { LiveRow } from '../infra/database/tables/live';
 import { storageUnavailable } from '../media/errors';
 
@@ -134,6 +135,8 @@ export class Recording {
     const turns = turnsOf(before);
     const turned = turns.at(-1)?.degrees !== degrees;
     const row = await db.transaction().execute(async trx => {
+      // Deleting the post takes the media row and then the session's, so take them in that order.
+      await heldRows(trx, trx.selectFrom('media').select('id').where('id', '=', mediaId)).execute();
       const grown = await reviseRunning(trx, this.id)
         .set({
           ...progress,
