@@ -15,6 +15,12 @@ const REFERENCES = {
   warnings: ['userId'],
 };
 
+/** The scheduler looks for the few rows that still have a value here. */
+const FEW_HAVE_ONE = [
+  ['helpRequests', 'lat', 'createdAt'],
+  ['liveSessions', 'slot', 'slot'],
+] as const;
+
 export const addLookupIndexes = async (db: Kysely<unknown>): Promise<void> => {
   for (const [table, columns] of Object.entries(REFERENCES)) {
     for (const column of columns) await addIndex(db, table, [column]);
@@ -22,10 +28,12 @@ export const addLookupIndexes = async (db: Kysely<unknown>): Promise<void> => {
   // For those who are told that the beacon resources have changed.
   for (const column of ['role', 'beaconNotify']) await addIndex(db, 'users', [column]);
   await addIndex(db, 'media', ['ownerId', 'rule']);
-  await db.schema
-    .createIndex('helpRequests_with_coordinates')
-    .on('helpRequests')
-    .column('createdAt')
-    .where(sql.ref('lat'), 'is not', null)
-    .execute();
+  for (const [table, column, order] of FEW_HAVE_ONE) {
+    await db.schema
+      .createIndex(`${table}_with_${column}`)
+      .on(table)
+      .column(order)
+      .where(sql.ref(column), 'is not', null)
+      .execute();
+  }
 };
