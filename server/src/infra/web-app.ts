@@ -14,7 +14,7 @@ const policyOf = (page: string, { mapStyleUrl, mapHosts }: Settings): Record<str
   return {
     scriptSrc: [SELF, ...inlineSources(page, 'script')],
     styleSrc: [SELF, "'unsafe-inline'"],
-    fontSrc: [SELF],
+    fontSrc: [SELF, 'data:'],
     workerSrc: [SELF],
     frameSrc: [SELF],
     mediaSrc: [SELF, 'blob:'],
