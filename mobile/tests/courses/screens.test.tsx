@@ -129,11 +129,11 @@ test('a removed pupil sees "No access" in place of the members', async () => {
 
 test('a picked class list gives slips to print and a file to share', async () => {
   const { teacher, course } = await teacherWithCourse();
+  await openApp(teacher, 'SchoolAccounts', { courseId: course.id });
   const uri = cacheFile(Buffer.from('\uFEFFName,Group\n王小明,Otters\n'), 'csv');
   jest
     .mocked(getDocumentAsync)
     .mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: '5b.csv', lastModified: 0 }] });
-  await openApp(teacher, 'SchoolAccounts', { courseId: course.id });
 
   await press('Choose a CSV file');
   await screen.findByDisplayValue(/王小明/);
