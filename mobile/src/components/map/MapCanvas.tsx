@@ -15,7 +15,7 @@ import { useCamera, type Frame } from './useCamera';
 import type { Size, Viewpoint } from './viewport';
 
 /** What a marker needs around its point, with the legend below it. A small map has only pins. */
-const MARKER_ROOM = { top: 40, right: 40, bottom: 80, left: 40 };
+const MARKER_ROOM = { top: 40, right: 64, bottom: 80, left: 40 };
 const PIN_ROOM = { top: 52, right: 40, bottom: 10, left: 40 };
 /** A help sign is wide, and must not lie under the zoom buttons. */
 const SIGN_ROOM = { right: 96, left: 50 };

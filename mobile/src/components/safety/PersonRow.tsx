@@ -47,7 +47,7 @@ const Row = ({ facts, onPress }: PersonRowProps) => {
       />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text bold className="shrink grow basis-40">
+          <Text bold className="shrink grow">
             {facts.name}
           </Text>
           {facts.battery !== null && <Battery level={facts.battery} />}
