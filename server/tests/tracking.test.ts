@@ -107,8 +107,8 @@ test('a rough fix does not displace a fresh good one, but a coach ride does', as
   expect(await marker()).toMatchObject({ ...GATE, accuracyM: 3000 });
 });
 
-test('the same fix three times is one row, and the last contact advances', async ({ school }) => {
-  const { send, marker, now } = await underWay(school);
+test('the same fix three times is one point, and the last contact advances', async ({ school }) => {
+  const { send, marker, now, teacher, pupil, params } = await underWay(school);
   const fix = { at: toIso(now()) };
   await send([fix]);
   const first = await marker();
@@ -121,7 +121,8 @@ test('the same fix three times is one row, and the last contact advances', async
   expect(Date.parse(last.lastContactAt) - Date.parse(first.lastContactAt)).toBeGreaterThanOrEqual(
     MINUTE
   );
-  expect(await school.db.selectFrom('fixes').selectAll().execute()).toHaveLength(1);
+  const trail = await teacher.call(trackingApi.trail, { params: { ...params, userId: pupil.id } });
+  expect(trail.items).toHaveLength(1);
 });
 
 test.for([-HOUR, HOUR, -100 * 365 * DAY])(

@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 
-import { Server } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 
 import type { ServerEvent } from '@outdoor/contract/endpoint';
 import { SECOND } from '@outdoor/contract/time';
@@ -14,7 +14,7 @@ interface Delivery {
   name: string;
   userIds: string[];
   payload: unknown;
-  except: string[];
+  screensOnly?: boolean;
 }
 
 /**
@@ -24,6 +24,8 @@ interface Delivery {
 export class Realtime {
   private readonly io: Server;
   private readonly otherNodes: Topic<Delivery>;
+  /** By user, the ids of the sockets that are not in a pocket. */
+  private readonly screens = new Map<string, string[]>();
 
   constructor(httpServer: HttpServer, authenticate: Authenticate, cluster: Cluster) {
     this.otherNodes = cluster.topic('event', delivery => this.deliver(delivery));
@@ -53,23 +55,22 @@ export class Realtime {
     this.io.on('connection', socket => {
       const { userId, sessionId } = socket.data as Actor;
       void socket.join([userId, sessionId]);
-      socket.on(POCKETED, (on: unknown) =>
-        on === true ? socket.join(POCKETED) : socket.leave(POCKETED)
-      );
+      this.setScreen(socket, true);
+      socket.on(POCKETED, (on: unknown) => this.setScreen(socket, on !== true));
+      socket.on('disconnect', () => this.setScreen(socket, false));
     });
+    // Events that are waiting together go out in one write.
+    this.io.engine.on('flush', (link: Socket['conn']) => link.request.socket.cork());
+    this.io.engine.on('drain', (link: Socket['conn']) => link.request.socket.uncork());
   }
 
   publish<Payload>(event: ServerEvent<Payload>, userIds: string[], payload: Payload): void {
-    this.send({ name: event.name, userIds, payload, except: [] });
+    this.send({ name: event.name, userIds, payload });
   }
 
-  /** For what only a screen needs, which a phone in a pocket should not spend data on. */
-  publishToScreens<Payload>(
-    event: ServerEvent<Payload>,
-    userIds: string[],
-    payload: Payload
-  ): void {
-    this.send({ name: event.name, userIds, payload, except: [POCKETED] });
+  /** To the sockets on this node that are not in a pocket. */
+  showOnScreens<Payload>(event: ServerEvent<Payload>, userIds: string[], payload: Payload): void {
+    this.deliver({ name: event.name, userIds, payload, screensOnly: true });
   }
 
   /** For a record that reads differently to each viewer. */
@@ -79,6 +80,17 @@ export class Realtime {
     payloadFor: (viewer: Viewer) => Payload
   ): void {
     for (const viewer of viewers) this.publish(event, [viewer.userId], payloadFor(viewer));
+  }
+
+  /** The same, for what a phone in a pocket should not spend data on. */
+  publishEachToScreens<Payload, Viewer extends { userId: string }>(
+    { name }: ServerEvent<Payload>,
+    viewers: Iterable<Viewer>,
+    payloadFor: (viewer: Viewer) => Payload
+  ): void {
+    for (const viewer of viewers) {
+      this.send({ name, userIds: [viewer.userId], payload: payloadFor(viewer), screensOnly: true });
+    }
   }
 
   /** On this node: each one is told of a sign-out. */
@@ -91,14 +103,30 @@ export class Realtime {
     this.io.engine.close();
   }
 
+  /** A room of pocketed sockets would do, but socket.io copies all of it for each event it excepts. */
+  private setScreen(socket: Socket, isOn: boolean): void {
+    const { userId } = socket.data as Actor;
+    const ids = (this.screens.get(userId) ?? []).filter(id => id !== socket.id);
+    if (isOn) ids.push(socket.id);
+    if (ids.length > 0) this.screens.set(userId, ids);
+    else this.screens.delete(userId);
+  }
+
   private send(delivery: Delivery): void {
-    // To socket.io, no rooms means everyone.
     if (delivery.userIds.length === 0) return;
     this.deliver(delivery);
     this.otherNodes.tell(delivery);
   }
 
-  private deliver({ name, userIds, payload, except }: Delivery): void {
-    this.io.to(userIds).except(except).emit(name, payload);
+  private deliver({ name, userIds, payload, screensOnly }: Delivery): void {
+    const rooms = screensOnly ? this.screensOf(userIds) : userIds;
+    // To socket.io, no rooms means everyone.
+    if (rooms.length > 0) this.io.to(rooms).emit(name, payload);
+  }
+
+  private screensOf(userIds: string[]): string[] {
+    const socketIds: string[] = [];
+    for (const userId of userIds) socketIds.push(...(this.screens.get(userId) ?? []));
+    return socketIds;
   }
 }

@@ -26,6 +26,8 @@ type Handler<E extends Endpoint, Extra = unknown> = (
 
 interface RouteOptions {
   bodyLimit?: number;
+  /** In place of the usual check. */
+  authenticate?: Authenticate;
 }
 
 export interface Router {
@@ -49,21 +51,19 @@ const paramsSchema = (path: string): z.ZodType => {
 export const bearerToken = (request: FastifyRequest): string | undefined =>
   request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
 
-export const createRouter = (app: FastifyInstance, authenticate: Authenticate): Router => {
+export const createRouter = (app: FastifyInstance, usualCheck: Authenticate): Router => {
   app.decorateRequest('actor', null);
-
-  const requireSignIn = async (request: FastifyRequest): Promise<void> =>
-    request.setDecorator('actor', await authenticate(bearerToken(request)));
 
   const serve =
     (signedIn: boolean): Router['route'] =>
-    (endpoint, handler, options) => {
+    (endpoint, handler, { authenticate = usualCheck, ...options } = {}) => {
+      const requireSignIn = async (request: FastifyRequest): Promise<void> =>
+        request.setDecorator('actor', await authenticate(bearerToken(request)));
       app.route({
         ...options,
         method: endpoint.method,
         url: endpoint.path,
-        // Page headers mean nothing on JSON, and would double the data that a check-in costs.
-        helmet: false,
+
         schema: {
           summary: endpoint.summary,
           security: signedIn ? [{ bearer: [] }] : [],
@@ -74,8 +74,9 @@ export const createRouter = (app: FastifyInstance, authenticate: Authenticate): 
           response: { ...(endpoint.reply && { 200: endpoint.reply }), '4xx': errorSchema },
         },
         onRequest: signedIn ? requireSignIn : [],
-        preValidation: async request => {
+        preValidation: (request, _reply, done) => {
           request.body ??= {};
+          done();
         },
         handler: async (request, reply) => {
           const { params, body, query } = request;

@@ -56,5 +56,5 @@ export const advance = (current: TimedFix | undefined, fixes: TimedFix[]): Timed
   fixes.reduce<TimedFix | undefined>((shown, fix) => {
     if (!shown) return fix;
     if (!isNewer(fix, shown) || isMuchWorse(fix, shown)) return shown;
-    return { ...fix, at: Math.max(fix.at, shown.at) };
+    return fix.at >= shown.at ? fix : { ...fix, at: shown.at };
   }, current);

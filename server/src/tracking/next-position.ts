@@ -26,7 +26,7 @@ export const nextPosition = (
   now: number
 ): Progress => {
   const { course } = grant.roster;
-  const key = { courseId: course.id, userId: grant.viewer.userId };
+  const [courseId, userId] = [course.id, grant.viewer.userId];
   const sinceStart = timeFixes(checkIn, now).filter(
     fix => fix.at >= (course.startedAt ?? Infinity)
   );
@@ -39,7 +39,8 @@ export const nextPosition = (
   return {
     moved,
     position: {
-      ...key,
+      courseId,
+      userId,
       lastContactAt: now,
       locationState: checkIn.locationState ?? lastState ?? 'on',
       alertsAllowed: flag(checkIn.alertsAllowed) ?? before?.alertsAllowed ?? null,
@@ -51,7 +52,15 @@ export const nextPosition = (
       at: marker?.at ?? null,
       deviceAt: marker?.deviceAt ?? null,
     },
-    history: tracked.map(({ battery: _battery, ...fix }) => ({ ...key, ...fix })),
+    history: tracked.map(({ lat, lng, accuracyM, at, deviceAt }) => ({
+      courseId,
+      userId,
+      lat,
+      lng,
+      accuracyM,
+      at,
+      deviceAt,
+    })),
     forHelp: isSharing(grant) ? (marker && moved ? [marker] : []) : sinceStart,
   };
 };

@@ -1,7 +1,8 @@
 import type { TimedFix } from './fix-rules';
-import { insertable } from '../infra/database/insertable';
 import type { Db } from '../infra/database/tables';
-import type { FixRow, PositionRow } from '../infra/database/tables/outing';
+import type { PositionRow } from '../infra/database/tables/outing';
+
+export type MemberKey = Pick<PositionRow, 'courseId' | 'userId'>;
 
 export const fixOf = (row: PositionRow | undefined): TimedFix | undefined => {
   if (!row) return undefined;
@@ -10,13 +11,7 @@ export const fixOf = (row: PositionRow | undefined): TimedFix | undefined => {
   return { lat, lng, accuracyM, at, deviceAt: deviceAt ?? undefined };
 };
 
-export const positionsIn = (db: Db, courseId: string): Promise<PositionRow[]> =>
-  db.selectFrom('positions').selectAll().where('courseId', '=', courseId).execute();
-
-export const positionsOf = (
-  db: Db,
-  members: Pick<PositionRow, 'courseId' | 'userId'>[]
-): Promise<PositionRow[]> =>
+export const selectPositions = (db: Db, members: MemberKey[]) =>
   db
     .selectFrom('positions')
     .selectAll()
@@ -24,50 +19,25 @@ export const positionsOf = (
       eb(
         refTuple('courseId', 'userId'),
         'in',
-        members.map(key => tuple(key.courseId, key.userId))
+        members.map(({ courseId, userId }) => tuple(courseId, userId))
       )
-    )
-    .execute();
+    );
 
-export const savePositions = async (db: Db, positions: PositionRow[]): Promise<void> => {
-  for (const rows of insertable(positions)) {
-    await db
-      .insertInto('positions')
-      .values(rows)
-      .onConflict(conflict =>
-        conflict.columns(['courseId', 'userId']).doUpdateSet(({ ref }) => ({
-          lastContactAt: ref('excluded.lastContactAt'),
-          locationState: ref('excluded.locationState'),
-          alertsAllowed: ref('excluded.alertsAllowed'),
-          battery: ref('excluded.battery'),
-          heardEnd: ref('excluded.heardEnd'),
-          lat: ref('excluded.lat'),
-          lng: ref('excluded.lng'),
-          accuracyM: ref('excluded.accuracyM'),
-          at: ref('excluded.at'),
-          deviceAt: ref('excluded.deviceAt'),
-        }))
-      )
-      .execute();
-  }
-};
+export const positionsIn = (db: Db, courseId: string): Promise<PositionRow[]> =>
+  db.selectFrom('positions').selectAll().where('courseId', '=', courseId).execute();
 
-export const saveFixes = async (db: Db, fixes: FixRow[]): Promise<void> => {
-  for (const rows of insertable(fixes)) {
-    await db
-      .insertInto('fixes')
-      .values(rows)
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
-};
+export const positionsOf = (db: Db, members: MemberKey[]): Promise<PositionRow[]> =>
+  selectPositions(db, members).execute();
 
+/** Oldest first. A fix that was sent again, because its reply was lost, counts once. */
 export const selectFixesSince = (db: Db, courseId: string, since: number) =>
   db
     .selectFrom('fixes')
-    .selectAll()
+    .select(['userId', 'lat', 'lng', 'accuracyM', 'deviceAt'])
+    .select(({ fn }) => fn.min('at').as('at'))
     .where('courseId', '=', courseId)
     .where('at', '>=', since)
+    .groupBy(['userId', 'deviceAt', 'lat', 'lng', 'accuracyM'])
     .orderBy('at');
 
 /** Erases the positions and fixes of a course, or only those of some of its members. */

@@ -3,12 +3,13 @@ import { trackingApi } from '@outdoor/contract/tracking';
 import type { Announcements } from '../announcements/service';
 import type { Core } from '../core';
 import { CheckIns } from './check-ins';
+import { Replies } from './replies';
 import { TrackingService } from './service';
 import type { Help } from '../help/routes';
 
 export const installTracking = (core: Core, help: Help, announcements: Announcements): void => {
   const { hooks, rosterChanges, route, scheduler } = core;
-  const checkIns = new CheckIns(core, help, announcements);
+  const checkIns = new CheckIns(core, help.alerts, new Replies(core, help, announcements));
   const tracking = new TrackingService(core);
 
   route(trackingApi.checkIn, ({ actor, params, body }) => checkIns.receive(actor, params.id, body));

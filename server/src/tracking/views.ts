@@ -16,11 +16,7 @@ export const contactView = (row: PositionRow): Contact => ({
 export const positionView = (row: PositionRow): Position | undefined => {
   const fix = fixOf(row);
   if (!fix) return undefined;
-  return {
-    ...contactView(row),
-    lat: fix.lat,
-    lng: fix.lng,
-    accuracyM: fix.accuracyM,
-    at: toIso(fix.at),
-  };
+  const { lat, lng, accuracyM, at } = fix;
+  // Spreading the contact would cost several times as much, on every fix.
+  return Object.assign(contactView(row), { lat, lng, accuracyM, at: toIso(at) });
 };

@@ -8,6 +8,7 @@ import { createLiveTables } from './0005-live';
 import { createActivitiesTables } from './0006-activities';
 import { createTriesTable } from './0007-tries';
 import { addLiveAcrossNodes } from './0008-live-across-nodes';
+import { keepOneIndexOfFixes } from './0009-fixes-by-time';
 import { addLookupIndexes } from './0010-lookups';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
@@ -20,5 +21,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0006-activities': { up: createActivitiesTables },
   '0007-tries': { up: createTriesTable },
   '0008-live-across-nodes': { up: addLiveAcrossNodes },
+  '0009-fixes-by-time': { up: keepOneIndexOfFixes },
   '0010-lookups': { up: addLookupIndexes },
 };
