@@ -26,7 +26,7 @@ export class FeedEvents {
     const people = await this.peopleOf(post.courseId);
     const joinsList = change !== 'counts' && !post.streaming;
     const event = joinsList ? postEvents.new : postEvents.update;
-    realtime.publishEach(
+    realtime.publishEachToScreens(
       event,
       people.filter(person => sees(person, post)),
       postFor
@@ -49,7 +49,7 @@ export class FeedEvents {
     const readers = (await this.peopleOf(courseId)).filter(person =>
       sees(person, { hidden: postHidden })
     );
-    realtime.publishEach(
+    realtime.publishEachToScreens(
       commentEvents.update,
       readers.filter(person => sees(person, comment)),
       viewer => presentComment(this.parts, comment, viewer)

@@ -100,11 +100,14 @@ export const coursesTouchedBy = (db: Db, userId: string) =>
     .selectFrom('posts')
     .select('courseId')
     .distinct()
-    .where(({ eb, or, selectFrom }) =>
-      or([
-        eb('authorId', '=', userId),
-        eb('id', 'in', selectFrom('likes').select('postId').where('userId', '=', userId)),
-        eb('id', 'in', selectFrom('comments').select('postId').where('authorId', '=', userId)),
-      ])
+    .where(
+      'id',
+      'in',
+      db
+        .selectFrom('posts')
+        .select('id')
+        .where('authorId', '=', userId)
+        .unionAll(db.selectFrom('likes').select('postId as id').where('userId', '=', userId))
+        .unionAll(db.selectFrom('comments').select('postId as id').where('authorId', '=', userId))
     )
     .execute();
