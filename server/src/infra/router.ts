@@ -63,6 +63,7 @@ export const createRouter = (app: FastifyInstance, usualCheck: Authenticate): Ro
         ...options,
         method: endpoint.method,
         url: endpoint.path,
+        helmet: false,
 
         schema: {
           summary: endpoint.summary,
