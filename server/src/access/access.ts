@@ -95,10 +95,6 @@ export class Access {
     return coursesOf(this.db, [userId]);
   }
 
-  async courseIdsOf(userId: string): Promise<string[]> {
-    return this.currentCourseIdsOf(userId);
-  }
-
   async currentCourseIdsOf(userId: string): Promise<string[]> {
     return (await courseIdsOf(this.db, [userId])).current;
   }

@@ -6,7 +6,14 @@ import { memberEvents } from '@outdoor/contract/members';
 import { courseView } from './views';
 import { courseIdsOf } from '../access/access';
 import { loadRoster, type Person, type Roster, type Rosters } from '../access/rosters';
-import { idsOf, isTracked, looksAfter, peopleIn, seesMember } from '../access/visibility';
+import {
+  idsOf,
+  isTeacher,
+  isTracked,
+  looksAfter,
+  peopleIn,
+  seesMember,
+} from '../access/visibility';
 import type { AvatarUrlOf } from '../accounts/views';
 import { lock } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
@@ -157,17 +164,24 @@ export class RosterChanges {
     const { realtime, avatarUrlOf } = this.needs;
     // Whoever has just arrived gets the course, and reads its members then.
     const present = peopleIn(roster, viewer => before.people.has(viewer.userId));
+    const teachers = present.filter(isTeacher);
+    const ties = present
+      .filter(viewer => !isTeacher(viewer))
+      .flatMap(viewer => [viewer.userId, ...viewer.childIds].map(userId => ({ userId, viewer })));
+    const families = groupBy(ties, ({ userId }) => userId);
 
     for (const member of roster.people.values()) {
       const formerly = before.people.get(member.userId);
       if (!differ(formerly, member)) continue;
       const viewOf = (viewer: Person) => memberView({ roster, viewer }, member, avatarUrlOf);
-      const isCarer = (viewer: Person): boolean => looksAfter(viewer, member.userId);
-      realtime.publishEach(memberEvents.update, present.filter(isCarer), viewOf);
+      const family = families.get(member.userId)?.map(({ viewer }) => viewer) ?? [];
+      realtime.publishEach(memberEvents.update, [...teachers, ...family], viewOf);
 
       // A roll call changes every pupil, in a way that the others cannot see.
       if (formerly && !differ(outwardly(formerly), outwardly(member))) continue;
-      const others = present.filter(viewer => !isCarer(viewer) && seesMember(viewer, member));
+      const others = present.filter(
+        viewer => !looksAfter(viewer, member.userId) && seesMember(viewer, member)
+      );
       // Only a picture's address is signed for each viewer.
       if (member.avatarId) realtime.publishEach(memberEvents.update, others, viewOf);
       else if (others[0]) realtime.publish(memberEvents.update, idsOf(others), viewOf(others[0]));

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Namesake } from '@outdoor/contract/school-accounts';
 import { DAY } from '@outdoor/contract/time';
 
@@ -22,25 +24,27 @@ const earlierPupils = (
 ): Promise<Earlier[]> => {
   const idsIn = (table: 'memberships' | 'removals') =>
     db.selectFrom(table).select('userId').where('courseId', '=', courseId);
+  // For a join, PostgreSQL would read every user that the school has ever had.
+  const ofUser = (column: 'login' | 'displayName') =>
+    sql<string>`(select ${sql.ref(column)} from users where users.id = memberships."userId")`;
   return db
     .selectFrom('memberships as taught')
     .innerJoin('courses', 'courses.id', 'taught.courseId')
     .innerJoin('memberships', 'memberships.courseId', 'courses.id')
-    .innerJoin('users', 'users.id', 'memberships.userId')
     .select(({ fn }) => [
-      'users.id as userId',
-      'users.login as username',
+      'memberships.userId',
+      ofUser('login').as('username'),
       'courses.id as courseId',
       'courses.title as courseTitle',
-      fn.coalesce('memberships.listedName', 'users.displayName').as('name'),
+      fn.coalesce('memberships.listedName', ofUser('displayName')).as('name'),
     ])
     .where('taught.userId', '=', teacherId)
     .where('courses.endAt', '>', now - LOOK_BACK_MS)
-    .where('users.login', 'not like', '%@%')
-    .where('users.id', 'not in', idsIn('memberships'))
-    .where('users.id', 'not in', idsIn('removals'))
+    .where(ofUser('login'), 'not like', '%@%')
+    .where('memberships.userId', 'not in', idsIn('memberships'))
+    .where('memberships.userId', 'not in', idsIn('removals'))
     .orderBy('courses.createdAt', 'desc')
-    .orderBy('users.login')
+    .orderBy('username')
     .execute();
 };
 
