@@ -4,8 +4,15 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { inlineSources, pageHeaders, SELF } from './headers';
+import { hashSource, inlineSources, pageHeaders, SELF } from './headers';
 import type { Settings } from './settings';
+
+const LIBRARY_STYLES = [
+  // React Native Web and Reanimated add an empty <style>, and then insert their rules by script.
+  hashSource(''),
+  // expo-image's transitions. The browser tests fail when a new version changes them.
+  "'sha256-Rpmxwltlfme8WzVMuwiKY7VgrlVoM5dc8GMiTqaLo3M='",
+];
 
 const policyOf = (page: string, { mapStyleUrl, mapHosts }: Settings): Record<string, string[]> => {
   const map = mapStyleUrl ? [new URL(mapStyleUrl).origin, ...mapHosts] : [];
@@ -13,7 +20,7 @@ const policyOf = (page: string, { mapStyleUrl, mapHosts }: Settings): Record<str
   const local = [SELF, 'blob:', 'data:'];
   return {
     scriptSrc: [SELF, ...inlineSources(page, 'script')],
-    styleSrc: [SELF, "'unsafe-inline'"],
+    styleSrc: [SELF, ...inlineSources(page, 'style'), ...LIBRARY_STYLES],
     fontSrc: [SELF, 'data:'],
     workerSrc: [SELF],
     frameSrc: [SELF],
