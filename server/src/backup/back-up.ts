@@ -140,7 +140,10 @@ export const backUp = async (
   try {
     const takenAt = new Date().toISOString();
     const records = await connectDatabase(folder.recordsFile);
-    const result = await fill(school, folder, records, job).finally(() => records.destroy());
+    const result = await records
+      .connection()
+      .execute(held => fill(school, folder, held, job))
+      .finally(() => records.destroy());
     await folder.finish(takenAt);
     return result;
   } catch (error) {

@@ -1,4 +1,4 @@
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 
 import { MEGABYTE } from '@outdoor/contract/media';
 import { SECOND } from '@outdoor/contract/time';
@@ -18,7 +18,8 @@ const describe = ({ stage, done, total }: Progress): string =>
 
 /** Gives way to a server on this machine, prints progress, and tidies up after Ctrl+C. */
 export const jobInTerminal = (): Job => {
-  setPriority(constants.priority.PRIORITY_LOW);
+  // Any lower, and a busy machine would keep the snapshot open for many minutes.
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const stopper = new AbortController();
   const stop = (): void => stopper.abort(new Error('Stopped before the end. Nothing was kept.'));
   process.on('SIGINT', stop).on('SIGTERM', stop);
