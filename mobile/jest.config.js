@@ -19,7 +19,7 @@ const projectFor = platform => {
     transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', '(?!(@shopify/flash-list|@maplibre|nativewind|')
     ),
-    resolver: '<rootDir>/tests/support/resolver.js',
+    resolver: '<rootDir>/tests/support/releaseResolver.js',
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: [
       ...preset.setupFiles,

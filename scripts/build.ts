@@ -44,8 +44,7 @@ const buildWebApp = async (): Promise<void> => {
   expoExport(['web'], WEB_DIR);
   for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css'])
     cpSync(`node_modules/maplibre-gl/dist/${file}`, path.join(WEB_DIR, file));
-  const sources = filesUnder('mobile/src').map(file => readFileSync(file, 'utf8'));
-  await addWebFonts(WEB_DIR, sources.join('\n'));
+  await addWebFonts(WEB_DIR);
   readdirSync(WEB_DIR, { recursive: true, encoding: 'utf8' })
     .filter(file => /\.(m?js|css|html|ico)$/.test(file))
     .forEach(file => precompress(path.join(WEB_DIR, file)));

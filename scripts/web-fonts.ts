@@ -9,17 +9,10 @@ import { FONTS } from '../mobile/src/theme/tokens';
 
 type Range = [first: number, last: number];
 
-interface Face {
-  family: string;
-  file: string;
-  ranges: Range[];
-  display: 'swap' | 'block';
-  preload: boolean;
-}
+const inApp = createRequire(path.resolve('mobile/package.json'));
+const { iconsInUse } = inApp('./iconsInUse') as { iconsInUse: () => Record<string, number> };
 
-const resolve = createRequire(path.resolve('mobile/package.json')).resolve;
-const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
-
+const ICON_FILE = '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 const TEXT_FILES = {
   [FONTS.regular]: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   [FONTS.bold]: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
@@ -43,55 +36,45 @@ const LATER: Range[][] = [
   [[0x2030, 0x22ff]],
 ];
 
-const textFaces = (): Face[] =>
-  Object.entries(TEXT_FILES).flatMap(([family, file]) =>
-    [FIRST_SCREEN, ...LATER].map(ranges => ({
-      family,
-      file,
-      ranges,
-      display: 'swap' as const,
-      preload: ranges === FIRST_SCREEN,
-    }))
-  );
-
-/** Keeps each icon whose name stands in quotes in the source. */
-const iconFace = (source: string): Face => {
-  const glyphs = JSON.parse(
-    readFileSync(resolve(`${ICONS}/glyphmaps/Ionicons.json`), 'utf8')
-  ) as Record<string, number>;
-  const quoted = new Set(source.match(/(?<=['"])[a-z-]+(?=['"])/g));
-  const ranges = Object.entries(glyphs)
-    .filter(([name]) => quoted.has(name))
-    .map(([, code]): Range => [code, code]);
-  const file = `${ICONS}/Fonts/Ionicons.ttf`;
-  return { family: 'ionicons', file, ranges, display: 'block', preload: true };
-};
-
 const charactersIn = ([first, last]: Range): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
 
 const spanOf = ([first, last]: Range): string => `U+${first.toString(16)}-${last.toString(16)}`;
 
+const WOFF2 = {
+  targetFormat: 'woff2' as const,
+  // Accents, kerning, and digits of one width.
+  keepFeatures: ['ccmp', 'kern', 'mark', 'mkmk', 'tnum'],
+};
+
+const cut = (file: string, characters: string): Promise<Buffer> =>
+  subsetFont(readFileSync(inApp.resolve(file)), characters, WOFF2);
+
+/** Part of the page, since a browser never asks again for a font that failed to download. */
+const iconRule = async (): Promise<string> => {
+  const font = await cut(ICON_FILE, String.fromCodePoint(...Object.values(iconsInUse())));
+  return `@font-face{font-family:ionicons;src:url(data:font/woff2;base64,${font.toString('base64')})}`;
+};
+
 /**
  * Cuts the fonts down to WOFF2 and declares them in the page. expo-font takes a face in a style
  * element with this id as loaded, and then leaves the phones' whole fonts alone.
  */
-export const addWebFonts = async (webDir: string, appSource: string): Promise<void> => {
+export const addWebFonts = async (webDir: string): Promise<void> => {
   mkdirSync(path.join(webDir, 'fonts'));
   const links: string[] = [];
-  const rules: string[] = [];
-  for (const { family, file, ranges, display, preload } of [...textFaces(), iconFace(appSource)]) {
-    const font = await subsetFont(readFileSync(resolve(file)), ranges.map(charactersIn).join(''), {
-      targetFormat: 'woff2',
-      // What a browser applies unasked, and digits of one width.
-      keepFeatures: ['calt', 'ccmp', 'kern', 'locl', 'mark', 'mkmk', 'tnum'],
-    });
-    const name = `fonts/${family}.${createHash('md5').update(font).digest('hex')}.woff2`;
-    writeFileSync(path.join(webDir, name), font);
-    if (preload) links.push(`<link rel="preload" href="/app/${name}" as="font" crossorigin>`);
-    rules.push(
-      `@font-face{font-family:${family};src:url(/app/${name});font-display:${display};unicode-range:${ranges.map(spanOf).join()}}`
-    );
+  const rules = [await iconRule()];
+  for (const [family, file] of Object.entries(TEXT_FILES)) {
+    for (const ranges of [FIRST_SCREEN, ...LATER]) {
+      const font = await cut(file, ranges.map(charactersIn).join(''));
+      const name = `fonts/${family}.${createHash('md5').update(font).digest('hex')}.woff2`;
+      writeFileSync(path.join(webDir, name), font);
+      if (ranges === FIRST_SCREEN)
+        links.push(`<link rel="preload" href="/app/${name}" as="font" crossorigin>`);
+      rules.push(
+        `@font-face{font-family:${family};src:url(/app/${name});font-display:swap;unicode-range:${ranges.map(spanOf).join()}}`
+      );
+    }
   }
 
   const page = path.join(webDir, 'index.html');

@@ -6,7 +6,6 @@ import {
 } from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { Icon, Text } from '@/components/ui';
 import { callForHelp } from '@/services/help/actions';
@@ -15,6 +14,8 @@ import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { logger } from '@/utils/logger';
 import { HELP_HOLD_MS } from '@outdoor/contract/help';
+
+import { Circle, Svg } from './drawing';
 
 const SIZE = 72;
 const RING = 6;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Icon, Text } from '@/components/ui';
+import { PIN_TEXT_GROWTH } from '@/theme/tokens';
 
 import { MapPin } from './MapPin';
 import type { PeopleMarker } from './peopleMarker';
@@ -12,8 +13,6 @@ import { SIGNAL_LOOKS } from './signalLook';
 const FACE = { alone: 40, huddled: 28, chosen: 52 };
 const FACE_BORDER = 2;
 const OVERLAP = 6;
-/** Labels grow with the system's text size only so far as their neighbours leave room. */
-const TEXT_GROWTH = 1.2;
 
 interface PeoplePinProps {
   marker: PeopleMarker;
@@ -68,7 +67,7 @@ const Pin = ({ marker, onPress }: PeoplePinProps) => {
         chosen ? 'mb-0.5 max-w-[180px] border-brand' : '-mt-1 max-w-[92px] border-line'
       )}
     >
-      <Text variant="caption" bold numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH}>
+      <Text variant="caption" bold numberOfLines={1} maxFontSizeMultiplier={PIN_TEXT_GROWTH}>
         {marker.title}
       </Text>
       {state !== 'live' && (
