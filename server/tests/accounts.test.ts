@@ -207,3 +207,27 @@ test('used-up guesses outlast a restart, and come back after ten minutes', async
   expect(await school.db.selectFrom('tries').selectAll().execute()).toEqual([]);
   expect((await school.signIn(login)).id).toBe(id);
 });
+
+test('a token outlasts a restart, but not a change to any of its parts', async ({ school }) => {
+  const [{ session }, other] = [await school.signUp('pupil'), await school.signUp('teacher')];
+  await school.restart();
+  const statusWith = async (token: string) =>
+    (await fetch(`${school.url}/me`, { headers: { authorization: `Bearer ${token}` } })).status;
+  const [header, claims, signature] = session.accessToken.split('.');
+  const [, otherClaims] = other.session.accessToken.split('.');
+  const unsigned = Buffer.from('{"alg":"none"}').toString('base64url');
+
+  for (const parts of [
+    [header, otherClaims, signature],
+    [unsigned, claims, ''],
+    [header, claims],
+    [header, claims, `${signature}A`],
+    ['token'],
+  ]) {
+    expect(await statusWith(parts.join('.'))).toBe(401);
+  }
+  expect(await statusWith(session.accessToken)).toBe(200);
+  await school.restart();
+  await school.advanceClock(2 * HOUR);
+  expect(await statusWith(session.accessToken)).toBe(401);
+});

@@ -1,6 +1,14 @@
-import { createHash, createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
+import {
+  createHash,
+  createHmac,
+  createSecretKey,
+  randomBytes,
+  randomUUID,
+  timingSafeEqual,
+  type KeyObject,
+} from 'node:crypto';
 
-import { jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 
 import { DAY, HOUR, SECOND } from '@outdoor/contract/time';
@@ -28,6 +36,9 @@ export interface Tokens {
 }
 
 const digest = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+const isSame = (a: string, b: string): boolean =>
+  timingSafeEqual(Buffer.from(digest(a)), Buffer.from(digest(b)));
 
 /**
  * One session for each sign-in. Its refresh token is not rotated: a phone that loses a reply, or
@@ -92,7 +103,7 @@ export class Sessions {
   /** A session that is not cached is read from `db`. */
   async actorOf(token: unknown, db: Db): Promise<Actor> {
     if (typeof token !== 'string') throw unauthorized();
-    const { sessionId, expiresAt } = this.claims.get(token) ?? (await this.verify(token));
+    const { sessionId, expiresAt } = this.claims.get(token) ?? this.verify(token);
     if (expiresAt <= this.clock.now()) throw unauthorized();
     return (this.cluster.inTouch && this.actors.get(sessionId)) || this.loadActor(db, sessionId);
   }
@@ -137,13 +148,12 @@ export class Sessions {
     return token;
   }
 
-  private async verify(token: string): Promise<Claims> {
-    const options = { algorithms: ['HS256'], currentDate: new Date(this.clock.now()) };
-    const { payload } = await jwtVerify<{ sub: string; exp: number }>(
-      token,
-      this.key,
-      options
-    ).catch(() => Promise.reject(unauthorized()));
+  /** Not by jose, whose check would wait in the thread pool behind pictures and passwords. */
+  private verify(token: string): Claims {
+    const signed = token.slice(0, token.lastIndexOf('.'));
+    const signature = createHmac('sha256', this.key).update(signed).digest('base64url');
+    if (!isSame(token, `${signed}.${signature}`)) throw unauthorized();
+    const payload = decodeJwt<{ sub: string; exp: number }>(token);
     const claims = { sessionId: payload.sub, expiresAt: payload.exp * SECOND };
     this.claims.set(token, claims);
     return claims;

@@ -12,20 +12,33 @@ export interface Help {
 
 export const installHelp = (core: Core): Help => {
   const { notices, route, scheduler } = core;
+  const urgent = { authenticate: core.urgent.authenticate };
   const alerts = new HelpAlerts(core);
   const service = new HelpService(core, alerts);
 
-  route(helpApi.raise, ({ actor, params, body }) => service.raise(actor, params.id, body));
+  route(helpApi.raise, ({ actor, params, body }) => service.raise(actor, params.id, body), urgent);
   route(helpApi.ofCourse, ({ actor, params, query }) =>
     service.ofCourse(actor, params.id, query.cursor)
   );
-  route(helpApi.unresolved, async ({ actor }) => ({ items: await service.unresolved(actor) }));
-  route(helpApi.acknowledge, ({ actor, params }) => service.act(actor, params.id, 'acknowledge'));
-  route(helpApi.cancel, ({ actor, params, query }) =>
-    service.act(actor, params.id, 'cancel', query)
+  route(
+    helpApi.unresolved,
+    async ({ actor }) => ({ items: await service.unresolved(actor) }),
+    urgent
   );
-  route(helpApi.resolve, ({ actor, params, body }) =>
-    service.act(actor, params.id, 'resolve', body)
+  route(
+    helpApi.acknowledge,
+    ({ actor, params }) => service.act(actor, params.id, 'acknowledge'),
+    urgent
+  );
+  route(
+    helpApi.cancel,
+    ({ actor, params, query }) => service.act(actor, params.id, 'cancel', query),
+    urgent
+  );
+  route(
+    helpApi.resolve,
+    ({ actor, params, body }) => service.act(actor, params.id, 'resolve', body),
+    urgent
   );
 
   notices.received.add(notice => alerts.noteReceipt(notice));

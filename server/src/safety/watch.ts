@@ -129,10 +129,16 @@ export class Watch {
     const roster = await rosters.get(courseId);
     if (roster?.course.status !== 'active') return;
 
+    const groupOf = (userId: string) => roster.people.get(userId)?.groupId;
+    const byGroup = groupBy(rows, row => groupOf(row.userId));
     realtime.publishEach(
       trackingEvents.groupCentres,
       peopleIn(roster, person => person.role === 'parent'),
-      viewer => ({ courseId, items: groupCentresFor({ roster, viewer }, rows, now) })
+      viewer => {
+        const groupIds = [...new Set(viewer.childIds.map(groupOf))];
+        const near = groupIds.flatMap(id => (id && byGroup.get(id)) || []);
+        return { courseId, items: groupCentresFor({ roster, viewer }, near, now) };
+      }
     );
 
     const positions = new Map(rows.map(row => [row.userId, row]));

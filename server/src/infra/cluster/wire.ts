@@ -47,7 +47,7 @@ export const openWire = <Packet>(
   events: Events<Packet>
 ): Wire<Packet> => {
   // Any PostgreSQL user who can connect may listen on any channel, if they know its name.
-  const channelPrefix = createHmac('sha256', secret).update('channels').digest('base64url');
+  const channelPrefix = createHmac('sha256', 'channels').update(secret).digest('base64url');
   const sharedChannel = `${channelPrefix}#/`;
   const ownChannel = channelPrefix + nodeId;
   const listener = createPool(url, 1, LIMITS);

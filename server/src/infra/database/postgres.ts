@@ -40,7 +40,8 @@ export const createPool = (url: string, max: number, limits = timeLimits(STATEME
     connectionString: url,
     application_name: 'outdoor-learning',
     // Every commit reaches the disk before its reply is sent, whatever the server's default.
-    options: '-c synchronous_commit=on',
+    // Our tables are read by key and sit in memory: at the default page cost, some are scanned.
+    options: '-c synchronous_commit=on -c random_page_cost=1.1',
     connectionTimeoutMillis: CONNECT_MS,
     max,
     types,
