@@ -1,10 +1,6 @@
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { LIMITS } from '@outdoor/contract/limits';
 import { MINUTE, SECOND } from '@outdoor/contract/time';
@@ -13,6 +9,7 @@ import { HttpError } from './errors';
 import { failureHandler, refuseUnreadable, routeOf } from './failures';
 import { installHeaders } from './headers';
 import { createLog } from './log';
+import { serializerCompiler, validatorCompiler } from './schema-compilers';
 import type { Settings } from './settings';
 
 /** Only silence is limited: a video on a weak signal may take an hour. */

@@ -1,7 +1,8 @@
-import type { ExpressionBuilder } from 'kysely';
+import { sql, type ExpressionBuilder } from 'kysely';
 
 import type { Actor } from '../infra/actor';
 import { heldRows, unheldRows } from '../infra/database/locks';
+import { overRows } from '../infra/database/over-rows';
 import type { Db, Tables } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
 
@@ -9,34 +10,35 @@ import type { NoticeRow } from '../infra/database/tables/core';
  * What each signed-in device has yet to confirm. Receipts are kept for each device, or a browser
  * left open at school would swallow the alerts meant for the phone in the teacher's pocket.
  */
-export const unconfirmedBySession = (
-  db: Db,
-  sessionIds: string[],
-  now: number
-): Promise<(NoticeRow & { sessionId: string })[]> =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('notices', 'notices.userId', 'sessions.userId')
-    .leftJoin('noticeReceipts as receipt', join =>
-      join
-        .onRef('receipt.userId', '=', 'notices.userId')
-        .onRef('receipt.noticeId', '=', 'notices.id')
-        .onRef('receipt.sessionId', '=', 'sessions.id')
-    )
-    .selectAll('notices')
-    .select('sessions.id as sessionId')
-    .where('sessions.id', 'in', sessionIds)
-    .where('receipt.noticeId', 'is', null)
-    .where(eb => eb.or([eb('notices.expiresAt', 'is', null), eb('notices.expiresAt', '>', now)]))
-    // A new sign-in is spared old news that another device has shown, but never a call for help.
-    .where(eb =>
-      eb.or([
-        eb('receivedAt', 'is', null),
-        eb('notices.createdAt', '>=', eb.ref('sessions.createdAt')),
-        eb('priority', '=', 'high'),
-      ])
-    )
-    .execute();
+export const unconfirmedStatement = (db: Db) =>
+  overRows<Pick<Actor, 'sessionId'>, NoticeRow & { sessionId: string }>(['sessionId'], devices =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('notices', 'notices.userId', 'sessions.userId')
+      .leftJoin('noticeReceipts as receipt', join =>
+        join
+          .onRef('receipt.userId', '=', 'notices.userId')
+          .onRef('receipt.noticeId', '=', 'notices.id')
+          .onRef('receipt.sessionId', '=', 'sessions.id')
+      )
+      .selectAll('notices')
+      .select('sessions.id as sessionId')
+      .where(
+        'sessions.id',
+        'in',
+        devices.map(device => device.sessionId)
+      )
+      .where('receipt.noticeId', 'is', null)
+
+      // A new sign-in is spared old news that another device has shown, but never a call for help.
+      .where(eb =>
+        eb.or([
+          eb('receivedAt', 'is', null),
+          eb('notices.createdAt', '>=', eb.ref('sessions.createdAt')),
+          eb('priority', '=', sql.lit('high')),
+        ])
+      )
+  );
 
 /** Returns the notices that had not reached any of this user's devices before. */
 export const recordReceipts = (

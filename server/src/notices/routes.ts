@@ -6,7 +6,7 @@ import type { Core } from '../core';
 export const installNotices = ({ db, notices, route, scheduler }: Core): void => {
   route(noticesApi.register, async ({ actor, body }) => {
     await updateUser(db, actor.userId, { pushToken: body.token });
-    return { items: (await notices.unconfirmed([actor.sessionId])).get(actor.sessionId) ?? [] };
+    return { items: (await notices.unconfirmed([actor])).get(actor.sessionId) ?? [] };
   });
   route(noticesApi.confirm, ({ actor, body }) => notices.confirm(actor, body.ids));
 

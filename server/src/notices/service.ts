@@ -5,7 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Notice, NoticeKind, PushSender } from '@outdoor/contract/notices';
 import { HOUR, SECOND, toIso } from '@outdoor/contract/time';
 
-import { isDue, recordReceipts, unconfirmedBySession } from './queries';
+import { isDue, recordReceipts, unconfirmedStatement } from './queries';
 import type { Access } from '../access/access';
 import type { Actor } from '../infra/actor';
 import type { Clock } from '../infra/clock';
@@ -54,7 +54,11 @@ export class Notices {
   /** The first of a user's devices confirmed this notice. */
   readonly received = new Hook<[notice: NoticeRow]>();
 
-  constructor(private readonly needs: Needs) {}
+  private readonly readUnconfirmed: ReturnType<typeof unconfirmedStatement>;
+
+  constructor(private readonly needs: Needs) {
+    this.readUnconfirmed = unconfirmedStatement(needs.db);
+  }
 
   /** Stores a notice in the caller's transaction. Call the result once that has committed. */
   async store(trx: Db, userIds: string[], notice: NewNotice): Promise<() => void> {
@@ -112,8 +116,12 @@ export class Notices {
   }
 
   /** By session id. */
-  async unconfirmed(sessionIds: string[]): Promise<Map<string, Notice[]>> {
-    const rows = await unconfirmedBySession(this.needs.db, sessionIds, this.needs.clock.now());
+  async unconfirmed(devices: Actor[]): Promise<Map<string, Notice[]>> {
+    const { clock, db } = this.needs;
+    const distinct = new Map(devices.map(device => [device.sessionId, device]));
+    const rows = (await this.readUnconfirmed(db, [...distinct.values()])).filter(
+      ({ expiresAt }) => expiresAt === null || expiresAt > clock.now()
+    );
     const bySession = new Map<string, Notice[]>();
     for (const row of rows.sort(helpFirst)) {
       const notices = bySession.get(row.sessionId) ?? [];

@@ -9,7 +9,7 @@ import { checkInStatements } from './statements';
 import type { Grant } from '../access/access';
 import type { Core } from '../core';
 import type { HelpAlerts } from '../help/alerts';
-import { selectUnresolved, type NamedRequest } from '../help/queries';
+import type { NamedRequest } from '../help/queries';
 import { takesHelp } from '../help/service';
 import type { Actor } from '../infra/actor';
 import { batched } from '../infra/batcher';
@@ -80,11 +80,11 @@ export class CheckIns {
     const allowed = arrivals.filter(isAllowed);
     if (allowed.length === 0) return arrivals.map(() => undefined);
 
-    const courseIds = [...new Set(allowed.map(arrival => arrival.courseId))];
+    const courses = new Map(allowed.map(arrival => [arrival.courseId, arrival]));
     const [progress, unresolved, unconfirmed] = await Promise.all([
       db.transaction().execute(trx => this.store(trx, allowed)),
-      selectUnresolved(db).where('courseId', 'in', courseIds).execute(),
-      notices.unconfirmed(allowed.map(({ actor }) => actor.sessionId)),
+      this.statements.readUnresolved(db, [...courses.values()]),
+      notices.unconfirmed(allowed.map(({ actor }) => actor)),
     ]);
     const followed = await Promise.all(unresolved.map(request => this.follow(request, progress)));
     await this.markers.publish(progress);

@@ -1,4 +1,5 @@
 import { selectPositions, type MemberKey } from './queries';
+import { selectUnresolved, type NamedRequest } from '../help/queries';
 import { overRows } from '../infra/database/over-rows';
 import type { Db } from '../infra/database/tables';
 import type { FixRow, PositionRow } from '../infra/database/tables/outing';
@@ -14,6 +15,14 @@ const STATE = [
 export const checkInStatements = (db: Db) => ({
   readPositions: overRows<MemberKey, PositionRow>([...KEY], members =>
     selectPositions(db, members)
+  ),
+
+  readUnresolved: overRows<Pick<MemberKey, 'courseId'>, NamedRequest>(['courseId'], courses =>
+    selectUnresolved(db).where(
+      'courseId',
+      'in',
+      courses.map(course => course.courseId)
+    )
   ),
 
   savePositions: overRows<PositionRow, unknown>([...KEY, ...STATE], positions =>
