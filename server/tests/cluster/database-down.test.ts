@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { coursesApi } from '@outdoor/contract/courses';
@@ -5,7 +6,7 @@ import { coursesApi } from '@outdoor/contract/courses';
 import { serve } from '../operating/serve';
 import { refusal } from '../support/fixtures';
 import { press, report } from '../support/moves';
-import { startPostgres } from '../support/postgres';
+import { queryPostgres, startPostgres } from '../support/postgres';
 
 test('while PostgreSQL is down, requests and /health get 503, and the server can stop', async () => {
   const postgres = await startPostgres({ fsync: false });
@@ -34,4 +35,18 @@ test('while PostgreSQL is down, requests and /health get 503, and the server can
     expect.objectContaining({ route: 'GET /health', err: expect.any(Object) })
   );
   expect(school.printed.stderr).not.toContain(url.password);
+});
+
+test('a database that hangs does not keep the server from stopping', async () => {
+  const school = await serve();
+  const blocker = new pg.Client(school.database);
+  await blocker.connect();
+  await blocker.query('begin; lock table courses');
+  const waiting = `select from pg_locks where not granted and relation = 'courses'::regclass`;
+  await expect.poll(() => queryPostgres(school.database, waiting)).not.toEqual([]);
+
+  const exitCode = await school.stop();
+  await blocker.end();
+  expect(exitCode).toBe(0);
+  expect(school.log().at(-1)).toMatchObject({ msg: 'Stopped with work unfinished' });
 });

@@ -116,3 +116,15 @@ test('by default a check-in is not logged, and a flood of one refusal is one lin
     'Stopped',
   ]);
 });
+
+test('a crash is logged without what the error holds, and exits with 1', async () => {
+  const bug = `process.on('SIGUSR2', () => {
+    throw Object.assign(new RangeError('Mei Chen'), { detail: 'at 25.031', cause: new Error('Mei') });
+  })`;
+  const source = Buffer.from(bug).toString('base64');
+  const school = await serve({ NODE_OPTIONS: `--import data:text/javascript;base64,${source}` });
+
+  expect(await school.stop('SIGUSR2')).toBe(1);
+  expect(school.log().at(-1)).toMatchObject({ level: 'fatal', err: { type: 'RangeError' } });
+  expect(school.printed.stderr).not.toMatch(/Mei|25\.031/);
+});

@@ -42,8 +42,8 @@ export const serve = async (env: Record<string, string> = {}) => {
         .split('\n')
         .slice(0, -1)
         .map(line => JSON.parse(line)),
-    stop: () => {
-      child.kill('SIGTERM');
+    stop: (signal: NodeJS.Signals = 'SIGTERM') => {
+      child.kill(signal);
       return exitCode;
     },
   };
