@@ -1,8 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { SHORT_EDGE, sizeAt720p, type ShrunkFile } from './shrinking';
-
-const JPEG_QUALITY = 0.85;
+import { JPEG_QUALITY, SHORT_EDGE, sizeAt720p, type ShrunkFile } from './shrinking';
 
 /** Re-encoding also turns the picture upright, makes HEIC a JPEG, and leaves its EXIF behind. */
 export const shrinkPhoto = async (uri: string, mime: string): Promise<ShrunkFile> => {

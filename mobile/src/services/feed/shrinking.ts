@@ -3,6 +3,8 @@ import type { Size } from '@/services/avatar/crop';
 /** 720p: the short edge of what is posted. */
 export const SHORT_EDGE = 720;
 
+export const JPEG_QUALITY = 0.85;
+
 export interface VideoFacts extends Size {
   durationMs: number;
 }

@@ -16,6 +16,7 @@ import { stillOf } from '@/utils/stillOf';
 import { SECOND } from '@outdoor/contract/time';
 
 import {
+  JPEG_QUALITY,
   SHORT_EDGE,
   sizeAt720p,
   type ShrunkFile,
@@ -86,7 +87,7 @@ const firstFrame = async (uri: string): Promise<ShrunkFile | undefined> => {
     setTimeout(() => resolve(false), POSTER_TIMEOUT_MS);
     video.src = uri;
   });
-  const still = shown ? await stillOf(video, 0.85) : null;
+  const still = shown ? await stillOf(video, JPEG_QUALITY) : null;
   video.removeAttribute('src');
   video.load();
   return still ? { uri: URL.createObjectURL(still), mime: still.type } : undefined;
