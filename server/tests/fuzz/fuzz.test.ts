@@ -174,7 +174,7 @@ test('socket handshakes and events', TIME_LIMIT, async () => {
     fc.array(frame, { maxLength: 5 }),
     async (first, rest) => {
       await sendFrames(url, first, rest);
-      expect((await fetch(`${url}/health`)).status).toBe(200);
+      expect((await fetch(`${url}/config`)).status).toBe(200);
     }
   );
   await fc.assert(property, runs(150, 'sockets'));

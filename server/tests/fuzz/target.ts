@@ -21,6 +21,7 @@ export const runs = (count: number, subject: string) => ({
   seed: Number(process.env.FUZZ_SEED ?? 1) + fc.hash(subject),
   numRuns: count * SCALE,
   endOnFailure: true,
+  includeErrorInReport: true,
 });
 
 const HEAP_CAP_MB = 256;
