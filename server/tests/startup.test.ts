@@ -17,7 +17,7 @@ test.for([
   ['PORT', 'eighty'],
   ['MAP_STYLE_URL', 'style.json'],
   ['RATE_LIMITS', 'no'],
-  ['DATABASE_URL', 'postgres://localhost/school'],
+  ['DATABASE_URL', 'mysql://localhost/school'],
 ])('a wrong %s is named', ([name, value]) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} `));
 });

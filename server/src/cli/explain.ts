@@ -14,6 +14,7 @@ const causeOf = (error: SystemError): string => {
     return 'SQLite is not built for this Node. Install the package again, with its install scripts.';
   }
   if (path && words) return `${path}: ${words}.`;
+  if (code === 'EISDIR') return 'That is a folder. Name a file.';
   // A host with several addresses fails with one error for each, and no message of its own.
   return error instanceof AggregateError ? explain(error.errors[0]) : message;
 };

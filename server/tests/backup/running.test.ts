@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { commentsApi, postsApi } from '@outdoor/contract/feed';
 import { helpApi } from '@outdoor/contract/help';
@@ -16,6 +16,9 @@ import { runCommand, startCommand } from '../cli/command';
 import { press, report } from '../support/moves';
 import { postPhoto } from '../support/posts';
 import { contentsAt, emptyFolderStores, emptyStores, newFolder, serving } from '../support/stores';
+
+// Each of these starts the command several times.
+vi.setConfig({ testTimeout: 180_000 });
 
 const idsIn = (rows: string[]) => rows.map(row => JSON.parse(row).id);
 
@@ -41,7 +44,7 @@ test('a server that is being written to is backed up whole, and runs on from the
       confirmed.push(help.id, post.id, mediaIdOf(post.mediaUrl)!, comment.id);
     }
   });
-  await expect.poll(() => confirmed.length).toBeGreaterThan(20);
+  await expect.poll(() => confirmed.length, { timeout: 60_000 }).toBeGreaterThan(20);
   const before = [...confirmed];
   const { stdout, stderr } = await runCommand(['backup', backup], env);
   isBusy = false;
