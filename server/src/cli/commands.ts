@@ -14,6 +14,7 @@ import { isBeingRestored, restore } from '../backup/restore';
 import { runDemo } from '../demo/demo';
 import { connectDatabase } from '../infra/database/open';
 import { runUntilStopped } from '../infra/lifetime';
+import { lowerPoolPriority } from '../infra/pool-priority';
 import type { Settings } from '../infra/settings';
 import { storageOf } from '../infra/storage';
 import { addPlaces } from '../places/service';
@@ -36,6 +37,9 @@ const serve = async (settings: Settings): Promise<void> => {
   }
   const server = await runServer(settings, WEB_ROOT);
   runUntilStopped(server);
+  lowerPoolPriority().catch((err: unknown) =>
+    server.core.app.log.warn({ err }, 'Could not lower the priority of worker threads')
+  );
   console.log(`Outdoor Learning Social is at ${server.url}/app/`);
   console.log(`Staff code, for teachers to sign up: ${server.staffCode}`);
   if (isNew) console.log(`This is a new, empty school, in ${whereIsSchool(settings)}.`);
