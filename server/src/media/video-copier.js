@@ -18,6 +18,14 @@ import {
 
 const BUFFER_BYTES = 1024 * 1024;
 const LENGTH_TOLERANCE_S = 1;
+/** More than three minutes hold at any real rate. */
+const MOST_PACKETS = 100_000;
+
+/**
+ * The library would guess from the declared length, which in a Chromium recording is 2 seconds.
+ * @param {import('mediabunny').InputTrack} track
+ */
+const packetsIn = async track => (await track.computePacketStats(MOST_PACKETS)).packetCount;
 
 /**
  * An iPhone adds a spatial sound track that few players know, beside an ordinary one.
@@ -68,8 +76,10 @@ const copy = async (input, { target, maxMs }) => {
   const conversion = await Conversion.init({
     input,
     output,
-    video: track => ({ discard: track !== picture }),
-    audio: track => ({ discard: track !== sound }),
+    video: async track =>
+      track === picture ? { maximumPacketCount: await packetsIn(track) } : { discard: true },
+    audio: async track =>
+      track === sound ? { maximumPacketCount: await packetsIn(track) } : { discard: true },
     copy: { mode: 'forced', shiftTolerance: Infinity },
     tags: {},
     showWarnings: false,
