@@ -50,6 +50,19 @@ describe('a stored video', () => {
     expect(await frameChecksums(path)).toEqual(await frameChecksums(original));
   });
 
+  test('that declares only its first fragment, as Chromium records it, is copied whole', async () => {
+    const encoding = ['-g', '30', '-movflags', 'frag_keyframe+empty_moov'];
+    const original = await makeVideo({ seconds: 20, fps: 30, encoding });
+    const bytes = await readFile(original);
+    const header = bytes.indexOf('mdhd');
+    // The track's duration becomes its timescale: one second.
+    bytes.copy(bytes, header + 20, header + 16, header + 20);
+    await writeFile(original, bytes);
+    const { path } = await prepare(original);
+    const { streams } = await probeVideo(path);
+    expect(streams[0].nb_frames).toBe('600');
+  });
+
   test('loses a track of positions that ran beside the picture', async () => {
     const [track, original] = [scratchPath('srt'), scratchPath('mp4')];
     await writeFile(track, `1\n00:00:00,000 --> 00:00:01,000\nGPS ${LOCATION}\n`);
