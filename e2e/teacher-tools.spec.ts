@@ -73,6 +73,7 @@ test('a teacher refuses a parent, and replaces the code that they used', async (
   await parent.call(parentsApi.request, { body });
   const page = await phone(teacher, { path: pathTo('members') });
   await button(page, 'Refuse Mr Chen').click();
+  await agree(page, 'Yes, refuse');
   await expect(page.getByText('Parents waiting')).toHaveCount(0);
 
   await button(page, /Mia Chen/).click();

@@ -10,7 +10,7 @@ import { useLocationAccess } from './useDeviceAccess';
 import { useShortfalls } from './useReadiness';
 import { useUser } from './useUser';
 
-export interface OutingNotice {
+interface OutingNotice {
   tone: Tone;
   icon: IconName;
   text: string;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface ConnectionState {
+interface ConnectionState {
   /** Whether the last attempt to reach our server failed, whatever the phone says of its network. */
   offline: boolean;
   /** The server's clock minus this device's. */

@@ -9,7 +9,7 @@ import type { Point } from '@outdoor/contract/geo';
 import type { HelpRequest } from '@outdoor/contract/help';
 import { WARNING_LABELS, type WarningKind } from '@outdoor/contract/safety';
 
-export interface Flag {
+interface Flag {
   label: string;
   tone: Tone;
   icon: IconName;

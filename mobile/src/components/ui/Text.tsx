@@ -31,7 +31,7 @@ const COLORS = {
   warning: 'text-warning',
   white: 'text-white',
 };
-export type TextColor = keyof typeof COLORS;
+type TextColor = keyof typeof COLORS;
 
 interface TextProps extends Pick<
   NativeTextProps,

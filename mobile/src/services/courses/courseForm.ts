@@ -56,7 +56,7 @@ export const courseFormSchema = z
     });
   });
 export type CourseFormValues = z.input<typeof courseFormSchema>;
-export type ParsedCourseForm = z.output<typeof courseFormSchema>;
+type ParsedCourseForm = z.output<typeof courseFormSchema>;
 export type CourseFormControl = Control<CourseFormValues, unknown, ParsedCourseForm>;
 
 export const formValuesOf = (course: Course | undefined, now: number): CourseFormValues => ({

@@ -8,7 +8,7 @@ import { helpApi, type HelpRequest } from '@outdoor/contract/help';
 import { toIso } from '@outdoor/contract/time';
 import type { Fix } from '@outdoor/contract/tracking';
 
-export interface Press {
+interface Press {
   courseId: string;
   /** On the steady clock. */
   pressedAt: number;
@@ -23,7 +23,7 @@ interface Cancellation {
   ifLastPress?: 'true';
 }
 
-export interface HelpSenderParts {
+interface HelpSenderParts {
   define: <Payload>(kind: KindDefinition<Payload>) => QueueKind<Payload>;
   discard: (id: string) => Promise<void>;
   call: typeof call;

@@ -20,7 +20,7 @@ export interface BoardEntry {
   needsAttention: boolean;
 }
 
-export interface BoardFacts {
+interface BoardFacts {
   course: Course;
   status: CourseStatus;
   people: Person[];

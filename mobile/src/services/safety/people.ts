@@ -22,7 +22,7 @@ export type PlacedPerson = Person & { position: TrailPoint };
 
 export const isPlaced = (person: Person): person is PlacedPerson => person.position !== null;
 
-export interface Viewer {
+interface Viewer {
   id: string;
   /** The device's own fix, which goes on moving with no signal. Its time is the server's. */
   position: TrailPoint | null;
