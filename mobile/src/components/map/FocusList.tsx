@@ -22,14 +22,15 @@ interface FocusListProps {
 /** The people in focus, worst first. A tap picks one out on the map. */
 export const FocusList = ({ people, outing, requests, onFocus }: FocusListProps) => {
   const choose = useCallback((id: string) => onFocus({ kind: 'people', ids: [id] }), [onFocus]);
+  const helpOf = ({ id }: Person) => requests.find(({ userId }) => userId === id);
+  const rankOf = (person: Person): number => (helpOf(person) ? -1 : STATE_RANK[person.state]);
   const listed = [...people]
-    .sort((a, b) => STATE_RANK[a.state] - STATE_RANK[b.state] || byName(a, b))
+    .sort((a, b) => rankOf(a) - rankOf(b) || byName(a, b))
     .slice(0, MOST_ROWS);
   return (
     <>
       {listed.map(person => {
-        const help = requests.find(({ userId }) => userId === person.id);
-        const facts = personFacts(person, help, outing.here, outing.now);
+        const facts = personFacts(person, helpOf(person), outing.here, outing.now);
         return <PersonRow key={person.id} facts={facts} onPress={choose} />;
       })}
       {people.length > listed.length && (

@@ -17,7 +17,7 @@ import type { Size, Viewpoint } from './viewport';
 /** What a marker needs around its point, with the legend below it. A small map has only pins. */
 const MARKER_ROOM = { top: 40, right: 64, bottom: 80, left: 40 };
 const PIN_ROOM = { top: 52, right: 40, bottom: 10, left: 40 };
-/** A help sign is wide, and must not lie under the zoom buttons. */
+/** A help sign is wide, and on a small map would lie under the zoom buttons. */
 const SIGN_ROOM = { right: 96, left: 50 };
 const CONTROL = 'border border-line bg-card';
 
@@ -39,7 +39,7 @@ export const MapCanvas = ({ size, map }: { size: Size; map: MapCanvasProps }) =>
   const room = embedded ? PIN_ROOM : MARKER_ROOM;
   const control = useCamera(frame, size, {
     ...room,
-    ...(map.hasSigns && SIGN_ROOM),
+    ...(embedded && map.hasSigns && SIGN_ROOM),
     top: room.top + covered.top,
     bottom: room.bottom + covered.bottom,
   });
