@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
@@ -5,6 +6,9 @@ import { SettingsGroup, SettingsRow } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import type { Course } from '@outdoor/contract/courses';
 import type { Member } from '@outdoor/contract/members';
+
+/** Enough to fill a screen. The rest follow in a pass that a tap or an alarm can interrupt. */
+const FIRST_ROWS = 15;
 
 interface RosterProps {
   course: Course;
@@ -15,6 +19,7 @@ interface RosterProps {
 /** Teachers, then the pupils of each group, then parents. */
 export const Roster = ({ course, members, onOpen }: RosterProps) => {
   const me = useUser();
+  const rows = useDeferredValue(Infinity, FIRST_ROWS);
   const sorted = [...members].sort((a, b) => a.displayName.localeCompare(b.displayName));
   const groupOf = ({ groupId }: Member) => course.groups.find(({ id }) => id === groupId);
   const withRole = (role: Member['role']) => sorted.filter(member => member.role === role);
@@ -38,12 +43,14 @@ export const Roster = ({ course, members, onOpen }: RosterProps) => {
     ...course.groups.map(({ id, name }) => ({ id, name, people: pupilsOf(id) })),
     { id: 'parents', name: 'Parents', people: withRole('parent') },
   ];
+  const drawn = new Set(sections.flatMap(({ people }) => people).slice(0, rows));
+  const isDrawn = (member: Member): boolean => drawn.has(member);
   return sections
-    .filter(({ people }) => people.length > 0)
+    .filter(({ people }) => people.some(isDrawn))
     .map(({ id, name, people }) => (
       <View key={id} role="group" aria-label={name}>
         <SettingsGroup title={`${name} · ${people.length}`}>
-          {people.map(member => (
+          {people.filter(isDrawn).map(member => (
             <SettingsRow
               key={member.userId}
               leading={
