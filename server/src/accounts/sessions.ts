@@ -8,7 +8,7 @@ import {
   type KeyObject,
 } from 'node:crypto';
 
-import { decodeJwt, SignJWT } from 'jose';
+import { base64url, decodeJwt } from 'jose';
 import { LRUCache } from 'lru-cache';
 
 import { DAY, HOUR, SECOND } from '@outdoor/contract/time';
@@ -82,7 +82,7 @@ export class Sessions {
         expiresAt: createdAt + SESSION_MS,
       })
       .execute();
-    return { accessToken: await this.issue(id), refreshToken };
+    return { accessToken: this.issue(id), refreshToken };
   }
 
   async refresh(refreshToken: string): Promise<Tokens & { userId: string }> {
@@ -95,7 +95,7 @@ export class Sessions {
       .returning(['id', 'userId'])
       .executeTakeFirst();
     if (!session) throw unauthorized();
-    return { accessToken: await this.issue(session.id), refreshToken, userId: session.userId };
+    return { accessToken: this.issue(session.id), refreshToken, userId: session.userId };
   }
 
   readonly authenticate: Authenticate = token => this.actorOf(token, this.db);
@@ -138,21 +138,22 @@ export class Sessions {
     for (const id of sessionIds) await this.revoked.run(id);
   }
 
-  private async issue(sessionId: string): Promise<string> {
+  /** Not by jose, which would wait in the thread pool behind pictures, passwords or a dead disk. */
+  private sign(text: string): string {
+    return `${text}.${createHmac('sha256', this.key).update(text).digest('base64url')}`;
+  }
+
+  private issue(sessionId: string): string {
     const expiresAt = this.clock.now() + ACCESS_TOKEN_MS;
-    const token = await new SignJWT({ sub: sessionId, jti: randomBytes(6).toString('base64url') })
-      .setProtectedHeader({ alg: 'HS256' })
-      .setExpirationTime(new Date(expiresAt))
-      .sign(this.key);
+    const jti = randomBytes(6).toString('base64url');
+    const parts = [{ alg: 'HS256' }, { sub: sessionId, jti, exp: Math.floor(expiresAt / SECOND) }];
+    const token = this.sign(parts.map(part => base64url.encode(JSON.stringify(part))).join('.'));
     this.claims.set(token, { sessionId, expiresAt });
     return token;
   }
 
-  /** Not by jose, whose check would wait in the thread pool behind pictures and passwords. */
   private verify(token: string): Claims {
-    const signed = token.slice(0, token.lastIndexOf('.'));
-    const signature = createHmac('sha256', this.key).update(signed).digest('base64url');
-    if (!isSame(token, `${signed}.${signature}`)) throw unauthorized();
+    if (!isSame(token, this.sign(token.slice(0, token.lastIndexOf('.'))))) throw unauthorized();
     const payload = decodeJwt<{ sub: string; exp: number }>(token);
     const claims = { sessionId: payload.sub, expiresAt: payload.exp * SECOND };
     this.claims.set(token, claims);

@@ -131,9 +131,10 @@ class PostgresCluster implements Cluster {
   }
 
   private beat(): void {
-    // While we cannot hear, our clients learn of help and of sign-outs by reconnecting.
+    // The others stop telling a node that they do not hear from. While we cannot hear or cannot
+    // send, our clients learn of help and of sign-outs by reconnecting.
     const isOverdue = performance.now() > Math.max(this.caughtUpAt, this.afreshAt) + GONE_MS;
-    if (this.wasDeaf && isOverdue) this.startAfresh('still out of touch');
+    if (isOverdue && (this.wasDeaf || this.peers.size > 0)) this.startAfresh('still out of touch');
     this.settleAsks();
     for (const { letter } of this.asks.values()) this.send(letter);
     this.send({ kind: 'beat' });
