@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { helpApi } from '@outdoor/contract/help';
 import { AVATAR_SIZES, mediaIdOf } from '@outdoor/contract/media';
 
+import { chooseFile } from './support/choose';
 import { button, expect, openTab, screenshot, test } from './support/fixtures';
 import {
   CARD_HEIC,
@@ -22,11 +23,8 @@ const GATE = { lat: 25.0375, lng: 121.5637 };
 
 const openSheet = (page: Page) => button(page, 'Change profile photo').click();
 
-const choose = async (page: Page, name: string, buffer: Buffer, mimeType = 'image/jpeg') => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose from album').click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-};
+const choose = (page: Page, name: string, buffer: Buffer, mimeType = 'image/jpeg') =>
+  chooseFile(page, 'Choose from album', name, buffer, mimeType);
 
 /** The picture that an element shows, once it has loaded from the server. */
 const pictureIn = async (element: Locator) => {

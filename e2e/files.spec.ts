@@ -1,14 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import { chooseFile } from './support/choose';
 import { button, expect, field, screenshot, test } from './support/fixtures';
 import { cardJpeg, SVG } from '../server/tests/support/pictures';
 import { familyClass, pdfOf, TAINAN } from '../server/tests/support/posts';
-
-const choose = async (page: Page, action: string, name: string, buffer: Buffer) => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, action).click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
-};
 
 test('a teacher adds a PDF and a picture, which a parent reads in the app', async ({
   school,
@@ -21,11 +14,11 @@ test('a teacher adds a PDF and a picture, which a parent reads in the app', asyn
   reader.on('request', request => requested.push(request.url()));
   await expect(reader.getByText('No files yet')).toBeVisible();
 
-  await choose(page, 'Add a file', '學習單 100%.pdf', pdfOf(['Find three birds', 'Draw one']));
+  await chooseFile(page, 'Add a file', '學習單 100%.pdf', pdfOf(['Find three birds', 'Draw one']));
   await expect(button(reader, /學習單 100%\.pdf/)).toBeVisible();
-  await choose(page, 'Add a file', 'خريطة.jpg', await cardJpeg());
+  await chooseFile(page, 'Add a file', 'خريطة.jpg', await cardJpeg());
   await expect(button(reader, /خريطة\.jpg/)).toBeVisible();
-  await choose(page, 'Add a file', 'logo.svg', SVG);
+  await chooseFile(page, 'Add a file', 'logo.svg', SVG);
   await expect(page.getByTestId('unsent')).toContainText('Only PDFs and pictures');
   await screenshot(page, 'files');
 
@@ -55,7 +48,7 @@ test("a teacher adds the school's places, and a pupil's post is tagged with one"
   const { teacher, pupil, course } = await familyClass(school);
   const page = await phone(teacher, { path: 'places' });
   const add = (rows: string) =>
-    choose(page, 'Add from a CSV file', 'places.csv', Buffer.from(`Name,Lat,Lng\n${rows}`));
+    chooseFile(page, 'Add from a CSV file', 'places.csv', Buffer.from(`Name,Lat,Lng\n${rows}`));
   await add('Lotus pond,120.2,22.99');
   await expect(page.getByRole('alert')).toContainText('Row 2');
   await add(`Lotus pond,${TAINAN.lat + 0.002},${TAINAN.lng}`);

@@ -10,6 +10,7 @@ import {
   type Person,
   type School,
 } from './support/fixtures';
+import { postPhoto } from '../server/tests/support/posts';
 
 const picture = (page: Page, name = 'Live picture') => page.getByLabel(name);
 
@@ -57,6 +58,7 @@ const tapGoLive = async (
   phone: (person: Person, options: { path: string }) => Promise<Page>
 ) => {
   const { teacher, pupil, course } = await school.outing();
+  await postPhoto(pupil, course.id);
   const path = `courses/${course.id}/feed`;
   const [host, viewer] = await Promise.all([phone(pupil, { path }), phone(teacher, { path })]);
   const openDevices = await watchDevices(host);
@@ -73,6 +75,8 @@ test('Acceptance 12: a pupil goes live, members see and hear it, and Stop ends i
   await expect(host.getByTestId('help-button')).toBeVisible();
   await expect(viewer.getByTestId('notice-banner')).toContainText('is live');
   await expect(viewer.getByTestId('live-item')).toContainText('LIVE');
+  const topOf = async (id: string) => (await viewer.getByTestId(id).boundingBox())!.y;
+  expect(await topOf('live-item')).toBeLessThan(await topOf('post'));
   await screenshot(viewer, 'feed-live');
 
   await viewer.getByTestId('live-item').click();
@@ -103,7 +107,7 @@ test('Acceptance 12: a pupil goes live, members see and hear it, and Stop ends i
   await button(viewer, 'Back').click();
   await expect(viewer.getByTestId('live-item')).toHaveCount(0);
   await screenshot(viewer, 'feed-ended');
-  await expect(viewer.getByTestId('post')).toContainText('Live ended');
+  await expect(viewer.getByTestId('post').filter({ hasText: 'Live ended' })).toBeVisible();
   await button(viewer, 'Open replay by Mei Chen').click();
   await expect.poll(() => valueOf(viewer, 'Replay picture', 'duration')).toBeGreaterThan(3);
   await viewer.getByLabel('Position in the replay').click();
@@ -145,7 +149,7 @@ test("a stream survives the host's outage and a restart, until pupils' streaming
   await expect(host.getByText(/A teacher stopped it/)).toBeVisible();
   expect(await openDevices()).toBe(0);
   await openTab(viewer, 'Feed');
-  await expect(viewer.getByTestId('post')).toContainText('Hidden');
+  await expect(viewer.getByTestId('post').filter({ hasText: 'Hidden' })).toBeVisible();
   await button(host, 'Go Live again').click();
   await expect(host.getByText('Live unavailable, try recording instead')).toBeVisible();
   await screenshot(host, 'host-unavailable');
