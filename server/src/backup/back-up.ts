@@ -7,6 +7,7 @@ import {
   createFileList,
   FILE_LIST,
   forEachFile,
+  requireRoom,
   withFileList,
   type ListedFile,
 } from './files';
@@ -109,13 +110,18 @@ const fill = async (
   records: Db,
   job: Job
 ): Promise<BackupResult> => {
+  // A write-ahead log takes the room twice, and SQLite reports no failure to empty it on closing.
+  await sql`pragma journal_mode = memory`.execute(records);
   // One flush to the disk for all of it. Kysely's own transactions cannot hold a migration.
   await sql`begin`.execute(records);
   // The snapshot ends before the files are copied, since it keeps erased positions on the disk.
   const tables = await inSnapshot(db, async snapshot => {
     await migrate(records, await formatOf(snapshot));
     const tables = await tablesOf(records);
-    await copyRecords(snapshot, records, tables, job);
+    await copyRecords(snapshot, records, tables, {
+      ...job,
+      onProgress: progress => requireRoom(media).then(() => job.onProgress?.(progress)),
+    });
     return tables;
   });
   await listFiles(storage, records, job);

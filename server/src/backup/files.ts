@@ -72,14 +72,19 @@ export const forEachFile = async (
   await Promise.all(workers);
 };
 
+/** The disk may also hold the database of a running server. */
+export const requireRoom = async (storage: Storage, bytes = 0): Promise<void> => {
+  if (!(await storage.hasRoomFor(bytes)))
+    throw new Error('There is no room on the disk for the copy.');
+};
+
 /** Returns the SHA-256 of what was copied. */
 export const copyFile = async (
   from: Storage,
   to: Storage,
   { key, sizeBytes }: Pick<ListedFile, 'key' | 'sizeBytes'>
 ): Promise<string> => {
-  // The disk may also hold the database of a running server.
-  if (!(await to.hasRoomFor(sizeBytes))) throw new Error('There is no room for the media files.');
+  await requireRoom(to, sizeBytes);
   let hash = createHash('sha256');
   const open = async () => {
     const attempt = (hash = createHash('sha256'));

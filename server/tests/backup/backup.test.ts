@@ -1,12 +1,22 @@
 import { existsSync } from 'node:fs';
-import { cp, mkdir, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
+import {
+  cp,
+  mkdir,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  statfs,
+  truncate,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { postsApi } from '@outdoor/contract/feed';
-import { mediaIdOf } from '@outdoor/contract/media';
+import { mediaIdOf, MEGABYTE } from '@outdoor/contract/media';
 
 import { backUp } from '../../src/backup/back-up';
 import { sha256Of } from '../../src/backup/folder';
@@ -29,6 +39,11 @@ import {
 } from '../support/stores';
 import { sendFiles } from '../support/uploads';
 import { removeVideos } from '../support/videos';
+
+vi.mock('node:fs/promises', async original => {
+  const real = await original<typeof import('node:fs/promises')>();
+  return { ...real, statfs: vi.fn(real.statfs) };
+});
 
 let school: School;
 let world: World;
@@ -97,6 +112,27 @@ test('a backup that is stopped, or cannot read a file, leaves nothing', async ()
   const storage = { ...school.storage, get: () => Promise.reject(new Error('Bad sector')) };
   await expect(backUp({ db: school.db, storage }, folder)).rejects.toThrow('Bad sector');
   expect(existsSync(folder)).toBe(false);
+});
+
+test('a backup stops among the records when its disk is nearly full', async () => {
+  const folder = await newFolder();
+  const stages = new Set<string>();
+  const onProgress = ({ stage }) => {
+    stages.add(stage);
+    vi.mocked(statfs).mockResolvedValue({ bavail: 255, bsize: MEGABYTE } as never);
+  };
+  onTestFinished(() => void vi.mocked(statfs).mockReset());
+  await expect(backUp(school, folder, { onProgress })).rejects.toThrow('no room');
+  expect([...stages]).toEqual(['records']);
+  expect(existsSync(folder)).toBe(false);
+});
+
+test('the records go into one file, so that no write to it can fail unheard', async () => {
+  const folder = await newFolder();
+  const names = new Set<string>();
+  const onProgress = async () => (await readdir(folder)).forEach(name => names.add(name));
+  await backUp(school, folder, { onProgress });
+  expect([...names].filter(name => name.startsWith('records'))).toEqual(['records.db']);
 });
 
 test("a lost file is counted, and another school's store is refused", async () => {
