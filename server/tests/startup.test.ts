@@ -18,6 +18,9 @@ test.for([
   ['MAP_STYLE_URL', 'style.json'],
   ['RATE_LIMITS', 'no'],
   ['DATABASE_URL', 'mysql://localhost/school'],
+  ['DATABASE_URL', 'postgres:/localhost/school'],
+  ['HOST', 'localhost:3000'],
+  ['HOST', 'http://localhost'],
 ])('a wrong %s is named', ([name, value]) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} `));
 });

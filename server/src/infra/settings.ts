@@ -25,22 +25,29 @@ const isAddressOrRange = (value: string): boolean => {
   return version > 0 && Number(bits ?? 0) <= (version === 4 ? 32 : 128);
 };
 
+const isHost = (value: string): boolean => isIP(value) > 0 || /^[\w.-]+$/.test(value);
+
 const isOrigin = (value: string): boolean =>
   /^https?:\/\/(\*\.)?[a-z\d.-]+(:\d+)?\/?$/i.test(value);
 
 const isBucket = (value: string): boolean =>
   /^https?:\/\/[^/@?#]+(\/[^/?#]+)?\/?$/.test(value) && URL.canParse(value);
 
+/** Without its two slashes it is still a URL, but would be opened as a SQLite file. */
+const isPostgresAddress = (value: string): boolean =>
+  /^postgres(ql)?:\/\//i.test(value) && URL.canParse(value);
+
 const S3_REQUIRED = ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 const settingsSchema = z
   .object({
     PORT: wholeNumber(0, 65535).default(3000),
-    HOST: z.string().default('127.0.0.1'),
+    HOST: z
+      .string()
+      .refine(isHost, 'must be an IP address or a host name, with no port')
+      .default('127.0.0.1'),
     DATA_DIR: z.string().default('data'),
-    DATABASE_URL: z
-      .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
-      .optional(),
+    DATABASE_URL: z.string().refine(isPostgresAddress, 'must be a postgres:// address').optional(),
     STAFF_CODE: z.string().max(100, 'can have at most 100 characters').optional(),
     MAP_STYLE_URL: z
       .string()
