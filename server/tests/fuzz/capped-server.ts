@@ -1,11 +1,16 @@
 import { ROUTES } from '../access/table';
 import { buildWorld, dumpTables, type Who } from '../access/world';
+import { CHECKOUT } from '../cli/command';
 import { openSchool } from '../support/school';
 import { removeVideos } from '../support/videos';
 
 // The real server with a full world in it, in a process of its own so that its memory can be capped.
 
-const school = await openSchool({ frozenClock: true, env: { RATE_LIMITS: 'off' } });
+const school = await openSchool({
+  frozenClock: true,
+  env: { RATE_LIMITS: 'off' },
+  webRoot: `${CHECKOUT}/dist/web`,
+});
 const world = await buildWorld(school);
 await school.core.scheduler.stop();
 await removeVideos();

@@ -15,7 +15,7 @@ import type { Who } from '../access/world';
 import { PASSWORD, STAFF_CODE } from '../support/people';
 
 const EVERYONE = [...VIEWERS, ...OUTSIDERS];
-const ALL_ROUTES = [...PUBLIC_ROUTES, ...Object.keys(ROUTES)];
+const ALL_ROUTES = [...PUBLIC_ROUTES, 'GET /app/*', ...Object.keys(ROUTES)];
 /** Below the smallest size at which the server may stop reading: Node's limit on headers. */
 const OVERSIZED_BYTES = 16_000;
 
@@ -46,6 +46,7 @@ const sampleOf = async (route: string, who: Who): Promise<Request> => {
     'POST /auth/login': { json: { login, password: PASSWORD } },
     'POST /auth/refresh': { json: { refreshToken } },
     'POST /auth/logout': { json: { refreshToken } },
+    'GET /app/*': { params: { '*': 'index.html' } },
     'GET /file-viewer/pdfjs/*': { params: { '*': 'legacy/web/pdf_viewer.css' } },
   };
   return publicSamples[route] ?? target.ask('sample', route, who);

@@ -45,6 +45,7 @@ interface Options {
   /** The clock stands still between calls of `advanceClock`. Otherwise it also runs by itself. */
   frozenClock?: boolean;
   wrapStorage?: (storage: Storage) => Storage;
+  webRoot?: string;
 }
 
 /** The real server in this process, on a database and a media store of its own. */
@@ -52,6 +53,7 @@ export const openSchool = async ({
   env,
   frozenClock,
   wrapStorage = same => same,
+  webRoot,
 }: Options = {}) => {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'school-'));
   const database = await databaseForTest();
@@ -73,13 +75,16 @@ export const openSchool = async ({
   const storage = wrapStorage(storageOf(settings));
 
   const start = (port: number) =>
-    startServer({
-      settings: { ...settings, port },
-      db,
-      clock,
-      storage,
-      createPush: realtime => Object.assign(pushes, { next: socketPush(realtime) }),
-    });
+    startServer(
+      {
+        settings: { ...settings, port },
+        db,
+        clock,
+        storage,
+        createPush: realtime => Object.assign(pushes, { next: socketPush(realtime) }),
+      },
+      webRoot
+    );
   let server = await start(0);
 
   return {
