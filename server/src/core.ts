@@ -78,7 +78,7 @@ const connectNode = async (
   secret: string
 ): Promise<{ cluster: Cluster; urgentDb: Db }> => {
   if (!databaseUrl) return { cluster: singleNode(), urgentDb: db };
-  const cluster = await joinCluster({ url: databaseUrl, secret }, app.log);
+  const cluster = await joinCluster({ url: databaseUrl, secret, db }, app.log);
   const urgentDb = databaseOn(createPool(databaseUrl, URGENT_CONNECTIONS));
   app.addHook('onClose', async () => {
     // Due work that is under way must still be able to tell the other nodes.

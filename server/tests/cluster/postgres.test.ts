@@ -9,7 +9,7 @@ import { joinCluster } from '../../src/infra/cluster/postgres-cluster';
 import { exclusively } from '../../src/infra/database/locks';
 import { formatOf } from '../../src/infra/database/migrate';
 import { MIGRATIONS } from '../../src/infra/database/migrations';
-import { openDatabase } from '../../src/infra/database/open';
+import { connectDatabase, openDatabase } from '../../src/infra/database/open';
 import { test } from '../support/fixtures';
 import { press } from '../support/moves';
 import { databaseForTest, queryPostgres } from '../support/postgres';
@@ -24,8 +24,14 @@ const newDatabase = async () => {
   return url;
 };
 
+const meetingAt = async (url: string) => {
+  const db = await connectDatabase(url);
+  onTestFinished(() => db.destroy());
+  return { url, secret, db };
+};
+
 const join = async (url: string) => {
-  const cluster = await joinCluster({ url, secret }, log);
+  const cluster = await joinCluster(await meetingAt(url), log);
   onTestFinished(() => cluster.close());
   return cluster;
 };
@@ -95,7 +101,7 @@ test('a node knows when it is alone again, and a goodbye costs no one their cach
   let timesMissed = 0;
   stayer.missed.add(() => timesMissed++);
   expect(stayer.hasPeers).toBe(false);
-  const leaver = await joinCluster({ url, secret }, log);
+  const leaver = await joinCluster(await meetingAt(url), log);
   expect([stayer.hasPeers, leaver.hasPeers]).toEqual([true, true]);
   await leaver.close();
   await expect.poll(() => stayer.hasPeers).toBe(false);

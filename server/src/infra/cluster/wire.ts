@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { CompiledQuery } from 'kysely';
 import type pg from 'pg';
 import { Server } from 'socket.io';
 
@@ -8,6 +9,7 @@ import { SECOND } from '@outdoor/contract/time';
 
 import { batched } from '../batcher';
 import { createPool, timeLimits } from '../database/postgres';
+import type { Db } from '../database/tables';
 
 const LISTENER = 'outdoor-learning node ';
 const NOTIFY_ALL = `select pg_notify(channel, payload)
@@ -20,6 +22,8 @@ export interface Meeting {
   url: string;
   /** Known only to those who may read the database's tables. */
   secret: string;
+  /** Where the node stores its changes. */
+  db: Db;
 }
 
 interface Events<Packet> {
@@ -32,7 +36,7 @@ interface Events<Packet> {
 }
 
 export interface Wire<Packet> {
-  /** Takes up to 7,500 bytes of JSON. A packet that PostgreSQL does not take is lost. */
+  /** Takes up to 7,500 bytes of JSON. When a link to PostgreSQL breaks, one may be lost or doubled. */
   send(packet: Packet): void;
   close(): Promise<void>;
 }
@@ -42,7 +46,7 @@ export interface Wire<Packet> {
  * by side, out of order, and would not say when it had stopped listening.
  */
 export const openWire = <Packet>(
-  { url, secret }: Meeting,
+  { url, secret, db }: Meeting,
   nodeId: string,
   events: Events<Packet>
 ): Wire<Packet> => {
@@ -57,10 +61,15 @@ export const openWire = <Packet>(
 
   // Notifications arrive in the order of their commits, so our own marks how far we have heard.
   const notify = batched(async (payloads: string[]) => {
-    await sender.query(NOTIFY_ALL, [
+    const values = [
       [...payloads.map(() => sharedChannel), ownChannel],
       [...payloads, String(performance.now())],
-    ]);
+    ];
+    await sender.query(NOTIFY_ALL, values).catch((error: unknown) => {
+      if (isClosed) throw error;
+      // A node that could store a removal, but not tell of it, would leave the others' caches wrong.
+      return db.executeQuery(CompiledQuery.raw(NOTIFY_ALL, values));
+    });
     return payloads;
   }, PACKETS_PER_STATEMENT);
 
