@@ -9,6 +9,7 @@ import {
 } from 'node:crypto';
 
 import { base64url, decodeJwt } from 'jose';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import { DAY, HOUR, SECOND } from '@outdoor/contract/time';
@@ -16,7 +17,7 @@ import { DAY, HOUR, SECOND } from '@outdoor/contract/time';
 import type { Actor, Authenticate } from '../infra/actor';
 import type { Clock } from '../infra/clock';
 import type { Cluster, Topic } from '../infra/cluster/cluster';
-import type { Db } from '../infra/database/tables';
+import type { Db, Tables } from '../infra/database/tables';
 import { unauthorized } from '../infra/errors';
 import { Hook } from '../infra/hook';
 
@@ -109,27 +110,27 @@ export class Sessions {
   }
 
   end(refreshToken: string): Promise<void> {
-    return this.revoke(this.sessions().where('refreshTokenHash', '=', digest(refreshToken)));
+    return this.revoke(eb => eb('refreshTokenHash', '=', digest(refreshToken)));
   }
 
   endAllOf(userId: string, exceptSessionId = ''): Promise<void> {
-    return this.revoke(
-      this.sessions().where('userId', '=', userId).where('id', '!=', exceptSessionId)
-    );
+    return this.revoke(eb => eb('userId', '=', userId).and('id', '!=', exceptSessionId));
   }
 
   endExpired(now: number): Promise<void> {
-    return this.revoke(this.sessions().where('expiresAt', '<=', now));
+    return this.revoke(eb => eb('expiresAt', '<=', now));
   }
 
-  private sessions() {
-    return this.db.deleteFrom('sessions').returning('id');
-  }
-
-  private async revoke(deletion: ReturnType<Sessions['sessions']>): Promise<void> {
-    const sessionIds = (await deletion.execute()).map(session => session.id);
-    if (sessionIds.length === 0) return;
-    await Promise.all([this.forget(sessionIds), this.otherNodes.ask(sessionIds)]);
+  private async revoke(which: ExpressionOrFactory<Tables, 'sessions', SqlBool>): Promise<void> {
+    // Read first: a deletion whose answer is lost may be stored, and a retry would find nothing.
+    let ended = await this.db.selectFrom('sessions').select('id').where(which).execute();
+    if (ended.length === 0) return;
+    try {
+      ended = await this.db.deleteFrom('sessions').where(which).returning('id').execute();
+    } finally {
+      const sessionIds = ended.map(session => session.id);
+      await Promise.all([this.forget(sessionIds), this.otherNodes.ask(sessionIds)]);
+    }
   }
 
   private async forget(sessionIds: string[]): Promise<void> {
