@@ -136,6 +136,33 @@ test('signing out, or changing the password elsewhere, ends a session and its so
   );
 });
 
+test('a password that has just been replaced cannot set another', async ({ school }) => {
+  const pupil = await school.signUp('pupil');
+  const passwords = ['first new password', 'second new password'];
+  const outcomes = await Promise.allSettled(
+    passwords.map(newPassword =>
+      pupil.call(accountsApi.changePassword, { body: { currentPassword: PASSWORD, newPassword } })
+    )
+  );
+  const accepted = passwords.filter((_, index) => outcomes[index].status === 'fulfilled');
+  expect(accepted).toHaveLength(1);
+  expect((await school.signIn(pupil.login, accepted[0])).id).toBe(pupil.id);
+});
+
+test('a setting that is saved beside a new name does not bring the old name back', async ({
+  school,
+}) => {
+  const pupil = await school.signUp('pupil');
+  for (const displayName of ['Mei', 'Mei Lin', 'Lin Mei', 'May']) {
+    await Promise.all(
+      [{ displayName }, { beaconNotify: true }].map(body =>
+        pupil.call(accountsApi.updateMe, { body })
+      )
+    );
+    expect(await pupil.call(accountsApi.me, {})).toMatchObject({ displayName });
+  }
+});
+
 test('a class of 35 behind one address signs in and joins at once, typos and all', async ({
   school,
 }) => {

@@ -10,6 +10,8 @@ import type { Db } from '../infra/database/tables';
 import type { UserRow } from '../infra/database/tables/core';
 import { conflict, invalid, unauthorized } from '../infra/errors';
 
+const notCurrent = (): Error => invalid('currentPassword', 'This is not your current password.');
+
 const requireNoCourses = async (db: Db, userId: string): Promise<void> => {
   const [title, ...others] = await ownedCourseTitles(db, userId);
   if (title === undefined) return;
@@ -25,12 +27,14 @@ export class AccountService {
     return userView(await this.load(actor), this.core.avatarUrlOf);
   }
 
-  async update(actor: Actor, change: ProfileChange): Promise<User> {
-    const user = await this.load(actor);
-    return this.core.changeProfile(actor.userId, {
-      displayName: change.displayName ?? user.displayName,
-      schoolName: change.schoolName === '' ? null : change.schoolName,
-      beaconNotify: flag(change.beaconNotify),
+  update(actor: Actor, change: ProfileChange): Promise<User> {
+    return this.core.changeProfile(actor.userId, async trx => {
+      const user = await this.load(actor, trx);
+      return updateUser(trx, user.id, {
+        displayName: change.displayName ?? user.displayName,
+        schoolName: change.schoolName === '' ? null : change.schoolName,
+        beaconNotify: flag(change.beaconNotify),
+      });
     });
   }
 
@@ -44,10 +48,14 @@ export class AccountService {
     const user = await this.load(actor);
     const caller = { account: user.login, address };
     const matches = (): Promise<boolean> => passwordMatches(user.passwordHash, current);
-    if (!(await throttle.guess('password', caller, matches))) {
-      throw invalid('currentPassword', 'This is not your current password.');
-    }
-    await updateUser(db, user.id, { passwordHash: await hashPassword(next) });
+    if (!(await throttle.guess('password', caller, matches))) throw notCurrent();
+    // A reset may have come meanwhile, and whoever knew the old password must not undo it.
+    await db
+      .updateTable('users')
+      .set({ passwordHash: await hashPassword(next) })
+      .where(eb => eb.and({ id: user.id, passwordHash: user.passwordHash }))
+      .returning('id')
+      .executeTakeFirstOrThrow(notCurrent);
     await sessions.endAllOf(user.id, actor.sessionId);
   }
 
@@ -64,8 +72,8 @@ export class AccountService {
     await hooks.deleted.run();
   }
 
-  private async load(actor: Actor): Promise<UserRow> {
-    const user = await findUser(this.core.db, 'id', actor.userId);
+  private async load(actor: Actor, db = this.core.db): Promise<UserRow> {
+    const user = await findUser(db, 'id', actor.userId);
     if (!user) throw unauthorized();
     return user;
   }
