@@ -65,6 +65,23 @@ test("a removed pupil's socket goes quiet at once, and so does their parent's", 
   expect(await parent.call(coursesApi.get, { params })).toMatchObject({ id: params.id });
 });
 
+test('nobody joins without the teachers being told, even if the first try fails halfway', async ({
+  school,
+}) => {
+  const { teacher, course } = await school.outing({ pupils: 0 });
+  const pupil = await school.signUp('pupil');
+  const join = () => pupil.call(coursesApi.join, { body: { code: course.joinCode } });
+  const notices = school.db.schema.alterTable('notices');
+
+  await notices.renameColumn('title', 'broken').execute();
+  await expect(join()).rejects.toMatchObject(refusal(500));
+  await notices.renameColumn('broken', 'title').execute();
+  await join();
+  expect(school.pushes.to(teacher.id, 'member_joined')).toMatchObject([
+    { body: `${pupil.name} joined.` },
+  ]);
+});
+
 test('a parent of two keeps access through the other child', async ({ school }) => {
   const { teacher, pupils, params } = await school.outing({ pupils: 2 });
   const parent = await school.parentOf(pupils[0], teacher);

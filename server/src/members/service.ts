@@ -14,8 +14,7 @@ import { findByJoinCode } from '../courses/queries';
 import { courseView } from '../courses/views';
 import type { Actor } from '../infra/actor';
 import type { Db } from '../infra/database/tables';
-import type { CourseRow } from '../infra/database/tables/core';
-import { conflict, HttpError, invalid, noAccess } from '../infra/errors';
+import { conflict, HttpError, invalid, noAccess, unauthorized } from '../infra/errors';
 import type { ParentLinks } from '../parents/service';
 
 export const requireRoomFor = (roster: Roster, newcomers: number): void => {
@@ -56,7 +55,8 @@ export class MemberService {
     if (!course) throw new HttpError(404, 'unknown_code', 'No course has this code.', 'code');
 
     const key = { courseId: course.id, userId: actor.userId };
-    const isNew = await this.admit(key, async (trx, { status, joiningOpen }) => {
+    const deliver = await this.admit(key, async (trx, roster) => {
+      const { status, joiningOpen } = roster.course;
       if (await wasRemoved(trx, key)) {
         throw new HttpError(403, 'removed', 'A teacher removed you from this course.', 'code');
       }
@@ -64,10 +64,10 @@ export class MemberService {
       if (!joiningOpen) {
         throw conflict('joining_closed', 'Joining is closed. Ask your teacher.', 'code');
       }
+      return this.storeJoinNotice(trx, roster, actor.userId);
     });
-    const grant = await access.require(actor, course.id, 'view');
-    if (isNew) await this.announceJoin(grant);
-    return courseView(grant);
+    deliver?.();
+    return courseView(await access.require(actor, course.id, 'view'));
   }
 
   async add(actor: Actor, courseId: string, login: string): Promise<Member> {
@@ -131,28 +131,30 @@ export class MemberService {
     return memberView(grant, memberOf(grant, userId), this.core.avatarUrlOf);
   }
 
-  /** Gives false for someone who is a member already. `vet` refuses a newcomer by throwing. */
-  private admit(
+  /** `greet` runs only for a newcomer, in the same transaction, and refuses them by throwing. */
+  private admit<Result>(
     key: MemberKey,
-    vet?: (trx: Db, course: CourseRow) => Promise<void>
-  ): Promise<boolean> {
+    greet?: (trx: Db, roster: Roster) => Promise<Result>
+  ): Promise<Result | undefined> {
     const { clock, rosterChanges } = this.core;
-    const write = async (trx: Db, roster: Roster): Promise<boolean> => {
-      if (roster.people.has(key.userId)) return false;
-      await vet?.(trx, roster.course);
+    const write = async (trx: Db, roster: Roster): Promise<Result | undefined> => {
+      if (roster.people.has(key.userId)) return undefined;
+      const result = await greet?.(trx, roster);
       requireRoomFor(roster, 1);
       await insertMember(trx, { ...key, joinedAt: clock.now() });
-      return true;
+      return result;
     };
     return rosterChanges.forCourse(key.courseId, write, key.userId);
   }
 
-  private announceJoin({ roster, viewer: pupil }: Grant): Promise<void> {
-    return this.core.notices.send(teacherIds(roster), {
+  private async storeJoinNotice(trx: Db, roster: Roster, pupilId: string): Promise<() => void> {
+    const pupil = await findUser(trx, 'id', pupilId);
+    if (!pupil) throw unauthorized();
+    return this.core.notices.store(trx, teacherIds(roster), {
       kind: 'member_joined',
       courseId: roster.course.id,
-      subjectId: pupil.userId,
-      aboutUserId: pupil.userId,
+      subjectId: pupilId,
+      aboutUserId: pupilId,
       title: roster.course.title,
       body: `${pupil.displayName} joined.`,
       priority: 'normal',
