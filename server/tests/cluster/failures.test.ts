@@ -67,7 +67,7 @@ test("when the teacher's node is killed, the request arrives once through the ot
   await second.start();
 });
 
-test('a request that its node stored, but died before passing on, still arrives', async () => {
+test('a request that no other node heard of before its own died still arrives', async () => {
   const { teacher, pupil, params, phone } = await underWay();
   await cutListeners();
   const { id } = await press(pupil, params);

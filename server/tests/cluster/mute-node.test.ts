@@ -30,7 +30,8 @@ const loseSender = async ({ canWrite }: { canWrite: boolean }) => {
      select pg_terminate_backend(pid, 5000) from pg_stat_activity
      where usename = '${role}' and application_name = 'outdoor-learning'`
   );
-  return { other, mute };
+  const mend = () => queryPostgres(url, `alter role ${role} connection limit -1`);
+  return { other, mute, mend };
 };
 
 test('a node that hears but cannot send has its clients read again, as it is told no more', async () => {
@@ -40,6 +41,17 @@ test('a node that hears but cannot send has its clients read again, as it is tol
 
   await expect.poll(() => other.hasPeers).toBe(false);
   await expect.poll(() => timesMissed).toBeGreaterThan(0);
+});
+
+test('a lost message is noticed by the next one that arrives', async () => {
+  const { other, mute, mend } = await loseSender({ canWrite: false });
+  await expect.poll(() => other.hasPeers).toBe(false);
+  let timesMissed = 0;
+  other.missed.add(() => timesMissed++);
+
+  await mend();
+  await expect.poll(() => other.hasPeers && mute.inTouch).toBe(true);
+  expect(timesMissed).toBeGreaterThan(0);
 });
 
 test('a node that can still store a removal can still tell the others of it', async () => {

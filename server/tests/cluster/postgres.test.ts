@@ -108,6 +108,17 @@ test('a node knows when it is alone again, and a goodbye costs no one their cach
   expect(timesMissed).toBe(0);
 });
 
+test('a node that leaves with no goodbye may have stored something untold', async () => {
+  const url = await newDatabase();
+  const stayer = await join(url);
+  const leaver = await joinCluster(await meetingAt(url), log);
+  let timesMissed = 0;
+  stayer.missed.add(() => timesMissed++);
+  leaver.skipGoodbye();
+  await leaver.close();
+  await expect.poll(() => timesMissed).toBeGreaterThan(0);
+});
+
 test('help gets through, with nothing cached, while other work holds every connection', async ({
   school,
 }) => {
