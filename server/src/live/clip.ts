@@ -35,6 +35,9 @@ export interface Clip {
 const NOT_WHOLE = 'The clip is not a whole MP4 or MOV file';
 const LENGTH_BYTES = 4;
 const SHORTEST_CLIP_MS = 100;
+/** Those of a sound track count too. */
+const MOST_CLAIMED_FRAMES = 4 * LIVE_LIMITS.clipFrames;
+const DEMUXER_REFUSES_ABOVE = 2 ** 20;
 const LONGEST_EDGE = 1920;
 const IDR_SLICE = 5;
 const SEQUENCE_PARAMETERS = 7;
@@ -85,6 +88,21 @@ const toFrame = (data: Uint8Array, atMs: number, parameterSets: Buffer[]): Frame
   return { data: Buffer.concat([...needed, ...units]), isKey, atMs };
 };
 
+/**
+ * A fragment can claim a million frames in a few bytes, and the demuxer would hold the main thread
+ * for seconds to list them. It finds a `trun` box at any depth, so the whole file is searched.
+ */
+const checkClaimedFrames = (file: Buffer): void => {
+  let claimed = 0;
+  for (let at = file.indexOf('trun', 4); at >= 0; at = file.indexOf('trun', at + 4)) {
+    const hasLongSize = file.readUInt32BE(at - 4) === 1;
+    const count = file.readUInt32BE(at + (hasLongSize ? 16 : 8));
+    // The letters also occur by chance in a picture, nearly always before a larger number.
+    if (count <= DEMUXER_REFUSES_ABOVE) claimed += count;
+    check(claimed <= MOST_CLAIMED_FRAMES, 'The clip claims too many frames');
+  }
+};
+
 const demux = async (input: Input): Promise<Clip> => {
   const track = await input.getPrimaryVideoTrack();
   check(track && (await track.getCodec()) === 'avc', 'A clip must hold H.264 video');
@@ -131,6 +149,7 @@ export const readClip = async (bytes: Uint8Array): Promise<Clip> => {
   try {
     // The demuxer would take the frames that a cut file still has, and they would be mistimed.
     check(boxesIn(bytes).at(-1)?.end === bytes.length, NOT_WHOLE);
+    checkClaimedFrames(asBuffer(bytes));
     return await demux(input);
   } catch (error) {
     throw error instanceof UnusableUpload ? error : new UnusableUpload(NOT_WHOLE);

@@ -47,6 +47,17 @@ describe('reading a clip', () => {
     await expect(readClip(await readFile(await makeVideo(options)))).rejects.toThrow(message);
   });
 
+  test('reads fragments, and refuses one that claims a million frames before listing them', async () => {
+    const encoding = ['-movflags', 'frag_keyframe+empty_moov+default_base_moof'];
+    const bytes = await readFile(await makeVideo({ seconds: 2, fps: 30, encoding }));
+    expect((await readClip(bytes)).frames).toHaveLength(60);
+    // With no flags, a run takes no bytes for a frame.
+    bytes.writeBigUInt64BE(1_000_000n, bytes.indexOf('trun') + 4);
+    await expect(readClip(bytes)).rejects.toThrow('claims too many frames');
+    bytes.writeBigUInt64BE(2n ** 20n + 1n, bytes.indexOf('trun') + 4);
+    await expect(readClip(bytes)).rejects.toThrow('not a whole MP4 or MOV');
+  });
+
   test('a damaged index is refused, or read as something that can be written', async () => {
     const damage = fc.array(fc.tuple(fc.nat(1700), fc.nat(255)), { minLength: 1, maxLength: 4 });
     const packager = new Packager({ segmentCount: 0, durationMs: 0, soundPackets: 0 });
