@@ -2,6 +2,7 @@ import { logger } from '@/utils/logger';
 
 import { startActivities } from './activities/start';
 import { restoreSession } from './api/credentials';
+import { startSessionServices } from './api/start';
 import { startAvatar } from './avatar/start';
 import { startBeacons } from './beacons/start';
 import { startCourseUpdates } from './courses/start';
@@ -10,7 +11,6 @@ import { startHelp } from './help/start';
 import { startLiveUpdates } from './live/start';
 import { startPictureCleanup } from './mediaPicker/start';
 import { startSafetyUpdates } from './safety/start';
-import { startSessionServices } from './session';
 import { startTracking } from './tracking/start';
 
 /** The entry file calls this, since a launch for a background fix mounts no screen. */
