@@ -38,5 +38,10 @@ export const queueCourseFile = async (courseId: string, file: PickedDocument): P
     throw new ApiError(413, { code: 'too_large', message: FILE_TOO_LARGE });
   }
   const keptAs = await keepFile(uri, 'bin');
-  await queuedFiles.add({ courseId, name, mime, keptAs });
+  try {
+    await queuedFiles.add({ courseId, name, mime, keptAs });
+  } catch (error) {
+    await deleteLocalFile(keptAs);
+    throw error;
+  }
 };
