@@ -5,14 +5,12 @@ import { useSessionStore } from '@/store/sessionStore';
 import { offsetBy } from '@outdoor/contract/geo';
 
 import { complete, gameOf, OAK, TASKS } from '../../../server/tests/support/activities';
-import { openApp, withSchool } from '../support/app';
+import { openApp, type, withSchool } from '../support/app';
 import { openNetwork } from '../support/network';
 import { placePhone, resetSystem } from '../support/system';
 
 const school = withSchool();
 const press = async (text: string) => fireEvent.press(await screen.findByText(text));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 beforeEach(resetSystem);
 

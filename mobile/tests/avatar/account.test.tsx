@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { avatarChanges, queueAvatarRemoval } from '@/services/avatar/pending';
 import { helpSender } from '@/services/help/actions';
@@ -7,14 +7,11 @@ import { signIn } from '@/services/session';
 import { currentUser } from '@/store/sessionStore';
 import { accountsApi } from '@outdoor/contract/accounts';
 
-import { openApp, withSchool } from '../support/app';
+import { openApp, press, type, withSchool } from '../support/app';
 import { resetSystem, system } from '../support/system';
 
 const school = withSchool();
 beforeEach(resetSystem);
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('the display name is checked, saved and shown', async () => {
   const pupil = await school.signUp('pupil', 'Mei Lin');
@@ -61,6 +58,17 @@ test('the password changes only with the right current one', async () => {
   await press('Change password');
   await screen.findByText('Password changed');
   await expect(signIn(parent.login, 'otters hold hands')).resolves.toBeUndefined();
+});
+
+test('a session that the server has ended returns to Sign-in, with its cache erased', async () => {
+  const { pupil, course } = await school.outing({ start: false });
+  await openApp(pupil);
+  const cache = () => AsyncStorage.getItem(`queries:${pupil.id}`);
+  await waitFor(async () => expect(await cache()).toContain(course.title));
+
+  await pupil.call(accountsApi.signOut, { body: { refreshToken: pupil.session.refreshToken } });
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(await cache()).toBeNull();
 });
 
 test('signing out warns of what is unsent, and above all of a help request', async () => {

@@ -20,7 +20,7 @@ import {
   scratchFiles,
 } from '../phone/expo-file-system';
 import * as picker from '../phone/expo-image-picker';
-import { openApp, withSchool } from '../support/app';
+import { openApp, press, withSchool } from '../support/app';
 import { sendFilesByUri } from '../support/forms';
 
 const school = withSchool();
@@ -33,7 +33,6 @@ beforeEach(async () => {
   pupil = await school.signUp('pupil', 'Mei Lin');
 });
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 const unsentFolder = () => new Directory(Paths.document, 'unsent');
 
 /** As with limited album access: no name, no type and no size. */

@@ -12,15 +12,12 @@ import { membersApi } from '@outdoor/contract/members';
 
 import { cacheFile } from '../phone/expo-file-system';
 import { keychain } from '../phone/expo-secure-store';
-import { openApp, withSchool } from '../support/app';
+import { openApp, type, withSchool } from '../support/app';
 
 const school = withSchool();
 
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const pickTime = async (label: string, hours: number) => {
   const picked = new Date(2000, 0, 1, hours);

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -15,12 +15,18 @@ import { postsApi } from '@outdoor/contract/feed';
 import { cameraJpeg } from '../../../server/tests/support/pictures';
 import { TAINAN } from '../../../server/tests/support/posts';
 import { makeVideo, probeVideo, removeVideos } from '../../../server/tests/support/videos';
-import { cacheFile, moveContainer, Paths, scratchFiles } from '../phone/expo-file-system';
+import {
+  cacheFile,
+  keptFiles,
+  moveContainer,
+  Paths,
+  scratchFiles,
+} from '../phone/expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync } from '../phone/expo-image-picker';
 import { createVideoThumbnail, Video } from '../phone/react-native-compressor';
-import { openApp, withSchool } from '../support/app';
+import { openApp, press, withSchool } from '../support/app';
 import { sendFilesByUri } from '../support/forms';
-import { placePhone, resetSystem } from '../support/system';
+import { placePhone, resetSystem, system } from '../support/system';
 
 const school = withSchool();
 sendFilesByUri();
@@ -32,8 +38,6 @@ beforeEach(() => {
 });
 afterAll(removeVideos);
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
-const keptFiles = () => readdirSync(join(Paths.document.path, 'unsent'));
 const videoFile = async options => cacheFile(readFileSync(await makeVideo(options)), 'mp4');
 
 const openCapture = async () => {
@@ -77,6 +81,17 @@ test('an upright 1080p video is posted as 720x1280 with its place, and leaves no
   const { streams } = await probeVideo(school.url + stored.mediaUrl);
   expect(streams[0]).toMatchObject({ width: 720, height: 1280 });
   await waitFor(() => expect([...keptFiles(), ...scratchFiles()]).toEqual([]));
+});
+
+test('with location denied a pupil still posts, with no place', async () => {
+  placePhone(TAINAN);
+  system.location = 'denied';
+  const { posts } = await openCapture();
+  await takePhoto();
+  await post();
+
+  await screen.findByRole('button', { name: 'Open photo by Mei Chen' });
+  expect(await posts()).toMatchObject([{ type: 'photo', lat: null, placeName: null }]);
 });
 
 test('a 4-minute video is refused, also when the picker does not know its length', async () => {

@@ -1,19 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { queueCourseFile } from '@/services/feed/files';
 import { queuedComments, queuedLikes } from '@/services/feed/reactions';
 import { sendQueue } from '@/services/queue/queue';
-import { postsApi } from '@outdoor/contract/feed';
+import { onServerEvent } from '@/services/socket/events';
+import { coursesApi, courseEvents } from '@outdoor/contract/courses';
+import { commentsApi, postsApi } from '@outdoor/contract/feed';
 
 import { familyClass, pdfOf, postPhoto } from '../../../server/tests/support/posts';
-import { cacheFile, scratchFiles } from '../phone/expo-file-system';
-import { openApp, withSchool } from '../support/app';
+import { cacheFile, keptFiles, scratchFiles } from '../phone/expo-file-system';
+import { openApp, press, signInAs, withSchool } from '../support/app';
 import { sendFilesByUri } from '../support/forms';
+import { setAppState } from '../support/system';
 
 const school = withSchool();
 sendFilesByUri();
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a post arrives live, and likes and comments made offline wait and then count once', async () => {
   const { pupil, parent, course } = await familyClass(school, { start: false });
@@ -40,6 +43,32 @@ test('a post arrives live, and likes and comments made offline wait and then cou
     likeCount: 1,
     commentCount: 1,
   });
+});
+
+test("a pupil's phone hears of no post in a pocket, and catches up when it is taken out", async () => {
+  const { teacher, pupil, course, params } = await school.outing({ start: false });
+  const { id } = await postPhoto(teacher, course.id, { caption: 'Tadpoles' });
+  await openApp(pupil, 'CourseDetail', { courseId: course.id, screen: 'Feed' });
+  await screen.findByText('Tadpoles');
+  // The socket keeps its order, so whatever was sent before this has arrived.
+  const renameCourse = (title: string) =>
+    Promise.all([
+      new Promise(resolve => onServerEvent(courseEvents.update, resolve)),
+      teacher.call(coursesApi.update, { params, body: { title } }),
+    ]);
+
+  act(() => setAppState('background'));
+  await renameCourse('Pond walk');
+  await postPhoto(teacher, course.id, { caption: 'A heron' });
+  await teacher.call(commentsApi.create, { params: { id }, body: { text: 'Look closely' } });
+  await renameCourse('Lake walk');
+  expect(screen.queryByText('A heron')).toBeNull();
+
+  act(() => setAppState('active'));
+  await screen.findByText('A heron');
+  await screen.findByRole('button', { name: 'Comment, 1 comment' });
+  await postPhoto(teacher, course.id, { caption: 'A kingfisher' });
+  await screen.findByText('A kingfisher');
 });
 
 test('a refused comment is set aside and shown, and does not hold up the next', async () => {
@@ -82,4 +111,21 @@ test("a teacher's PDF keeps its name, and opens in a WebView on our own server",
   act(onError);
   await press('Retry');
   await screen.findByTestId('web-view');
+});
+
+test('a course file that cannot be queued leaves no copy on the phone', async () => {
+  const { teacher, course } = await school.outing({ start: false });
+  await signInAs(teacher);
+  const uri = cacheFile(pdfOf(['Find three birds']), 'pdf', 'DocumentPicker');
+  const store = jest.mocked(AsyncStorage.setItem).getMockImplementation()!;
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockImplementation((key, value) =>
+      key.startsWith('queue/') ? Promise.reject(new Error('Disk full')) : store(key, value)
+    );
+
+  const file = { uri, name: 'Birds.pdf', mime: 'application/pdf', sizeBytes: null };
+  await expect(queueCourseFile(course.id, file)).rejects.toThrow('Disk full');
+  jest.mocked(AsyncStorage.setItem).mockImplementation(store);
+  expect([...keptFiles(), ...scratchFiles()]).toEqual([]);
 });

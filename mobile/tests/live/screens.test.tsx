@@ -13,7 +13,7 @@ import { removeVideos } from '../../../server/tests/support/videos';
 import { microphone } from '../phone/expo-audio';
 import { camera, resetCamera } from '../phone/expo-camera';
 import { players } from '../phone/expo-video';
-import { openApp, withSchool } from '../support/app';
+import { openApp, press, withSchool } from '../support/app';
 import { resetSystem, setAppState, system } from '../support/system';
 
 const school = withSchool();
@@ -26,7 +26,6 @@ beforeEach(() => {
 });
 afterAll(removeVideos);
 
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const devicesOpen = () => [!!camera.open, !!microphone.deliver];
 const expectDevices = (...open: boolean[]) => waitFor(() => expect(devicesOpen()).toEqual(open));
 

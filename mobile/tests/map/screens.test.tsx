@@ -12,7 +12,7 @@ import { membersApi } from '@outdoor/contract/members';
 
 import { GATE, riverWalk, spot } from '../../../e2e/support/riverWalk';
 import { setStop } from '../phone/@maplibre/maplibre-react-native';
-import { openApp, withSchool } from '../support/app';
+import { openApp, press, withSchool } from '../support/app';
 import { placePhone, resetSystem } from '../support/system';
 
 const school = withSchool();
@@ -32,9 +32,6 @@ const openMap = async (person, courseId: string) => {
   await openApp(person, 'CourseDetail', { courseId, screen: 'Map' });
   await layOutMap();
 };
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const markerAt = (label: RegExp) =>
   screen.getAllByTestId('native-marker').find(marker => within(marker).queryByLabelText(label))

@@ -9,7 +9,7 @@ import { helpApi } from '@outdoor/contract/help';
 import { trackingApi } from '@outdoor/contract/tracking';
 
 import { tapNotification } from '../phone/expo-notifications';
-import { openApp, withSchool } from '../support/app';
+import { openApp, press, withSchool } from '../support/app';
 import { placePhone, resetSystem, system } from '../support/system';
 
 const school = withSchool();
@@ -37,8 +37,6 @@ const setOut = async (count = 1) => {
   };
 };
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const ringing = () => system.players.some(player => player.playing && player.loop);
 const SENT = 'Help sent, the teacher is coming';
 
@@ -178,6 +176,19 @@ test('a pupil gets ready before the start, with a reason before each question', 
     expect(contacts).toMatchObject([{ locationState: 'on', alertsAllowed: true }]);
   });
   expect([system.locationTask, system.watchers.size]).toEqual([null, 0]);
+});
+
+test('with background location denied, a banner asks for it until it is allowed', async () => {
+  const { pupils } = await setOut();
+  system.location = 'whileOpen';
+  await openApp(pupils[0]);
+
+  const banner = /Location works only while the app is open/;
+  await press(banner);
+  expect(system.locationTask).toBeNull();
+  await press('Allow in the background');
+  await waitFor(() => expect(system.locationTask).not.toBeNull());
+  expect(screen.queryByText(banner)).toBeNull();
 });
 
 test('a teacher whose alarm cannot sound is warned, and can test it', async () => {

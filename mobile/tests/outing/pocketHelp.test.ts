@@ -209,6 +209,27 @@ describe("a teacher's locked phone", () => {
   });
 });
 
+test('with location denied, the open app retries a press every 10 seconds', async () => {
+  const { pupil } = await pocket.school.outing();
+  system.location = 'denied';
+  await pocket.open(pupil);
+  pocket.network.state = 'losing replies';
+  const failedAttempts = (count: number) =>
+    eventually(() => {
+      expect(
+        pocket.network.requestsTo('/help-requests').filter(text => text.startsWith('POST'))
+      ).toHaveLength(count);
+      expect(pocket.unsentPresses()).toMatchObject([{ status: 'waiting' }]);
+    });
+
+  await pocket.callForHelp();
+  await failedAttempts(1);
+  for (const count of [2, 3]) {
+    jest.advanceTimersByTime(10_000);
+    await failedAttempts(count);
+  }
+});
+
 describe('the connection', () => {
   const readAccount = () => pocket.load('services/api/client').call(accountsApi.me, {});
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { accountsApi } from '@outdoor/contract/accounts';
 import { commentsApi, postsApi } from '@outdoor/contract/feed';
+import { filesApi } from '@outdoor/contract/files';
 import { helpApi } from '@outdoor/contract/help';
 import { safetyApi } from '@outdoor/contract/safety';
 
@@ -107,4 +108,14 @@ test("a teacher's unsent roll call outlives an update of the app", async () => {
     [`roll-call/${id}`]: { id, payload: { courseId: params.id, takenAt: Date.now(), marks } },
   });
   expect((await teacher.call(safetyApi.report, { params })).csv).toMatch(/Roll call.*Present/);
+});
+
+test("a teacher's unsent course file outlives an update of the app", async () => {
+  const { teacher, params } = await pocket.school.outing();
+  const id = randomUUID();
+  const payload = { courseId: params.id, name: 'Heron.heic', mime: 'image/heic' };
+  await updateTheApp(teacher, {
+    [`file/${id}`]: { id, payload: { ...payload, keptAs: 'heron.heic' } },
+  });
+  expect((await teacher.call(filesApi.list, { params })).items).toMatchObject([{ id }]);
 });

@@ -97,3 +97,6 @@ export const scratchFiles = () =>
     .flatMap(folder => fs.readdirSync(folder, { recursive: true, withFileTypes: true }))
     .filter(entry => entry.isFile())
     .map(entry => entry.name);
+
+/** The files of drafts and unsent items. */
+export const keptFiles = () => fs.readdirSync(path.join(Paths.document.path, 'unsent'));

@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -48,6 +48,12 @@ export const signInAs = async (person: Person): Promise<void> => {
   await connected;
   stop();
 };
+
+export const press = async (name: string | RegExp): Promise<void> =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+export const type = async (label: string, text: string): Promise<void> =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const navigate = (name: string, params?: object): void =>
   act(() => navigationRef.navigate(...([name, params] as never)));
