@@ -77,8 +77,16 @@ export class RosterChanges {
   }
 
   /** For a write that shows in every course of these users. Past courses hear nothing of it. */
-  forUsers<Result>(userIds: string[], write: (trx: Db) => Promise<Result>): Promise<Result> {
-    return this.change(userIds, undefined, trx => write(trx));
+  async forUsers<Result>(userIds: string[], write: (trx: Db) => Promise<Result>): Promise<Result> {
+    // A parent's courses are their children's, so no child may join one meanwhile.
+    const links = await this.needs.db
+      .selectFrom('parentLinks')
+      .select('childId')
+      .where('parentId', 'in', userIds)
+      .where('confirmedAt', 'is not', null)
+      .execute();
+    const family = [...userIds, ...links.map(({ childId }) => childId)];
+    return this.change(family, undefined, trx => write(trx));
   }
 
   private async change<Result>(

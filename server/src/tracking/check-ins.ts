@@ -3,7 +3,6 @@ import type { CheckIn, CheckInReply } from '@outdoor/contract/tracking';
 import { Markers } from './markers';
 import { moveRequest } from './move-request';
 import { nextPosition, type Progress } from './next-position';
-import type { MemberKey } from './queries';
 import type { Replies } from './replies';
 import { checkInStatements } from './statements';
 import type { Grant } from '../access/access';
@@ -17,6 +16,7 @@ import { lock } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
 import { noAccess } from '../infra/errors';
 import { groupBy } from '../infra/group-by';
+import type { MemberKey } from '../members/queries';
 
 /** On SQLite, a help request waits for at most one batch. */
 const CHECK_INS_PER_COMMIT = 64;

@@ -10,11 +10,13 @@ export const moveRequest = (
   fixes: TimedFix[]
 ): Promise<NamedRequest | undefined> =>
   exclusively(db, helpLock(userId), async trx => {
-    const { lat, lng, accuracyM, fixAt, resolvedAt } = await readRequest(trx, id);
+    const { lat, lng, accuracyM, fixAt, resolvedAt, ...request } = await readRequest(trx, id);
+    // The account may have been deleted since these fixes arrived, and the place erased with it.
+    if (resolvedAt !== null || request.userId === null) return undefined;
     const known = lat !== null && lng !== null && fixAt !== null;
     const shown = known ? { lat, lng, accuracyM: accuracyM ?? Infinity, at: fixAt } : undefined;
     const next = advance(shown, fixes);
-    if (!next || next === shown || resolvedAt !== null) return undefined;
+    if (!next || next === shown) return undefined;
     const place = { lat: next.lat, lng: next.lng, accuracyM: next.accuracyM, fixAt: next.at };
     await reviseRequest(trx, id, place).execute();
     return readRequest(trx, id);

@@ -1,8 +1,7 @@
 import type { TimedFix } from './fix-rules';
 import type { Db } from '../infra/database/tables';
 import type { PositionRow } from '../infra/database/tables/outing';
-
-export type MemberKey = Pick<PositionRow, 'courseId' | 'userId'>;
+import type { MemberKey } from '../members/queries';
 
 export const fixOf = (row: PositionRow | undefined): TimedFix | undefined => {
   if (!row) return undefined;

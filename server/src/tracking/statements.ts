@@ -1,8 +1,9 @@
-import { selectPositions, type MemberKey } from './queries';
+import { selectPositions } from './queries';
 import { selectUnresolved, type NamedRequest } from '../help/queries';
 import { overRows } from '../infra/database/over-rows';
 import type { Db } from '../infra/database/tables';
 import type { FixRow, PositionRow } from '../infra/database/tables/outing';
+import type { MemberKey } from '../members/queries';
 
 const KEY = ['courseId', 'userId'] as const;
 const FIX = ['lat', 'lng', 'accuracyM', 'at', 'deviceAt'] as const;
