@@ -115,14 +115,14 @@ test('a class list becomes accounts that sign in, and a password can be reset', 
     // Stands in for the printer: the page to print is in a frame that goes when printing ends.
     new MutationObserver(([change]) => {
       const frame = change.addedNodes[0] as HTMLIFrameElement;
-      frame?.addEventListener(
-        'load',
-        () => (document.title = frame.contentDocument!.body.textContent!)
-      );
+      frame?.addEventListener('load', () => {
+        const { body } = frame.contentDocument!;
+        document.title = `${getComputedStyle(body.children[0]).borderStyle} ${body.textContent}`;
+      });
     }).observe(document.body, { childList: true });
   });
   await button(page, 'Print').click();
-  await expect(page).toHaveTitle(/Zoë <b>Reed<\/b>/);
+  await expect(page).toHaveTitle(/^dashed .*Zoë <b>Reed<\/b>/);
 
   const pupilPage = await phone(null);
   await signIn(pupilPage, username.toUpperCase(), password);

@@ -52,8 +52,9 @@ test('a day of sharing on a slow link that loses replies: nothing is lost or dou
     await desk.getByRole('radio', { name: 'Answer a question' }).click();
     await field(desk, 'Instructions').fill('Which bird stands on one leg?');
     await field(desk, 'Answer').fill('Herring');
-    await withLostReply(staffLink, /^POST .*\/tasks/, () => button(desk, 'Save').click());
+    await staffLink.loseReply(/^POST .*\/tasks/, () => button(desk, 'Save').click());
     await expect(desk.getByRole('alert').filter({ hasText: 'cannot be reached' })).toBeVisible();
+    staffLink.restore();
     await field(desk, 'Answer').fill('Heron');
     await button(desk, 'Save').click();
     await expect(desk.getByTestId('task-1')).toContainText('Heron');

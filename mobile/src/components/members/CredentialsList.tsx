@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Banner, Button, ButtonRow, SettingsGroup, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { credentialsCsv, slipsPage } from '@/services/courses/credentialSheets';
+import { credentialsCsv, SLIPS_STYLE, slipsHtml } from '@/services/courses/credentialSheets';
 import { printHtml, saveCsvFile } from '@/services/documents/files';
 import { serverUrlOf } from '@/store/sessionStore';
 import type { Credentials } from '@outdoor/contract/school-accounts';
@@ -14,7 +14,7 @@ const COLUMNS = [
 ] as const;
 
 export const CredentialsList = ({ accounts }: { accounts: Credentials[] }) => {
-  const print = useAction(() => printHtml(slipsPage(accounts, serverUrlOf('/app/'))));
+  const print = useAction(() => printHtml(slipsHtml(accounts, serverUrlOf('/app/')), SLIPS_STYLE));
   const save = useAction(() => saveCsvFile('school-accounts.csv', credentialsCsv(accounts)));
   return (
     <>

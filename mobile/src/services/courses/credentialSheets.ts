@@ -5,7 +5,7 @@ import { toCsv } from '@outdoor/contract/spreadsheet';
 const escapeHtml = (text: string): string =>
   text.replace(/[&<>"']/g, mark => `&#${mark.charCodeAt(0)};`);
 
-const STYLE = `
+export const SLIPS_STYLE = `
   body { font: 11pt sans-serif; }
   section { display: inline-block; box-sizing: border-box; width: 50%; padding: 5mm;
     vertical-align: top; border: 1px dashed; break-inside: avoid; overflow-wrap: anywhere; }
@@ -22,8 +22,7 @@ const slipOf = (account: Credentials, address: string): string => `<section>
 </section>`;
 
 /** One slip for each pupil, to cut apart. */
-export const slipsPage = (accounts: Credentials[], address: string): string =>
-  `<!doctype html><meta charset="utf-8"><style>${STYLE}</style>` +
+export const slipsHtml = (accounts: Credentials[], address: string): string =>
   accounts.map(account => slipOf(account, address)).join('');
 
 export const credentialsCsv = (accounts: Credentials[]): string =>

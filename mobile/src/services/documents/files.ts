@@ -18,8 +18,10 @@ export const saveCsvFile = async (fileName: string, csv: string): Promise<void> 
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 };
 
-export const printHtml = (html: string): Promise<void> =>
-  printAsync({ html }).catch((error: { code?: string }) => {
+export const printHtml = (body: string, css: string): Promise<void> => {
+  const html = `<!doctype html><meta charset="utf-8"><style>${css}</style>${body}`;
+  return printAsync({ html }).catch((error: { code?: string }) => {
     // iOS reports a closed print dialog as a failure.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   });
+};

@@ -11,14 +11,19 @@ export const saveCsvFile = async (fileName: string, csv: string): Promise<void> 
 };
 
 /** On the web, expo-print can only print the app's own page. */
-export const printHtml = (html: string): Promise<void> =>
+export const printHtml = (body: string, css: string): Promise<void> =>
   new Promise(resolve => {
     const frame = document.createElement('iframe');
     frame.hidden = true;
-    frame.srcdoc = html;
+    frame.srcdoc = `<!doctype html>${body}`;
     frame.onload = () => {
-      frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
-      frame.contentWindow?.print();
+      const page = frame.contentWindow as typeof window;
+      // The content policy refuses a <style> in the frame, but not a sheet made by script.
+      const sheet = new page.CSSStyleSheet();
+      sheet.replaceSync(css);
+      page.document.adoptedStyleSheets = [sheet];
+      page.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
+      page.print();
       resolve();
     };
     document.body.append(frame);
