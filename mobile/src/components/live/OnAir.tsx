@@ -76,7 +76,13 @@ export const OnAir = ({ stage, state: { facing, muted, away }, broadcast }: OnAi
                 onPress={broadcast.toggleMuted}
               />
               {/* Red is kept for the help button beside it. */}
-              <Button title="Stop" icon="stop" className="flex-1" onPress={broadcast.stop} />
+              <Button
+                title="Stop"
+                icon="stop"
+                size="bar"
+                className="flex-1 self-stretch"
+                onPress={broadcast.stop}
+              />
             </View>
           </View>
         </View>
