@@ -10,8 +10,10 @@ import type { Settings } from './settings';
 const LIBRARY_STYLES = [
   // React Native Web and Reanimated add an empty <style>, and then insert their rules by script.
   hashSource(''),
-  // expo-image's transitions. The browser tests fail when a new version changes them.
+  // expo-image's transitions, and React Navigation's hover on the tab rail. The browser tests fail
+  // when a new version changes them.
   "'sha256-Rpmxwltlfme8WzVMuwiKY7VgrlVoM5dc8GMiTqaLo3M='",
+  "'sha256-uvb21NzwV1y6pFLXjsjoIurVpftchdt/uVanOagNv8Y='",
 ];
 
 const policyOf = (page: string, { mapStyleUrl, mapHosts }: Settings): Record<string, string[]> => {
