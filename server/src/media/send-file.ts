@@ -37,8 +37,8 @@ export const sendFile = async (
   if (size === null) throw noSuchFile();
 
   const { headers } = reply.request;
-  // A file is never rewritten, so its key says all about its content.
-  const etag = `"${key}"`;
+  // Only a stream's cover is ever rewritten, when its poster replaces the plain one.
+  const etag = `"${key}-${size}"`;
   const isSameFile = (headers['if-range'] ?? etag) === etag;
   const range = isSameFile ? parseRange(headers.range, size) : undefined;
   const caching = { etag, 'cache-control': 'private, no-cache', 'accept-ranges': 'bytes' };

@@ -210,6 +210,15 @@ describe('uploads', () => {
   });
 });
 
+test('a poster replaces the plain cover that a viewer has fetched already', async () => {
+  const { id, ingest } = await goLive();
+  const cover = school.url + (await classmate.call(postsApi.get, { params: { id } })).thumbUrl;
+  const headers = { 'if-none-match': (await fetch(cover)).headers.get('etag') };
+  expect((await fetch(cover, { headers })).status).toBe(304);
+  await ingest.poster(await cardJpeg(64, 48));
+  expect((await fetch(cover, { headers })).status).toBe(200);
+});
+
 describe('ending', () => {
   test('leaves an ordinary post with a thumbnail and a replay', async () => {
     const { id, ingest } = await goLive();
