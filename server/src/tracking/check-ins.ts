@@ -13,6 +13,7 @@ import { takesHelp } from '../help/service';
 import type { Actor } from '../infra/actor';
 import { batched } from '../infra/batcher';
 import { lock } from '../infra/database/locks';
+import { isPostgres } from '../infra/database/postgres';
 import type { Db } from '../infra/database/tables';
 import { noAccess } from '../infra/errors';
 import { groupBy } from '../infra/group-by';
@@ -20,8 +21,8 @@ import type { MemberKey } from '../members/queries';
 
 /** On SQLite, a help request waits for at most one batch. */
 const CHECK_INS_PER_COMMIT = 64;
-/** One batch is read and stored while another waits for the disk. */
-const LANES = 2;
+/** Batches that run side by side. On SQLite they would only take turns, each with fewer in it. */
+const POSTGRES_LANES = 3;
 
 interface Arrival extends MemberKey {
   actor: Actor;
@@ -49,7 +50,7 @@ export class CheckIns {
   ) {
     this.statements = checkInStatements(core.db);
     this.markers = new Markers(core);
-    this.lanes = Array.from({ length: LANES }, () =>
+    this.lanes = Array.from({ length: isPostgres(core.db) ? POSTGRES_LANES : 1 }, () =>
       batched((arrivals: Arrival[]) => this.handle(arrivals), CHECK_INS_PER_COMMIT)
     );
   }

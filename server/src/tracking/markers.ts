@@ -12,7 +12,8 @@ type Change = Pick<Progress, 'position' | 'moved'>;
 
 /** A commit of this many check-ins means that the server is busy. */
 const BUSY_BATCH = 8;
-const HOLD_MS = 50;
+/** Little beside the 30 seconds between two fixes of a phone. Help is never held. */
+const HOLD_MS = 200;
 
 /** A roster is replaced, never changed, so what follows from it holds as long as it does. */
 const audiences = new WeakMap<Roster, Map<string, string[]>>();

@@ -32,7 +32,15 @@ export class FlushingDriver extends SqliteDriver {
       turn.mayHaveWritten ||= !(statement.reader && statement.readonly);
       return statement;
     };
-    super({ database: { prepare, close: () => sqlite.close() } });
+    const database = {
+      prepare,
+      close: () => sqlite.close(),
+      // Tells Kysely when SQLite has rolled back by itself, as it does on a full disk.
+      get inTransaction(): boolean {
+        return sqlite.inTransaction;
+      },
+    };
+    super({ database });
     this.turn = turn;
     this.totalChanges = sqlite.prepare('select total_changes()').pluck();
   }
