@@ -37,6 +37,15 @@ test.for([
     'a transaction',
     db => db.transaction().execute(trx => sql`insert into calls values (1)`.execute(trx)),
   ],
+  [
+    'a transaction on a held connection',
+    db =>
+      db
+        .connection()
+        .execute(held =>
+          held.transaction().execute(trx => sql`insert into calls values (1)`.execute(trx))
+        ),
+  ],
 ] as const)('%s is confirmed only once flushed, and reads go on meanwhile', async ([, write]) => {
   const { db, flushes } = onSlowDisk();
   const writing = write(db);

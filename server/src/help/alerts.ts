@@ -67,6 +67,13 @@ export class HelpAlerts {
     );
   }
 
+  /** Never fails: the alert is stored, and goes out again until a teacher's device confirms it. */
+  async sound(request: NamedRequest, deliver: () => void): Promise<void> {
+    await this.publish(request, helpEvents.new)
+      .then(deliver)
+      .catch((err: unknown) => this.core.app.log.warn({ err }, 'A help alert waits for its retry'));
+  }
+
   async repeatDue(now: number): Promise<void> {
     const due = await this.core.urgent.db
       .selectFrom('helpRequests')

@@ -1,7 +1,6 @@
 import {
   HELP_REMINDER_MS,
   HELP_TRANSITIONS,
-  helpEvents,
   LATE_HELP_MS,
   type HelpAction,
   type HelpPress,
@@ -28,6 +27,7 @@ import { helpView } from './views';
 import type { Actor } from '../infra/actor';
 import { exclusively } from '../infra/database/locks';
 import { newestFirst, type Page } from '../infra/database/paging';
+import type { Db } from '../infra/database/tables';
 import type { CourseRow } from '../infra/database/tables/core';
 import type { HelpRequestRow } from '../infra/database/tables/outing';
 import { conflict, idInUse, noAccess } from '../infra/errors';
@@ -51,22 +51,14 @@ export class HelpService {
   async raise(actor: Actor, courseId: string, press: HelpPress): Promise<HelpRequest> {
     const { access, db } = this.core.urgent;
     const grant = await access.require(actor, courseId, 'takePart');
-    const now = this.core.clock.now();
 
-    const { request, deliver } = await exclusively(db, helpLock(actor.userId), async trx => {
-      const known = await findByPress(trx, press.id);
-      if (known && (known.userId !== actor.userId || known.courseId !== courseId)) throw idInUse();
-      if (known) return { request: known };
-      if (!takesHelp(grant.roster.course, now)) {
-        throw conflict('not_active', 'This outing is not running. Find an adult.');
-      }
-      const stored = await readRequest(trx, await storePress(trx, grant, press, now));
-      return { request: stored, deliver: await this.alerts.store(trx, grant.roster, stored) };
+    // SQLite flushes as the connection is given back. The reply waits for that, but not the alarm:
+    // a press that a power cut loses is sent again.
+    const { request, alarm } = await db.connection().execute(async connection => {
+      const { request, deliver } = await this.store(connection, grant, press);
+      return { request, alarm: deliver && this.alerts.sound(request, deliver) };
     });
-    if (deliver) {
-      await this.alerts.publish(request, helpEvents.new);
-      deliver();
-    }
+    await alarm;
     return helpView(grant, request, this.core.avatarUrlOf);
   }
 
@@ -153,5 +145,27 @@ export class HelpService {
     if (request.status !== to) throw conflict(`help_${request.status}`, WHY_NOT[request.status]);
     if (changed) await this.alerts.publish(request);
     return helpView(grant, request, this.core.avatarUrlOf);
+  }
+
+  /** A press that is known already gives nothing to deliver. */
+  private store(
+    db: Db,
+    grant: Grant,
+    press: HelpPress
+  ): Promise<{ request: NamedRequest; deliver?: () => void }> {
+    const { roster, viewer } = grant;
+    const now = this.core.clock.now();
+    return exclusively(db, helpLock(viewer.userId), async trx => {
+      const known = await findByPress(trx, press.id);
+      if (known && (known.userId !== viewer.userId || known.courseId !== roster.course.id)) {
+        throw idInUse();
+      }
+      if (known) return { request: known };
+      if (!takesHelp(roster.course, now)) {
+        throw conflict('not_active', 'This outing is not running. Find an adult.');
+      }
+      const request = await readRequest(trx, await storePress(trx, grant, press, now));
+      return { request, deliver: await this.alerts.store(trx, roster, request) };
+    });
   }
 }

@@ -1,8 +1,7 @@
 import { readlink } from 'node:fs/promises';
-import { constants, getPriority, setPriority } from 'node:os';
+import { constants, setPriority } from 'node:os';
 import { basename } from 'node:path';
 
-const STEPS_DOWN = 10;
 /** Any free thread may take a job, so it takes many jobs to meet them all. */
 const PROBES = 64;
 const MOST_ROUNDS = 50;
@@ -20,6 +19,5 @@ export const lowerPoolPriority = async (): Promise<void> => {
     const probes = Array.from({ length: PROBES }, () => readlink('/proc/thread-self'));
     for (const link of await Promise.all(probes)) threadIds.add(Number(basename(link)));
   }
-  const priority = Math.min(getPriority() + STEPS_DOWN, constants.priority.PRIORITY_LOW);
-  for (const id of threadIds) setPriority(id, priority);
+  for (const id of threadIds) setPriority(id, constants.priority.PRIORITY_LOW);
 };

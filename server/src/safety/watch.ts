@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { WARNING_LABELS, type WarningKind } from '@outdoor/contract/safety';
 import { HOUR, MINUTE, SECOND } from '@outdoor/contract/time';
@@ -23,6 +23,8 @@ import { groupCentresFor } from '../tracking/group-centres';
 import { positionsIn, selectFixesSince } from '../tracking/queries';
 
 const WATCH_EVERY_MS = 10 * SECOND;
+/** Between courses, so that a district's round leaves most of the main thread to requests. */
+const REST_MS = 10;
 /** Enough for four fixes from a phone that stands still in a pocket. */
 const TRACK_MS = 5 * MINUTE;
 
@@ -83,8 +85,7 @@ export class Watch {
       .execute();
     for (const { id } of due) {
       await this.watch(id, now);
-      // Lets waiting requests in between courses.
-      await setImmediate();
+      await sleep(REST_MS);
     }
   }
 

@@ -19,8 +19,11 @@ import { noAccess } from '../infra/errors';
 import { groupBy } from '../infra/group-by';
 import type { MemberKey } from '../members/queries';
 
-/** On SQLite, a help request waits for at most one batch. */
-const CHECK_INS_PER_COMMIT = 64;
+/**
+ * A commit costs as much as several check-ins, and a steady trickle of them would fill the main
+ * thread. On SQLite, a help request waits for at most one batch.
+ */
+const PACE = { maxItems: 64, enoughItems: 16, gapMs: 25 };
 /** Batches that run side by side. On SQLite they would only take turns, each with fewer in it. */
 const POSTGRES_LANES = 3;
 
@@ -51,7 +54,7 @@ export class CheckIns {
     this.statements = checkInStatements(core.db);
     this.markers = new Markers(core);
     this.lanes = Array.from({ length: isPostgres(core.db) ? POSTGRES_LANES : 1 }, () =>
-      batched((arrivals: Arrival[]) => this.handle(arrivals), CHECK_INS_PER_COMMIT)
+      batched((arrivals: Arrival[]) => this.handle(arrivals), PACE)
     );
   }
 

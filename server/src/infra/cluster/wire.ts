@@ -60,18 +60,21 @@ export const openWire = <Packet>(
   let isClosed = false;
 
   // Notifications arrive in the order of their commits, so our own marks how far we have heard.
-  const notify = batched(async (payloads: string[]) => {
-    const values = [
-      [...payloads.map(() => sharedChannel), ownChannel],
-      [...payloads, String(performance.now())],
-    ];
-    await sender.query(NOTIFY_ALL, values).catch((error: unknown) => {
-      if (isClosed) throw error;
-      // A node that could store a removal, but not tell of it, would leave the others' caches wrong.
-      return db.executeQuery(CompiledQuery.raw(NOTIFY_ALL, values));
-    });
-    return payloads;
-  }, PACKETS_PER_STATEMENT);
+  const notify = batched(
+    async (payloads: string[]) => {
+      const values = [
+        [...payloads.map(() => sharedChannel), ownChannel],
+        [...payloads, String(performance.now())],
+      ];
+      await sender.query(NOTIFY_ALL, values).catch((error: unknown) => {
+        if (isClosed) throw error;
+        // A node that could store a removal, but not tell of it, would leave the others' caches wrong.
+        return db.executeQuery(CompiledQuery.raw(NOTIFY_ALL, values));
+      });
+      return payloads;
+    },
+    { maxItems: PACKETS_PER_STATEMENT }
+  );
 
   const listen = async (client: pg.PoolClient): Promise<string[]> => {
     await client.query(`listen "${sharedChannel}"; listen "${ownChannel}"`);
