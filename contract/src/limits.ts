@@ -17,5 +17,5 @@ export const LIMITS = {
   announcement: 500,
   classListRows: 500,
   pageSize: 100,
-  endedCoursesPerPage: 20,
+  endedCoursesPerPage: 10,
 } as const;
