@@ -73,6 +73,12 @@ test('far from group respects accuracy, fires once, and clears on return', async
   expect(await standing()).toEqual([]);
 });
 
+test('in a group of three, only the one who wanders is flagged', async ({ school }) => {
+  const { walk, pushed } = await watched(school, 3);
+  await walk(8, offsetBy(GATE, 400, 0));
+  expect(pushed()).toEqual(['Far from group: Mei Chen']);
+});
+
 test('leaving the radius around the meeting point warns', async ({ school }) => {
   const { walk, pushed } = await watched(school, 1, { meetingPoint: GATE, boundaryRadiusM: 500 });
   await walk(4, offsetBy(GATE, 0, 490));

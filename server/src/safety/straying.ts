@@ -30,11 +30,9 @@ const DISTINCT_FIX_MS = 10 * SECOND;
 const USABLE_FOR_MS = 2 * MINUTE;
 const SAME_SIDE_DEGREES = 20;
 
-const median = (values: number[]): number => {
-  const sorted = values.toSorted((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return ((sorted[Math.floor(middle)] ?? NaN) + (sorted[Math.ceil(middle)] ?? NaN)) / 2;
-};
+/** Of an odd number of values. */
+const median = (values: number[]): number =>
+  values.toSorted((a, b) => a - b)[(values.length - 1) / 2] ?? NaN;
 
 const speedBetween = (from: TimedFix, to: TimedFix): number =>
   distanceM(from, to) / Math.max(DISTINCT_FIX_MS, to.at - from.at);
@@ -53,9 +51,14 @@ const placeAt = (track: Track, at: number): Anchor | undefined => {
   return { ...before, accuracyM: before.accuracyM + drift };
 };
 
-/** The median of the others, which one bad fix or a second wanderer does not move. */
-export const groupAt = (others: Track[], at: number): Anchor | undefined => {
-  const places = others.flatMap(track => placeAt(track, at) ?? []);
+/** The median of the others at the time of a fix. One bad fix or a wanderer does not move it. */
+export const groupAt = (others: Track[], fix: TimedFix): Anchor | undefined => {
+  const places = others.flatMap(track => placeAt(track, fix.at) ?? []);
+  // The median of an even number could lie halfway to those who have left.
+  if (places.length % 2 === 0) {
+    const distances = places.map(place => distanceM(place, fix));
+    places.splice(distances.indexOf(Math.max(...distances)), 1);
+  }
   const origin = places[0]?.lng;
   if (origin === undefined) return undefined;
   return {
@@ -82,11 +85,11 @@ const onOneSide = (sightings: Sighting[]): boolean =>
 /** Whether someone is beyond `limitM` of an anchor that may itself be moving. */
 export const hasStrayed = (
   track: Track,
-  anchorAt: (at: number) => Anchor | undefined,
+  anchorAt: (fix: TimedFix) => Anchor | undefined,
   limitM: number
 ): Verdict => {
   const sightings = lastDistinct(track).flatMap(fix => {
-    const anchor = anchorAt(fix.at);
+    const anchor = anchorAt(fix);
     if (!anchor) return [];
     const doubt = Math.hypot(fix.accuracyM, anchor.accuracyM);
     return { doubt, distance: distanceM(anchor, fix), direction: bearing(anchor, fix) };

@@ -72,7 +72,7 @@ const rulesFor = (
         .map(trackOf)
         .filter(track => track.length > 0)
         .slice(0, MATES_COMPARED);
-      return hasStrayed(trackOf(pupil), at => groupAt(others, at), FAR_FROM_GROUP_M);
+      return hasStrayed(trackOf(pupil), fix => groupAt(others, fix), FAR_FROM_GROUP_M);
     },
     outside_boundary: pupil => {
       const centre = meetingPointOf(course);
