@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { test } from './support/fixtures';
 import { openSchool } from './support/school';
 import { staffCodeOf } from '../src/accounts/staff-code';
+import { explain } from '../src/cli/explain';
 import { readSettings } from '../src/infra/settings';
 
 test('the defaults listen on this machine only, with limits on', () => {
@@ -23,6 +24,12 @@ test.for([
   ['HOST', 'http://localhost'],
 ])('a wrong %s is named', ([name, value]) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} `));
+});
+
+test('a host name that the system cannot find is told in words', () => {
+  const lookup = { code: 'ENOTFOUND', syscall: 'getaddrinfo', hostname: 'locahost' };
+  const error = Object.assign(new Error('getaddrinfo ENOTFOUND locahost'), lookup);
+  expect(explain(error)).toBe('No address is known for locahost. Check that name.');
 });
 
 test('a generated staff code is kept across restarts', async ({ onTestFinished }) => {
