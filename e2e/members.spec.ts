@@ -165,6 +165,26 @@ test('a class keeps its accounts in a second course, apart from a namesake', asy
   expect((await pupil.call(coursesApi.list, {})).items).toHaveLength(2);
 });
 
+test('passwords survive a lost reply and an edit to the class list', async ({
+  school,
+  phone,
+  weakLink,
+}) => {
+  const { teacher, course } = await classOf(school);
+  const link = await weakLink({ delayMs: 0, bytesPerSecond: Infinity });
+  const page = await phone(teacher, { path: `courses/${course.id}/school-accounts`, link });
+  await field(page, 'Class list').fill('Tom Berg');
+  await button(page, 'Preview').click();
+  await link.loseReply(/^POST .*school-accounts$/, () => button(page, 'Create 1 account').click());
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  link.restore();
+
+  await field(page, 'Class list').fill('Tom Berg\n');
+  await button(page, 'Preview').click();
+  await button(page, 'Show the passwords').click();
+  await expect(page.getByTestId('credentials')).toHaveText([/^Tom Berg/]);
+});
+
 test('a password change whose reply is lost can be sent again', async ({
   school,
   phone,

@@ -1,12 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { announcementsApi } from '@outdoor/contract/announcements';
 import { coursesApi } from '@outdoor/contract/courses';
 import { safetyApi } from '@outdoor/contract/safety';
 import { MINUTE } from '@outdoor/contract/time';
 
-import { button, expect, field, openTab, screenshot, test } from './support/fixtures';
+import { button, expect, field, openTab, screenshot, signIn, test } from './support/fixtures';
 import { GATE, riverWalk, spot } from './support/riverWalk';
 
 const rows = (page: Page) => page.getByTestId('person-row').filter({ visible: true });
@@ -147,6 +149,68 @@ test('a roll call with no signal survives a restart, is sent later, and is in th
   expect(
     csv.split('\n').find(line => line.includes('Zoe Berg') && /missing/i.test(line))
   ).toContain(taipeiTime);
+});
+
+test('the slow reply to a roll call does not erase a warning that came meanwhile', async ({
+  school,
+  phone,
+  advance,
+}) => {
+  const { teacher, pupils, report, pathTo } = await riverWalk(school, { Otters: ['Mia Chen'] });
+  const page = await phone(teacher, { path: pathTo('safety'), at: GATE });
+  let answer = () => {};
+  const mayAnswer = new Promise<void>(resolve => (answer = resolve));
+  await page.route(/roll-calls/, async route => {
+    const response = await route.fetch();
+    await mayAnswer;
+    await route.fulfill({ response });
+  });
+  await button(page, 'Roll call').click();
+  await page.getByRole('checkbox', { name: 'Mia Chen' }).click();
+  await button(page, 'Finish').click();
+  await expect(page.getByText(/^Roll call of 1 pupil at .*: 1 present$/)).toBeVisible();
+
+  await report(pupils[0], spot(0, 80), { battery: 0.09 });
+  await advance(MINUTE);
+  await expect(row(page, 'Mia Chen')).toContainText('Low battery');
+  answer();
+  await expect(page.getByText('is saved on this device')).toHaveCount(0);
+  await expect(row(page, 'Mia Chen')).toContainText('Low battery');
+});
+
+test('the map gives no all-clear while the warnings cannot be loaded, and tries again', async ({
+  school,
+  phone,
+}) => {
+  const { teacher, pupils, report } = await riverWalk(school, { Otters: ['Mia Chen'] });
+  await report(pupils[0], spot(0, 80));
+  const page = await phone(null, { at: GATE });
+  let isDown = true;
+  await page.route(/\/safety$/, route =>
+    isDown
+      ? route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Try again.' } })
+      : route.continue()
+  );
+  await signIn(page, teacher.login, teacher.password);
+  await button(page, /River walk/)
+    .first()
+    .click();
+  await expect(page.getByText('Warnings not loaded')).toBeVisible();
+  await screenshot(page, 'map-no-warnings');
+
+  isDown = false;
+  await expect(page.getByText('Warnings not loaded')).toHaveCount(0);
+});
+
+test('a passing notice opens what it tells of', async ({ school, phone }) => {
+  const { teacher, pupils, params, pathTo } = await riverWalk(school, { Otters: ['Mia Chen'] });
+  const page = await phone(pupils[0], { path: pathTo('members'), at: GATE });
+  await expect(page.getByRole('group', { name: 'Teachers' })).toBeVisible();
+  const body = { id: randomUUID(), text: 'Lunch is at the mill.', urgent: false };
+  await teacher.call(announcementsApi.create, { params, body });
+
+  await page.getByTestId('notice-banner').getByText(body.text).click();
+  await expect(page.getByTestId('announcement')).toContainText(body.text);
 });
 
 test('a teacher is warned before the automatic end, and extends the outing', async ({

@@ -18,3 +18,23 @@ test('an event is not undone by an older reply that was still on its way', async
 
   expect(queryClient.getQueryData(names.queryKey)).toEqual(['Mei']);
 });
+
+test('an event does not pass off a list whose refresh failed as up to date', async () => {
+  const roll = queryOptions<string[]>({
+    queryKey: ['roll'],
+    queryFn: () => Promise.reject(new Error('No signal')),
+    retry: false,
+    gcTime: Infinity,
+  });
+  queryClient.setQueryDefaults(roll.queryKey, { gcTime: Infinity });
+  queryClient.setQueryData(roll.queryKey, ['Mei']);
+  await queryClient.prefetchQuery({ ...roll, staleTime: 0 });
+
+  patchQuery(roll.queryKey, list => [...list, 'Tom']);
+
+  expect(queryClient.getQueryState(roll.queryKey)).toMatchObject({
+    data: ['Mei', 'Tom'],
+    status: 'error',
+    isInvalidated: true,
+  });
+});

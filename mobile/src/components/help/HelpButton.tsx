@@ -10,6 +10,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { callForHelp } from '@/services/help/actions';
 import { confirm } from '@/store/overlayStore';
+import { TAPS } from '@/theme/taps';
 import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { logger } from '@/utils/logger';
@@ -76,7 +77,7 @@ export const HelpButton = () => {
 
   const filled = phase === 'sent' ? 1 : Math.min(1, progress);
   return (
-    <View className="flex-row items-center gap-2" style={{ pointerEvents: 'box-none' }}>
+    <View className="flex-row items-center gap-2" style={TAPS.onChildren}>
       {(phase === 'holding' || phase === 'tooShort') && (
         <View role="status" className="shrink rounded-full bg-danger-fill px-3.5 py-2">
           <Text variant="small" color="white" bold maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
@@ -107,7 +108,7 @@ export const HelpButton = () => {
         className="select-none items-center justify-center rounded-full border-2 border-white bg-danger-fill shadow-lg"
         style={{ width: SIZE, height: SIZE }}
       >
-        <View className="absolute -rotate-90" style={{ pointerEvents: 'none' }}>
+        <View className="absolute -rotate-90" style={TAPS.passThrough}>
           <Svg width={SIZE} height={SIZE}>
             <Circle
               cx={SIZE / 2}

@@ -8,6 +8,7 @@ import { dismissBanner, useBannerStore } from '@/services/notifications/banners'
 import { openDestination } from '@/services/notifications/open';
 import type { LocalNotification } from '@/services/notifications/types';
 import { useOverlayStore } from '@/store/overlayStore';
+import { TAPS } from '@/theme/taps';
 import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { SECOND } from '@outdoor/contract/time';
 
@@ -92,7 +93,7 @@ export const PassingNotice = () => {
 
   if (!banner) return null;
   return (
-    <View style={{ pointerEvents: settled === banner ? 'box-none' : 'none' }}>
+    <View style={settled === banner ? TAPS.onChildren : TAPS.passThrough}>
       <NoticeBanner key={banner.id} banner={banner} />
     </View>
   );

@@ -8,6 +8,7 @@ import { onNotificationTap } from '@/services/notifications/device';
 import { openDestination } from '@/services/notifications/open';
 import { useOutingStore } from '@/services/tracking/outingStore';
 import { useOverlayStore } from '@/store/overlayStore';
+import { TAPS } from '@/theme/taps';
 
 import { HelpAlarm } from './HelpAlarm';
 import { HelpButton } from './HelpButton';
@@ -38,19 +39,21 @@ export const OutingLayer = ({ children }: { children: ReactNode }) => {
         </OutingStrips>
         <View
           className="absolute"
-          style={{
-            bottom: bottom + BUTTON_LIFT,
-            left: left + 12,
-            right: right + (active ? BESIDE_BUTTON : 12),
-            pointerEvents: 'box-none',
-          }}
+          style={[
+            TAPS.onChildren,
+            {
+              bottom: bottom + BUTTON_LIFT,
+              left: left + 12,
+              right: right + (active ? BESIDE_BUTTON : 12),
+            },
+          ]}
         >
           <PassingNotice />
         </View>
         {active && (
           <View
             className="absolute"
-            style={{ bottom: bottom + BUTTON_LIFT, right: right + 16, pointerEvents: 'box-none' }}
+            style={[TAPS.onChildren, { bottom: bottom + BUTTON_LIFT, right: right + 16 }]}
           >
             <HelpButton />
           </View>

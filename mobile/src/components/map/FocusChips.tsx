@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui';
 import type { Person } from '@/services/safety/people';
 import type { MapFocus } from '@/store/mapFocusStore';
+import { TAPS } from '@/theme/taps';
 import type { Group } from '@outdoor/contract/courses';
 
 import { ChipRow } from './ChipRow';
@@ -21,7 +22,7 @@ interface FocusChipsProps {
 export const FocusChips = ({ groups, people, focus, onFocus }: FocusChipsProps) => {
   const unplaced = focusedPeople({ kind: 'unplaced' }, people).length;
   return (
-    <View className="absolute inset-x-0 top-2.5 flex-row" style={{ pointerEvents: 'box-none' }}>
+    <View className="absolute inset-x-0 top-2.5 flex-row" style={TAPS.onChildren}>
       <ChipRow>
         <Chip
           label="Everyone"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, EmptyState, IconButton } from '@/components/ui';
 import { useMapTiles, type MapTiles } from '@/hooks/useMapTiles';
 import { onSocketConnected } from '@/services/socket/events';
+import { TAPS } from '@/theme/taps';
 import { useColors } from '@/theme/useColors';
 import type { Point } from '@outdoor/contract/geo';
 
@@ -87,10 +88,7 @@ export const MapCanvas = ({ size, map }: { size: Size; map: MapCanvasProps }) =>
         {map.renderPins(view, size)}
       </MapSurface>
       <MapLegend view={view} tiles={tiles} bottom={covered.bottom} />
-      <View
-        className="absolute right-3 gap-2"
-        style={{ top: covered.top + 10, pointerEvents: 'box-none' }}
-      >
+      <View className="absolute right-3 gap-2" style={[TAPS.onChildren, { top: covered.top + 10 }]}>
         <View className={`rounded-full ${CONTROL}`}>
           <IconButton icon="add" label="Zoom in" onPress={() => control.zoomBy(1)} />
           <IconButton icon="remove" label="Zoom out" onPress={() => control.zoomBy(-1)} />

@@ -2,6 +2,7 @@ import { Linking, Pressable, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import type { MapTiles } from '@/hooks/useMapTiles';
+import { TAPS } from '@/theme/taps';
 import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatDistance } from '@/utils/format';
 
@@ -23,14 +24,14 @@ export const MapLegend = ({ view, tiles, bottom }: MapLegendProps) => {
   return (
     <View
       className="absolute left-3 right-[88px] items-start gap-1"
-      style={{ bottom: bottom + 10, pointerEvents: 'box-none' }}
+      style={[TAPS.onChildren, { bottom: bottom + 10 }]}
     >
       <View
         accessible
         role="img"
         aria-label={`Scale: one square is ${distance}. North is up.`}
         className="flex-row items-end gap-2 rounded-lg bg-card/80 px-2 py-1.5"
-        style={{ pointerEvents: 'none' }}
+        style={TAPS.passThrough}
       >
         <View className="flex-row items-center">
           <Icon name="arrow-up" size={13} />

@@ -32,10 +32,12 @@ const FILE_TYPES = [
 ];
 const MAX_FILE_BYTES = 3 * CLASS_LIST_MAX_CHARACTERS;
 
-const actionFor = (newcomers: number, withAccount: number): string =>
-  withAccount > 0
+const actionFor = (newcomers: number, withAccount: number): string => {
+  if (newcomers === 0) return 'Show the passwords';
+  return withAccount > 0
     ? `Add ${formatCount(newcomers, 'pupil')}`
     : `Create ${formatCount(newcomers, 'account')}`;
+};
 
 interface ClassListImportProps {
   courseId: string;
@@ -49,13 +51,16 @@ export const ClassListImport = ({ courseId, onCreated }: ClassListImportProps) =
   const [samePupils, setSamePupils] = useState<string[]>([]);
   // With the same id, an import whose reply was lost gives its passwords again.
   const [id] = useState(newId);
+  const [wasSent, setWasSent] = useState(false);
   // Accounts are only ever made from the text that was previewed.
   const preview = checked?.text === typed ? checked : undefined;
   const newCount = preview?.pupils.filter(pupil => !pupil.alreadyInCourse).length ?? 0;
-  useLeaveGuard(typed.trim() !== '' && (!preview || newCount > 0));
+  const worthSending = newCount > 0 || wasSent;
+  useLeaveGuard(typed.trim() !== '' && (!preview || worthSending));
 
   const { submit, busy } = useSubmit(form, async ({ text }) => {
-    if (preview && newCount > 0) {
+    if (preview && worthSending) {
+      setWasSent(true);
       return onCreated(await importClassList(courseId, { id, text, samePupils }));
     }
     const found = await previewClassList(courseId, text);
@@ -99,7 +104,7 @@ export const ClassListImport = ({ courseId, onCreated }: ClassListImportProps) =
         <ClassListReview preview={preview} samePupils={samePupils} onChange={setSamePupils} />
       )}
       <FormError control={form.control} />
-      {preview && newCount === 0 ? (
+      {preview && !worthSending ? (
         <Banner tone="success" message="Everyone in this list is already in the course." />
       ) : (
         <Button

@@ -32,7 +32,6 @@ export const AddPlaces = ({ onAdded }: { onAdded: () => Promise<unknown> }) => {
 
   return (
     <>
-      {' '}
       <Text color="muted">
         A post is tagged with the nearest town. Add the school’s own places, such as a pond or a
         temple, and they are used wherever they are nearer. The file needs the columns Name,

@@ -33,7 +33,7 @@ export const BoardHeader = ({ course, outing, board }: BoardHeaderProps) => {
       <LastDataBanner outing={outing} />
       <Card className="gap-3">
         <View className="flex-row">
-          <SummaryLine summary={summaryOf(entries, outing.status)} />
+          <SummaryLine summary={summaryOf(board, outing.status)} />
         </View>
         <RollCallStatus courseId={course.id} last={safety.data?.lastRollCall} />
         <ButtonRow>

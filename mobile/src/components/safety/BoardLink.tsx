@@ -13,7 +13,7 @@ import { SummaryLine } from './SummaryLine';
 /** The board's summary above the teacher's map. A tap opens the board. */
 export const BoardLink = ({ course, outing }: { course: Course; outing: Outing }) => {
   const navigation = useNavigation();
-  const summary = summaryOf(useBoard(course, outing).entries, outing.status);
+  const summary = summaryOf(useBoard(course, outing), outing.status);
   return (
     <Pressable
       role="button"

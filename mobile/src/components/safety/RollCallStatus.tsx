@@ -7,6 +7,8 @@ import { rollCalls } from '@/services/safety/safety';
 import { formatTime } from '@/utils/format';
 import type { Safety } from '@outdoor/contract/safety';
 
+import { describeRollCall } from './summary';
+
 interface RollCallStatusProps {
   courseId: string;
   last: Safety['lastRollCall'] | undefined;
@@ -19,9 +21,7 @@ export const RollCallStatus = ({ courseId, last }: RollCallStatusProps) => {
   return (
     <View className="gap-2">
       <Text variant="small" color="muted">
-        {last
-          ? `Roll call at ${formatTime(last.takenAt)}: ${last.present} present, ${last.missing} missing, ${last.notAttending} not attending`
-          : 'No roll call has been recorded yet.'}
+        {describeRollCall(last)}
       </Text>
       {waiting && (
         <Banner

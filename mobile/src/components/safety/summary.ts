@@ -1,10 +1,11 @@
 import { SIGNAL_LOOKS } from '@/components/map/signalLook';
 import type { Tone } from '@/components/ui';
+import type { Board } from '@/hooks/useBoard';
 import type { BoardEntry } from '@/services/safety/board';
 import { isSharing } from '@/services/safety/people';
-import { formatCount } from '@/utils/format';
+import { formatCount, formatTime } from '@/utils/format';
 import type { CourseStatus } from '@outdoor/contract/courses';
-import { WARNING_LABELS } from '@outdoor/contract/safety';
+import { WARNING_LABELS, type Safety } from '@outdoor/contract/safety';
 
 const GAPS = ['no_signal', 'location_off', 'position_old', 'stale', 'not_sharing'] as const;
 /** Silence is counted among the gaps already. */
@@ -25,7 +26,7 @@ const counted = (parts: [count: number, words: string][]): string[] =>
   parts.filter(([count]) => count > 0).map(([count, words]) => `${count} ${words}`);
 
 /** The lead and the gaps count the attending pupils who have a phone. */
-export const summaryOf = (entries: BoardEntry[], status: CourseStatus): Summary => {
+export const summaryOf = ({ entries, safety }: Board, status: CourseStatus): Summary => {
   const count = (test: (entry: BoardEntry) => boolean): number => entries.filter(test).length;
   const pupils = entries.filter(entry => entry.isPupil && entry.attendance !== 'not_attending');
   const states = pupils.flatMap(({ person }) => (person ? [person.state] : []));
@@ -41,8 +42,9 @@ export const summaryOf = (entries: BoardEntry[], status: CourseStatus): Summary 
   );
   const helpCount = count(({ help }) => help !== null);
   const missing = count(({ attendance }) => attendance === 'missing');
-  const calm = status === 'ended' || pupils.length === 0 ? 'neutral' : 'success';
-  const uneasy = entries.some(({ needsAttention }) => needsAttention);
+  const notLoaded = !safety.data && safety.isFetched;
+  const calm = status === 'ended' || pupils.length === 0 || !safety.data ? 'neutral' : 'success';
+  const uneasy = notLoaded || entries.some(({ needsAttention }) => needsAttention);
 
   return {
     lead: entries.some(({ isPupil }) => isPupil) ? leads[status] : 'No pupils yet',
@@ -54,9 +56,24 @@ export const summaryOf = (entries: BoardEntry[], status: CourseStatus): Summary 
         count(({ warnings }) => warnings.includes(kind)),
         WARNING_LABELS[kind].toLowerCase(),
       ]),
-    ]).join(', '),
+    ])
+      .concat(notLoaded ? ['Warnings not loaded'] : [])
+      .join(', '),
     tone: helpCount + missing > 0 ? 'danger' : uneasy ? 'warning' : calm,
   };
+};
+
+/** It may have been of one group or one pupil, so it says of how many, and never "0 missing". */
+export const describeRollCall = (rollCall: Safety['lastRollCall'] | undefined): string => {
+  if (!rollCall) return 'No roll call has been recorded yet.';
+  const { takenAt, present, missing, notAttending } = rollCall;
+  const pupils = formatCount(present + missing + notAttending, 'pupil');
+  const counts = counted([
+    [present, 'present'],
+    [missing, 'missing'],
+    [notAttending, 'not attending'],
+  ]);
+  return `Roll call of ${pupils} at ${formatTime(takenAt)}: ${counts.join(', ')}`;
 };
 
 /** "Mia Chen, Noah Patel and 4 more" */

@@ -13,9 +13,10 @@ import { SECOND } from '@outdoor/contract/time';
 
 import { call, callPublic } from './client';
 import { updateAccount } from './credentials';
+import { ApiError, isRefusal } from './errors';
 import { persistQueries, queryClient } from './queryClient';
 
-const OFFLINE_PROBE_MS = 5 * SECOND;
+const RECOVER_EVERY_MS = 5 * SECOND;
 
 /** A reply clears the offline bar and sets the server's clock; a failure shows the bar. */
 const probeServer = (): void => void callPublic(serverInfoApi.health, {}).catch(() => undefined);
@@ -28,17 +29,22 @@ const catchUp = (): void => {
     .catch(error => logger.warn('Account not refreshed', error));
 };
 
-/** One failed request must not leave the bar up while the socket has stayed open. */
-const probeWhileOffline = (): (() => void) => {
+const isTryLater = (error: Error): boolean => error instanceof ApiError && !isRefusal(error);
+
+const retryQueries = (failedWith: (error: Error) => boolean): void =>
+  void queryClient.invalidateQueries(
+    { predicate: ({ state }) => state.error !== null && failedWith(state.error) },
+    { cancelRefetch: false }
+  );
+
+/** A failed request must not leave the bar up, or a list out of date, while the socket stays open. */
+const recoverFromFailures = (): (() => void) => {
   const timer = setInterval(() => {
     if (useConnectionStore.getState().offline) probeServer();
-  }, OFFLINE_PROBE_MS);
+    else retryQueries(isTryLater);
+  }, RECOVER_EVERY_MS);
   const stopWatching = useConnectionStore.subscribe(({ offline }, previous) => {
-    if (offline || !previous.offline) return;
-    void queryClient.invalidateQueries(
-      { predicate: ({ state }) => state.status === 'error' },
-      { cancelRefetch: false }
-    );
+    if (!offline && previous.offline) retryQueries(() => true);
   });
   return () => {
     clearInterval(timer);
@@ -56,5 +62,5 @@ export const startSessionServices = (): void => {
 
   whileSignedIn(({ id }) => persistQueries(id));
   whileSignedIn(({ id }) => keepSocketConnected(id));
-  whileSignedIn(probeWhileOffline);
+  whileSignedIn(recoverFromFailures);
 };

@@ -12,7 +12,11 @@ export const patchQuery = <Data>(
 ): void => {
   const query = queryClient.getQueryCache().find<Data>({ queryKey });
   const apply = (): void => {
-    if (query?.state.data !== undefined) query.setData(change(query.state.data), { manual: true });
+    if (query?.state.data === undefined) return;
+    const { data, error, isInvalidated, status } = query.state;
+    query.setData(change(data), { manual: true });
+    // One change does not make up for those that were missed, so a fetch that is owed stays owed.
+    if (isInvalidated) query.setState({ error, isInvalidated, status });
   };
   apply();
   if (query?.state.fetchStatus === 'fetching') query.promise?.then(apply, () => undefined);

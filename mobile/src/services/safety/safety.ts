@@ -2,8 +2,8 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { courseKey } from '@/hooks/useCourses';
 import { call } from '@/services/api/client';
+import { queryClient } from '@/services/api/queryClient';
 import { refreshMembers } from '@/services/courses/cache';
-import { patchQuery } from '@/services/courses/patchQuery';
 import { defineQueueKind } from '@/services/queue/queue';
 import { safetyApi, type RollCall, type Safety } from '@outdoor/contract/safety';
 import { toIso } from '@outdoor/contract/time';
@@ -17,8 +17,12 @@ export const safetyQuery = (id: string) =>
     meta: { persist: true },
   });
 
-export const storeSafety = (safety: Safety): void =>
-  patchQuery(safetyQuery(safety.courseId).queryKey, () => safety);
+/** Replies and events can overtake each other, so a fresh read follows the last to arrive. */
+export const storeSafety = (safety: Safety): void => {
+  const { queryKey } = safetyQuery(safety.courseId);
+  queryClient.setQueryData(queryKey, safety);
+  void queryClient.invalidateQueries({ queryKey });
+};
 
 export const rollCalls = defineQueueKind<{ courseId: string; takenAt: number; marks: Mark[] }>({
   name: 'roll-call',
