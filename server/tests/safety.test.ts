@@ -79,6 +79,19 @@ test('in a group of three, only the one who wanders is flagged', async ({ school
   expect(pushed()).toEqual(['Far from group: Mei Chen']);
 });
 
+test('two pupils who leave their teacher together are both flagged', async ({ school }) => {
+  const { teacher, pupils, course, params, standing } = await watched(school, 2);
+  const body = { groupId: course.groups[0].id };
+  await teacher.call(membersApi.update, { params: { ...params, userId: teacher.id }, body });
+  for (let step = 0; step < 6; step++) {
+    const now = school.clock.now();
+    await report(teacher, params, now);
+    for (const pupil of pupils) await report(pupil, params, now, [offsetBy(GATE, 400, 0)]);
+    await school.advanceClock(30 * SECOND);
+  }
+  expect(await standing()).toEqual(['far_from_group', 'far_from_group']);
+});
+
 test('leaving the radius around the meeting point warns', async ({ school }) => {
   const { walk, pushed } = await watched(school, 1, { meetingPoint: GATE, boundaryRadiusM: 500 });
   await walk(4, offsetBy(GATE, 0, 490));

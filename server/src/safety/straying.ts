@@ -9,6 +9,11 @@ export type Verdict = boolean | undefined;
 /** One person's recent fixes, oldest first. */
 export type Track = TimedFix[];
 
+interface Mate {
+  track: Track;
+  isTeacher?: boolean;
+}
+
 /** Where something is, and how far from there it could really be. */
 export interface Anchor extends Point {
   accuracyM: number;
@@ -52,11 +57,14 @@ const placeAt = (track: Track, at: number): Anchor | undefined => {
 };
 
 /** The median of the others at the time of a fix. One bad fix or a wanderer does not move it. */
-export const groupAt = (others: Track[], fix: TimedFix): Anchor | undefined => {
-  const places = others.flatMap(track => placeAt(track, fix.at) ?? []);
-  // The median of an even number could lie halfway to those who have left.
+export const groupAt = (others: Mate[], fix: TimedFix): Anchor | undefined => {
+  const places = others.flatMap(({ track, isTeacher }) => {
+    const place = placeAt(track, fix.at);
+    return place ? { ...place, isTeacher } : [];
+  });
+  // The median of an even number could lie halfway to a pupil who has left, so one is left out.
   if (places.length % 2 === 0) {
-    const distances = places.map(place => distanceM(place, fix));
+    const distances = places.map(place => (place.isTeacher ? -1 : distanceM(place, fix)));
     places.splice(distances.indexOf(Math.max(...distances)), 1);
   }
   const origin = places[0]?.lng;

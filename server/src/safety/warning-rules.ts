@@ -4,7 +4,7 @@ import { SECOND } from '@outdoor/contract/time';
 
 import { groupAt, hasStrayed, type Track, type Verdict } from './straying';
 import type { Person, Roster } from '../access/rosters';
-import { isTracked, isTrackedPupil, peopleIn } from '../access/visibility';
+import { isTeacher, isTracked, isTrackedPupil, peopleIn } from '../access/visibility';
 import { meetingPointOf } from '../courses/views';
 import type { PositionRow } from '../infra/database/tables/outing';
 import { groupBy } from '../infra/group-by';
@@ -69,8 +69,8 @@ const rulesFor = (
           : (groups.get(pupil.groupId) ?? []).filter(mate => mate !== pupil);
       if (mates.length === 0) return false;
       const others = mates
-        .map(trackOf)
-        .filter(track => track.length > 0)
+        .map(mate => ({ track: trackOf(mate), isTeacher: isTeacher(mate) }))
+        .filter(({ track }) => track.length > 0)
         .slice(0, MATES_COMPARED);
       return hasStrayed(trackOf(pupil), fix => groupAt(others, fix), FAR_FROM_GROUP_M);
     },

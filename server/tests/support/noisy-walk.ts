@@ -61,8 +61,7 @@ export const noisyWalk = (route: Waypoint[], seed: number, leavesAt = Infinity) 
     for (const [index, pupil] of pupils.entries()) {
       const first = index - (index % GROUP_SIZE);
       const mates = pupils.slice(first, first + GROUP_SIZE).filter(mate => mate !== pupil);
-      const tracks = mates.map(mate => mate.track);
-      if (!hasStrayed(pupil.track, fix => groupAt(tracks, fix), FAR_FROM_GROUP_M)) continue;
+      if (!hasStrayed(pupil.track, fix => groupAt(mates, fix), FAR_FROM_GROUP_M)) continue;
       if (awayM(index) > 0) result.flaggedAt = now;
       else result.falseWarnings++;
     }
