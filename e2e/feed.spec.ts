@@ -161,6 +161,25 @@ test('a draft survives leaving and a restart; a post whose reply is lost is made
   expect(items).toMatchObject([{ caption: 'A heron', placeName: null }]);
 });
 
+test('a refused post is sent again by Retry, and shows its progress', async ({ school, phone }) => {
+  const { pupil, course } = await familyClass(school);
+  const page = await phone(pupil, { path: `capture/${course.id}` });
+  await chooseFile(page, 'From album', 'heron.jpg', await cameraJpeg(), 'image/jpeg');
+  await expect(button(page, 'Discard draft')).toBeVisible();
+  const json = { code: 'too_large', message: 'That is too large.' };
+  await page.route('**/media?*', route => route.fulfill({ status: 413, json }));
+  await button(page, 'Post').click();
+  await expect(page.getByTestId('unsent')).toContainText('Not sent. That is too large.');
+
+  let letThrough = () => {};
+  const mayPass = new Promise<void>(resolve => (letThrough = resolve));
+  await page.route('**/media?*', route => mayPass.then(() => route.continue()));
+  await button(page, 'Retry').click();
+  await expect(page.getByTestId('unsent')).toContainText(/Uploading, \d+%/);
+  letThrough();
+  await expect(page.getByTestId('post')).toHaveCount(1);
+});
+
 test('while the media store is down a post waits in the Outbox, and then goes by itself', async ({
   school,
   phone,

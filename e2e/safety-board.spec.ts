@@ -173,6 +173,7 @@ test('the slow reply to a roll call does not erase a warning that came meanwhile
   await report(pupils[0], spot(0, 80), { battery: 0.09 });
   await advance(MINUTE);
   await expect(row(page, 'Mia Chen')).toContainText('Low battery');
+  await page.route(/\/safety$/, route => route.abort());
   answer();
   await expect(page.getByText('is saved on this device')).toHaveCount(0);
   await expect(row(page, 'Mia Chen')).toContainText('Low battery');

@@ -38,6 +38,15 @@ test('notices leave the summary and the caller’s name uncovered', async ({
   await screenshot(page, 'notice-panel');
 });
 
+test('a link to a call that has not loaded gives no all-clear', async ({ school, phone }) => {
+  const { teacher, course } = await riverWalk(school, ROLL);
+  const path = `help?courseId=${course.id}&requestId=${randomUUID()}`;
+  const page = await phone(teacher, { path, at: GATE });
+  await expect(page.getByText('This call has not loaded')).toBeVisible();
+  await expect(page.getByText('Nobody needs help')).toHaveCount(0);
+  await screenshot(page, 'panel-not-loaded');
+});
+
 test('a refused roll call says why, and a listed pupil can be taken off', async ({
   school,
   phone,

@@ -7,6 +7,7 @@ import { QueryState } from '@/components/common/QueryState';
 import { RequestDetails } from '@/components/help/RequestDetails';
 import { STATUS_LOOKS } from '@/components/help/statusLooks';
 import {
+  Button,
   Column,
   Columns,
   EmptyState,
@@ -18,7 +19,8 @@ import {
 import { courseKey } from '@/hooks/useCourses';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
-import { helpRequestsQuery, mergeRequests } from '@/services/help/requests';
+import { queryClient } from '@/services/api/queryClient';
+import { helpRequestsQuery, mergeRequests, refetchRequests } from '@/services/help/requests';
 import { formatDateTime } from '@/utils/format';
 import { byUrgency, helpApi, isUnresolved, type HelpRequest } from '@outdoor/contract/help';
 
@@ -41,19 +43,41 @@ const RequestList = ({ title, requests }: { title: string; requests: HelpRequest
   );
 };
 
+const historyKey = (courseId = '') => [...courseKey(courseId), 'help-history'];
+
+const reload = (courseId?: string): void => {
+  refetchRequests();
+  void queryClient.invalidateQueries({ queryKey: historyKey(courseId) });
+};
+
+/** An alert can arrive before its request, and must open neither an all-clear nor another child. */
+const MissingRequest = ({ courseId, busy }: { courseId?: string; busy: boolean }) => {
+  useEffect(() => reload(courseId), [courseId]);
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="warning"
+      title="This call has not loaded"
+      message="Check your connection. The call may also have been closed."
+    >
+      <Button title="Retry" variant="outline" busy={busy} onPress={() => reload(courseId)} />
+    </EmptyState>
+  );
+};
+
 export const HelpPanelScreen = ({ route }: ScreenProps<'HelpPanel'>) => {
   const { requestId, courseId } = route.params ?? {};
   const navigation = useNavigation();
   const current = useQuery(helpRequestsQuery);
   const history = useQuery({
-    queryKey: [...courseKey(courseId ?? ''), 'help-history'],
+    queryKey: historyKey(courseId),
     queryFn: courseId ? () => call(helpApi.ofCourse, { params: { id: courseId } }) : skipToken,
     staleTime: 0,
   });
 
   const closed = history.data?.items.filter(request => !isUnresolved(request)) ?? [];
   const all = mergeRequests(closed, current.data ?? []).sort(byUrgency);
-  const shown = all.find(({ id }) => id === requestId) ?? all.find(isUnresolved);
+  const shown = all.find(requestId ? ({ id }) => id === requestId : isUnresolved);
   const others = all.filter(request => request !== shown);
 
   // Acknowledging reorders the list, and must not swap the request under the teacher's thumb.
@@ -70,6 +94,8 @@ export const HelpPanelScreen = ({ route }: ScreenProps<'HelpPanel'>) => {
             <Column>
               {shown ? (
                 <RequestDetails request={shown} />
+              ) : requestId ? (
+                <MissingRequest courseId={courseId} busy={current.isFetching} />
               ) : (
                 <EmptyState
                   icon="shield-checkmark-outline"

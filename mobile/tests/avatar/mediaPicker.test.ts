@@ -2,6 +2,7 @@ import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { interruptedPurpose, pickMedia, recoverPick } from '@/services/mediaPicker';
+import { useMicrophoneStore } from '@/services/notifications/microphone';
 import { useSessionStore } from '@/store/sessionStore';
 
 import * as picker from '../phone/expo-image-picker';
@@ -47,6 +48,20 @@ test('only an iPhone needs our permission to record sound', async () => {
   expect(await pickMedia(fromCamera)).toEqual(
     Platform.OS === 'ios' ? { status: 'denied', permission: 'microphone' } : { status: 'cancelled' }
   );
+});
+
+test.each([
+  ['pupil', Platform.OS === 'ios' ? 1 : 0],
+  ['teacher', 0],
+])('while a %s films, alert sounds are held %i times', async (role, expected) => {
+  useSessionStore.setState({ user: { id: 'mei', role } as never });
+  let held;
+  picker.launchCameraAsync.mockImplementationOnce(async () => {
+    held = useMicrophoneStore.getState().holds;
+    return chosen({ type: 'video' });
+  });
+  await pickMedia(fromCamera);
+  expect([held, useMicrophoneStore.getState().holds]).toEqual([expected, 0]);
 });
 
 test('an old Android that refuses storage has the album named', async () => {

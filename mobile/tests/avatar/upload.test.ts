@@ -1,29 +1,38 @@
-import { call } from '@/services/api/client';
+import { isCancel } from 'axios';
+
+import { beginSession } from '@/services/api/credentials';
 import { OfflineError } from '@/services/api/errors';
 import { upload } from '@/services/api/upload';
 import { avatarApi } from '@outdoor/contract/media';
 import { MINUTE, SECOND } from '@outdoor/contract/time';
 
 // Progress comes from the system's network layer, and loopback is too quick to stall.
-jest.mock('@/services/api/client');
-jest.mock('@/services/api/formFile');
+const mockNetworkLayer = jest.fn();
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios');
+  axios.defaults.adapter = config => mockNetworkLayer(config);
+  return axios;
+});
 
+beforeAll(() =>
+  beginSession({ user: { id: 'mei' }, accessToken: 'a', refreshToken: 'r' } as never)
+);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const CANCELLED = new Error('cancelled');
-
 const startUpload = async (options = {}) => {
   let request;
-  jest.mocked(call).mockImplementation(
-    (_route, _request, config) =>
+  mockNetworkLayer.mockImplementation(
+    config =>
       new Promise((answer, fail) => {
         request = { ...config, answer };
-        request.signal.addEventListener('abort', () => fail(CANCELLED));
+        request.signal.addEventListener('abort', () => fail(new Error('aborted')));
       })
   );
   const file = { uri: 'file:///face.jpg', name: 'face.jpg', mime: 'image/jpeg' };
-  const outcome = upload(avatarApi.set, {}, { file }, options).catch(error => error);
+  const outcome = upload({ ...avatarApi.set, reply: undefined }, {}, { file }, options).catch(
+    error => error
+  );
   await jest.advanceTimersByTimeAsync(0);
   return { ...request, outcome };
 };
@@ -35,8 +44,8 @@ test('a slow upload takes as long as it needs, and reports progress up to 1', as
     await jest.advanceTimersByTimeAsync(MINUTE - SECOND);
     onUploadProgress({ progress });
   }
-  answer('stored');
-  expect(await outcome).toBe('stored');
+  answer({ status: 204, headers: {} });
+  expect(await outcome).toBeUndefined();
   expect(onProgress.mock.calls.flat()).toEqual([0.2, 0.7, 1]);
   expect(timeout).toBe(0);
   expect(jest.getTimerCount()).toBe(0);
@@ -58,7 +67,7 @@ test('a cancelled upload is not called offline, and ignores late progress', asyn
     onProgress,
   });
   controller.abort();
-  expect(await outcome).toBe(CANCELLED);
+  expect(isCancel(await outcome)).toBe(true);
   onUploadProgress({ progress: 0.5 });
   expect(onProgress).not.toHaveBeenCalled();
   expect(jest.getTimerCount()).toBe(0);

@@ -40,19 +40,26 @@ const setOut = async (count = 1) => {
 const ringing = () => system.players.some(player => player.playing && player.loop);
 const SENT = 'Help sent, the teacher is coming';
 
+const holdFor = (button, ms) => {
+  jest.useFakeTimers();
+  fireEvent(button, 'pressIn');
+  act(() => jest.advanceTimersByTime(ms));
+  jest.useRealTimers();
+  fireEvent(button, 'pressOut');
+};
+
 test('holding calls for help, letting go does not, and the status follows the teacher', async () => {
   const { teacher, pupils, requests } = await setOut();
   await openApp(pupils[0]);
   const button = await screen.findByTestId('help-button');
   expect(await screen.findByText(/^Location shared with your teachers/)).toBeTruthy();
 
-  fireEvent(button, 'pressIn');
-  fireEvent(button, 'pressOut');
+  holdFor(button, 1999);
   await screen.findByText('Hold for 2 seconds');
   await waitFor(() => expect(screen.queryByText('Hold for 2 seconds')).toBeNull());
   expect(await requests()).toEqual([]);
 
-  fireEvent(button, 'pressIn');
+  holdFor(button, 2000);
   await screen.findByText(SENT);
   const [request] = await requests();
   expect(request).toMatchObject(HERE);
@@ -79,9 +86,9 @@ test('a screen reader user with location denied calls for help, and cancels', as
 });
 
 test("a course's only teacher is told that nobody was alerted, and offered the phone", async () => {
-  const { teacher, calls } = await setOut();
-  await calls(teacher);
+  const { teacher } = await setOut();
   await openApp(teacher);
+  fireEvent(await screen.findByTestId('help-button'), 'pressIn');
   await screen.findByText('No teacher to alert');
   await press('Open the phone');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:');

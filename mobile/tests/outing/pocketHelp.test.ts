@@ -163,6 +163,17 @@ describe("a teacher's locked phone", () => {
     expect(alarms()).toHaveLength(1);
   });
 
+  test('an alarm that is cancelled leaves a quiet note of who called', async () => {
+    const { pupil, pupilCalls } = await setOut('teacher');
+    const { id } = await pupilCalls();
+    await pocket.walk(15);
+    await pupil.call(helpApi.cancel, { params: { id } });
+    await pocket.walk(45);
+    expect(system.shown.filter(({ identifier }) => identifier === id)).toMatchObject([
+      { title: `${pupil.session.user.displayName} called for help`, sound: false },
+    ]);
+  });
+
   test('an alert that cannot be shown is not reported as having reached a teacher', async () => {
     const { pupilCalls, requests } = await setOut('teacher');
     system.notifications = 'denied';

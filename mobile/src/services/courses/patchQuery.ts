@@ -2,6 +2,18 @@ import type { DataTag, QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '@/services/api/queryClient';
 
+/** One change does not make up for those that were missed, so a fetch that is owed stays owed. */
+export const storePatched = (queryKey: QueryKey, data: unknown): void => {
+  const before = queryClient.getQueryState(queryKey);
+  queryClient.setQueryData(queryKey, data);
+  if (!before?.isInvalidated) return;
+  const { error, isInvalidated, status } = before;
+  queryClient
+    .getQueryCache()
+    .find({ queryKey })
+    ?.setState({ error, isInvalidated, ...(error && { status }) });
+};
+
 /**
  * Changes a query's cached data. A fetch under way may have been answered before the change
  * happened, so it is applied to that answer too: `change` must be safe to repeat.
@@ -12,11 +24,8 @@ export const patchQuery = <Data>(
 ): void => {
   const query = queryClient.getQueryCache().find<Data>({ queryKey });
   const apply = (): void => {
-    if (query?.state.data === undefined) return;
-    const { data, error, isInvalidated, status } = query.state;
-    query.setData(change(data), { manual: true });
-    // One change does not make up for those that were missed, so a fetch that is owed stays owed.
-    if (isInvalidated) query.setState({ error, isInvalidated, status });
+    const data = queryClient.getQueryData<Data>(queryKey);
+    if (data !== undefined) storePatched(queryKey, change(data));
   };
   apply();
   if (query?.state.fetchStatus === 'fetching') query.promise?.then(apply, () => undefined);

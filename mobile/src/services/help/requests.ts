@@ -2,11 +2,12 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { call } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
-import { withdrawNotification } from '@/services/notifications/device';
+import { storePatched } from '@/services/courses/patchQuery';
 import { serverNow } from '@/store/connectionStore';
-import { logger } from '@/utils/logger';
 import { helpApi, isUnresolved, type HelpRequest } from '@outdoor/contract/help';
 import { DAY } from '@outdoor/contract/time';
+
+import { retireAlerts } from './alerts';
 
 const KEY = ['help-requests'] as const;
 
@@ -39,15 +40,10 @@ const withFullList = (list: HelpRequest[], knownWhenAsked: HelpRequest[]): HelpR
   return dismissingAnswered(mergeRequests(kept, list));
 };
 
-export const helpNotificationId = (requestId: string): string => `help:${requestId}`;
-
-/** The system's "needs help" must not stay on show once anyone has answered or cancelled. */
 const dismissingAnswered = (next: HelpRequest[]): HelpRequest[] => {
-  for (const { id } of knownRequests().filter(({ status }) => status === 'open')) {
-    if (next.some(request => request.id === id && request.status === 'open')) continue;
-    withdrawNotification(helpNotificationId(id)).catch(error =>
-      logger.warn('The alert was not withdrawn', error)
-    );
+  for (const before of knownRequests().filter(isUnresolved)) {
+    const after = next.find(({ id }) => id === before.id);
+    retireAlerts(before, after);
   }
   return next;
 };
@@ -66,18 +62,18 @@ export const helpRequestsQuery = queryOptions({
 queryClient.setQueryDefaults(KEY, { meta: helpRequestsQuery.meta });
 
 export const noteRequest = (request: HelpRequest): void =>
-  void queryClient.setQueryData(KEY, dismissingAnswered(mergeRequests(knownRequests(), [request])));
+  storePatched(KEY, dismissingAnswered(mergeRequests(knownRequests(), [request])));
 
 /** Call this before asking for a course's unresolved requests, and its result with the answer. */
 export const expectRequestsOf = (courseId: string): ((list: HelpRequest[]) => void) => {
   const knownWhenAsked = knownRequests().filter(request => request.courseId === courseId);
-  return list => void queryClient.setQueryData(KEY, withFullList(list, knownWhenAsked));
+  return list => storePatched(KEY, withFullList(list, knownWhenAsked));
 };
 
 export const refetchRequests = (): void => void queryClient.invalidateQueries({ queryKey: KEY });
 
 export const forgetRequestsOf = (courseId: string): void =>
-  void queryClient.setQueryData(
+  storePatched(
     KEY,
     knownRequests().filter(request => request.courseId !== courseId)
   );

@@ -3,6 +3,7 @@ import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { getPendingResultAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { holdAlertSounds } from '@/services/notifications/microphone';
 import { currentUser } from '@/store/sessionStore';
 import { logger } from '@/utils/logger';
 
@@ -14,12 +15,15 @@ export type * from './types';
 /** The note is written for one account, so that nobody gets a photo that another took. */
 const noteKey = (): string => `picker:${currentUser()?.id}`;
 
+/** Android films in its camera app. iOS does so inside ours, with our microphone and audio session. */
+const usesOurMicrophone = ({ source, kind }: PickRequest): boolean =>
+  source === 'camera' && kind === 'video' && Platform.OS === 'ios';
+
 /** The album needs none: the system's own picker hands over just what was chosen. */
-const missingPermission = async ({ source, kind }: PickRequest): Promise<PickPermission | null> => {
-  if (source === 'album') return null;
+const missingPermission = async (request: PickRequest): Promise<PickPermission | null> => {
+  if (request.source === 'album') return null;
   if (!(await requestCameraPermissionsAsync()).granted) return 'camera';
-  // Android's camera app records under its own permission. iOS would record silence.
-  const needsMicrophone = kind === 'video' && Platform.OS === 'ios';
+  const needsMicrophone = usesOurMicrophone(request);
   if (needsMicrophone && !(await requestRecordingPermissionsAsync()).granted) return 'microphone';
   return null;
 };
@@ -32,12 +36,16 @@ const warn = (error: unknown): null => {
 /** Opens the camera or the album. Every outcome is a result: it never rejects. */
 export const pickMedia = async (request: PickRequest): Promise<PickResult> => {
   const key = noteKey();
+  // The camera hides a teacher's alarm screen, so their sound stays.
+  const keepsQuiet = usesOurMicrophone(request) && currentUser()?.role !== 'teacher';
+  const releaseSounds = keepsQuiet ? holdAlertSounds() : undefined;
   try {
     const permission = await missingPermission(request).catch(warn);
     if (permission) return { status: 'denied', permission };
     await AsyncStorage.setItem(key, request.purpose).catch(warn);
     return await openSystemPicker(request);
   } finally {
+    releaseSounds?.();
     await AsyncStorage.removeItem(key).catch(warn);
   }
 };

@@ -1,5 +1,5 @@
 import { navigationRef } from '@/navigation/navigationRef';
-import { helpNotificationId } from '@/services/help/requests';
+import { helpAlertId } from '@/services/help/alerts';
 import { IS_PHONE } from '@/services/location/device';
 import { refreshAlertAccess } from '@/services/notifications/alertAccess';
 import { showBanner } from '@/services/notifications/banners';
@@ -42,7 +42,8 @@ const isInView = ({ priority, opens }: LocalNotification): boolean => {
 /** Shows a notice where the user will meet it, and rejects if there is no such place. */
 export const presentNotice = async (notice: Notice): Promise<void> => {
   const { kind, title, body, priority } = notice;
-  const id = kind === 'help' ? helpNotificationId(notice.subjectId) : notice.id;
+  const id =
+    kind === 'help' || kind === 'help_reminder' ? helpAlertId(kind, notice.subjectId) : notice.id;
   const notification = { id, title, body, priority, opens: destinationOf(notice) };
 
   const onScreen = isForeground() || !IS_PHONE;

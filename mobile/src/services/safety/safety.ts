@@ -24,13 +24,19 @@ export const storeSafety = (safety: Safety): void => {
   void queryClient.invalidateQueries({ queryKey });
 };
 
+/** No write changes the warnings, and its slow reply may be older than those at hand. */
+const storeReply = (reply: Safety): void => {
+  const { warnings } = queryClient.getQueryData(safetyQuery(reply.courseId).queryKey) ?? reply;
+  storeSafety({ ...reply, warnings });
+};
+
 export const rollCalls = defineQueueKind<{ courseId: string; takenAt: number; marks: Mark[] }>({
   name: 'roll-call',
   lane: 'small',
   send: async ({ courseId, takenAt, marks }, { id, ownerId, signal }) => {
     const body = { id, marks, takenAt: toIso(takenAt), sentAt: toIso(Date.now()) };
     const request = { params: { id: courseId }, body };
-    storeSafety(await call(safetyApi.takeRollCall, request, { ownerId, signal }));
+    storeReply(await call(safetyApi.takeRollCall, request, { ownerId, signal }));
     await refreshMembers(courseId);
   },
 });
@@ -40,7 +46,7 @@ export const takeRollCall = (courseId: string, marks: Mark[]): Promise<string> =
   rollCalls.add({ courseId, takenAt: Date.now(), marks });
 
 export const listPupil = (id: string, pupil: { id: string; displayName: string }): Promise<void> =>
-  call(safetyApi.listPupil, { params: { id }, body: pupil }).then(storeSafety);
+  call(safetyApi.listPupil, { params: { id }, body: pupil }).then(storeReply);
 
 export const unlistPupil = (id: string, pupilId: string): Promise<void> =>
-  call(safetyApi.unlistPupil, { params: { id, pupilId } }).then(storeSafety);
+  call(safetyApi.unlistPupil, { params: { id, pupilId } }).then(storeReply);
