@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { lookup } from '../infra/database/lookup';
 import type { Db } from '../infra/database/tables';
 
 const AUTHOR = ['users.displayName as authorName', 'users.avatarId as authorAvatarId'] as const;
@@ -41,8 +42,9 @@ export const selectPostsFor = (db: Db, userId: string) =>
     ).as('liked')
   );
 
-export const findPost = (db: Db, id: string) =>
-  db.selectFrom('posts').selectAll().where('id', '=', id).executeTakeFirst();
+export const findPost = lookup((db, id: string) =>
+  db.selectFrom('posts').selectAll().where('id', '=', id)
+);
 
 /** A post and who likes it, in one statement and so as of one moment. */
 export const readPostAndLikers = async (db: Db, id: string) => {

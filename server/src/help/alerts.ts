@@ -10,7 +10,14 @@ import { MINUTE } from '@outdoor/contract/time';
 import type { Roster } from '../access/rosters';
 import { looksAfter, peopleIn } from '../access/visibility';
 import type { Core } from '../core';
-import { addStep, helpLock, readRequest, reviseRequest, type NamedRequest } from './queries';
+import {
+  addSteps,
+  helpLock,
+  readRequest,
+  reviseRequest,
+  stepOf,
+  type NamedRequest,
+} from './queries';
 import { helpView, respondersTo } from './views';
 import { exclusively } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
@@ -40,7 +47,7 @@ export class HelpAlerts {
 
   /** Replaces the request's earlier alert. Call the result once the transaction has committed. */
   async store(trx: Db, roster: Roster, request: NamedRequest): Promise<() => void> {
-    await this.withdraw(trx, request.id);
+    if (request.alertCount > 1) await this.withdraw(trx, request.id);
     return this.core.notices.store(trx, respondersTo(roster, request.userId), {
       ...wording(roster, request, this.core.clock.now()),
       courseId: request.courseId,
@@ -94,7 +101,7 @@ export class HelpAlerts {
         null
       );
       if (!(await first.executeTakeFirst())) return undefined;
-      await addStep(trx, subjectId, 'reached', now, userId);
+      await addSteps(trx, stepOf(subjectId, 'reached', now, userId));
       return readRequest(trx, subjectId);
     });
     if (reached) await this.publish(reached);
@@ -117,7 +124,7 @@ export class HelpAlerts {
         .where('status', '=', status)
         .executeTakeFirst();
       if (!claimed) return undefined;
-      await addStep(trx, id, isOpen ? 'repeated' : 'reminded', now);
+      await addSteps(trx, stepOf(id, isOpen ? 'repeated' : 'reminded', now));
       const request = await readRequest(trx, id);
       return { request, deliver: await this.store(trx, roster, request) };
     });

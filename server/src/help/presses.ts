@@ -2,7 +2,7 @@ import { isNullIsland, roundCoordinate } from '@outdoor/contract/geo';
 import { HELP_REPEAT_MS, type HelpPress } from '@outdoor/contract/help';
 import { isMuchWorse } from '@outdoor/contract/reporting';
 
-import { addStep, reviseRequest } from './queries';
+import { addSteps, reviseRequest, stepOf } from './queries';
 import type { Grant } from '../access/access';
 import { correctTime } from '../infra/clock';
 import type { Db } from '../infra/database/tables';
@@ -70,7 +70,10 @@ export const storePress = async (
   }
 
   const requestId = unresolved?.id ?? press.id;
-  await addStep(trx, requestId, 'pressed', pressedAt, userId, press.id);
-  await addStep(trx, requestId, 'arrived', now);
+  await addSteps(
+    trx,
+    stepOf(requestId, 'pressed', pressedAt, userId, press.id),
+    stepOf(requestId, 'arrived', now)
+  );
   return requestId;
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { UpdateObject } from 'kysely';
+import type { Insertable, UpdateObject } from 'kysely';
 
 import type { Db, Tables } from '../infra/database/tables';
 import type { HelpRequestRow, HelpStep } from '../infra/database/tables/outing';
@@ -44,13 +44,17 @@ export const reviseRequest = (db: Db, id: string, change: UpdateObject<Tables, '
     .where('id', '=', id)
     .returning('id');
 
-export const addStep = async (
-  db: Db,
+export const stepOf = (
   requestId: string,
   step: HelpStep,
   at: number,
   actorId: string | null = null,
   id: string = randomUUID()
+): Insertable<Tables['helpSteps']> => ({ id, requestId, step, actorId, at });
+
+export const addSteps = async (
+  db: Db,
+  ...steps: Insertable<Tables['helpSteps']>[]
 ): Promise<void> => {
-  await db.insertInto('helpSteps').values({ id, requestId, step, actorId, at }).execute();
+  await db.insertInto('helpSteps').values(steps).execute();
 };

@@ -14,13 +14,14 @@ import type { Core } from '../core';
 import type { HelpAlerts } from './alerts';
 import { storePress } from './presses';
 import {
-  addStep,
+  addSteps,
   findByPress,
   helpLock,
   readRequest,
   reviseRequest,
   selectRequests,
   selectUnresolved,
+  stepOf,
   type NamedRequest,
 } from './queries';
 import { helpView } from './views';
@@ -135,7 +136,7 @@ export class HelpService {
         .$if(ifLastPress !== undefined, update => update.where('lastPressId', '=', id))
         .executeTakeFirst();
       if (claimed) {
-        await addStep(trx, found.id, to, now, actor.userId);
+        await addSteps(trx, stepOf(found.id, to, now, actor.userId));
         await this.alerts.withdraw(trx, found.id);
       }
       return { request: await readRequest(trx, found.id), changed: claimed !== undefined };

@@ -6,6 +6,7 @@ import { id } from '@outdoor/contract/fields';
 import { DAY, HOUR } from '@outdoor/contract/time';
 
 import type { Clock } from '../infra/clock';
+import { lookup } from '../infra/database/lookup';
 import type { Db } from '../infra/database/tables';
 import { unauthorized } from '../infra/errors';
 import { keptSecret } from '../infra/secrets';
@@ -19,6 +20,16 @@ const signedQuerySchema = z.object({
   period: z.coerce.number().int(),
   sig: z.string().regex(/^[\w-]{43}$/),
 });
+
+const findSignIn = lookup((db, userId: string, madeBefore: number, now: number) =>
+  db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('createdAt', '<', madeBefore)
+    .where('expiresAt', '>', now)
+    .limit(eb => eb.lit(1))
+);
 
 /** Signed URLs, for what cannot send a header. One says who is asking, never that they may. */
 export class MediaLinks {
@@ -55,15 +66,7 @@ export class MediaLinks {
     );
     if (!isOurs || now >= periodEnd + LIFETIME_MS) throw unauthorized();
 
-    const session = await this.db
-      .selectFrom('sessions')
-      .select('id')
-      .where('userId', '=', viewer)
-      .where('createdAt', '<', periodEnd)
-      .where('expiresAt', '>', now)
-      .limit(1)
-      .executeTakeFirst();
-    if (!session) throw unauthorized();
+    if (!(await findSignIn(this.db, viewer, periodEnd, now))) throw unauthorized();
     return viewer;
   }
 

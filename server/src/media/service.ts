@@ -10,6 +10,7 @@ import type { MediaStore } from './store';
 import type { Upload, Uploads } from './upload';
 import type { Authenticate } from '../infra/actor';
 import type { Clock } from '../infra/clock';
+import { lookup } from '../infra/database/lookup';
 import type { Db } from '../infra/database/tables';
 import type { MediaRecord } from '../infra/database/tables/media';
 import { doneWithin } from '../infra/deadline';
@@ -42,6 +43,10 @@ interface MediaParts {
 
 const UNATTACHED_LIFETIME_MS = DAY;
 const TIDYING_MS = 3 * SECOND;
+
+const selectRecords = (db: Db) => db.selectFrom('media').selectAll();
+
+const findRecord = lookup((db, id: string) => selectRecords(db).where('id', '=', id));
 
 /** Nobody can read these files any more and the sweep tries again, so a bad store fails no reply. */
 const tidy = async (removal: Promise<void>): Promise<void> =>
@@ -82,7 +87,7 @@ export class Media {
     const viewerId = token
       ? (await this.parts.authenticate(token)).userId
       : await this.parts.links.viewerOf(id, request.query);
-    const record = await this.records().where('id', '=', id).executeTakeFirst();
+    const record = await findRecord(this.db, id);
     if (!record) throw noAccess();
     const mayRead =
       record.rule === null
@@ -102,7 +107,7 @@ export class Media {
 
   async findUpload(ownerId: string, uploadId?: string | null): Promise<MediaRecord | undefined> {
     if (!uploadId) return undefined;
-    return this.records()
+    return selectRecords(this.db)
       .where('ownerId', '=', ownerId)
       .where('uploadId', '=', uploadId)
       .executeTakeFirst();
@@ -160,7 +165,7 @@ export class Media {
   async addFile(id: string, name: string, content: Content): Promise<void> {
     await this.store.put(`${id}/${name}`, content);
     // The record may have been deleted, and its folder swept, during the write.
-    const record = await this.records().where('id', '=', id).executeTakeFirst();
+    const record = await findRecord(this.db, id);
     if (!record) await tidy(this.folders.discardAgain(id));
   }
 
@@ -183,9 +188,5 @@ export class Media {
       .where('createdAt', '<', now - UNATTACHED_LIFETIME_MS)
       .execute();
     await this.folders.sweep(now);
-  }
-
-  private records() {
-    return this.db.selectFrom('media').selectAll();
   }
 }
