@@ -1,4 +1,5 @@
 import { isCancel } from 'axios';
+import { z } from 'zod';
 
 import { beginSession } from '@/services/api/credentials';
 import { OfflineError } from '@/services/api/errors';
@@ -30,7 +31,7 @@ const startUpload = async (options = {}) => {
       })
   );
   const file = { uri: 'file:///face.jpg', name: 'face.jpg', mime: 'image/jpeg' };
-  const outcome = upload({ ...avatarApi.set, reply: undefined }, {}, { file }, options).catch(
+  const outcome = upload({ ...avatarApi.set, reply: z.string() }, {}, { file }, options).catch(
     error => error
   );
   await jest.advanceTimersByTimeAsync(0);
@@ -44,8 +45,8 @@ test('a slow upload takes as long as it needs, and reports progress up to 1', as
     await jest.advanceTimersByTimeAsync(MINUTE - SECOND);
     onUploadProgress({ progress });
   }
-  answer({ status: 204, headers: {} });
-  expect(await outcome).toBeUndefined();
+  answer({ status: 200, headers: {}, data: '"stored"' });
+  expect(await outcome).toBe('stored');
   expect(onProgress.mock.calls.flat()).toEqual([0.2, 0.7, 1]);
   expect(timeout).toBe(0);
   expect(jest.getTimerCount()).toBe(0);

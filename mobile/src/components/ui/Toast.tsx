@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '@/store/overlayStore';
+import { TAPS } from '@/theme/taps';
 import { HELP_CLEARANCE } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -27,7 +28,7 @@ export const Toast = () => {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + HELP_CLEARANCE, pointerEvents: 'none' }}
+      style={[TAPS.passThrough, { bottom: bottom + HELP_CLEARANCE }]}
     >
       <View
         role={failed ? 'alert' : 'status'}
