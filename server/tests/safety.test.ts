@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { expect } from 'vitest';
 
@@ -187,4 +188,15 @@ test('teachers are told when a pupil deletes their account in mid-outing', async
   await teacher.call(membersApi.remove, { params: { ...params, userId: pupils[1].id } });
   await pupils[0].call(accountsApi.deleteMe, {});
   expect(pushed()).toEqual(['A pupil in Group A deleted their account']);
+});
+
+test('a pupil does not vanish from an outing unless the word to its teachers is stored too', async ({
+  school,
+}) => {
+  const { teacher, pupil, params } = await watched(school, 1);
+  await school.core.scheduler.stop();
+  await sql`alter table notices rename column title to unwritable`.execute(school.db);
+  await expect(pupil.call(accountsApi.deleteMe, {})).rejects.toMatchObject(refusal(500));
+  const { items } = await teacher.call(membersApi.list, { params });
+  expect(items.map(member => member.userId)).toContain(pupil.id);
 });

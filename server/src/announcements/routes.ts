@@ -17,9 +17,9 @@ export const installAnnouncements = (core: Core): Announcements => {
   );
 
   notices.received.add(notice => announcements.noteReceipt(notice));
-  rosterChanges.changed.add(async (before, after) => {
-    if (justEnded(before, after)) {
-      await notices.expire(after.course.id, 'announcement', clock.now() + DAY);
+  rosterChanges.changing.add(async change => {
+    if (justEnded(change)) {
+      await notices.expire(change.trx, change.after.course.id, 'announcement', clock.now() + DAY);
     }
   });
   return announcements;

@@ -30,6 +30,14 @@ interface Needs {
   avatarUrlOf: AvatarUrlOf;
 }
 
+export interface RosterChange {
+  trx: Db;
+  before: Roster;
+  after: Roster;
+  /** Runs `task` once the change is stored and no node uses the old roster. A crash can lose it. */
+  afterwards: (task: () => unknown) => void;
+}
+
 type Write<Result, Given> = (trx: Db, given: Given) => Promise<Result>;
 
 /** Held while a course, or what hangs on it, is read and then changed. */
@@ -49,11 +57,8 @@ const outwardly = (person: Person): object => ({ ...person, attendance: isTracke
  * difference is published to those who may see it.
  */
 export class RosterChanges {
-  /**
-   * Runs once, on the node that wrote. A roster is undefined before its course is created and
-   * after it is deleted.
-   */
-  readonly changed = new Hook<[before: Roster | undefined, after: Roster | undefined]>();
+  /** Runs in the writing transaction, unless that creates or deletes the course. */
+  readonly changing = new Hook<[change: RosterChange]>();
 
   constructor(private readonly needs: Needs) {}
 
@@ -96,7 +101,8 @@ export class RosterChanges {
   ): Promise<Result> {
     const { db, rosters } = this.needs;
     let written: string[] = [];
-    const { result, befores, afters } = await db
+    const stored = new Hook<[]>();
+    const { result, pairs } = await db
       .transaction()
       .execute(async trx => {
         await lock(trx, userIds.map(userLock));
@@ -105,10 +111,15 @@ export class RosterChanges {
           : await courseIdsOf(trx, userIds);
         await lock(trx, ids.map(courseLock));
         const load = () => Promise.all(ids.map(id => loadRoster(trx, id)));
-        const found = await load();
-        const change = { befores: found, result: await write(trx, found), afters: await load() };
+        const befores = await load();
+        const result = await write(trx, befores);
+        const pairs = (await load()).map((after, index) => ({ before: befores[index], after }));
+        for (const { before, after } of pairs) {
+          if (!before || !after) continue;
+          await this.changing.run({ trx, before, after, afterwards: task => stored.add(task) });
+        }
         written = [...ids, ...past];
-        return change;
+        return { result, pairs };
       })
       .catch((error: unknown) => {
         // A commit whose answer was lost may have been stored all the same.
@@ -117,14 +128,13 @@ export class RosterChanges {
       });
 
     const dropped = rosters.drop(written);
-    const pairs = befores.map((before, index) => [before, afters[index]] as const);
-    for (const [before, after] of pairs) {
+    for (const { before, after } of pairs) {
       if (before) this.publishDepartures(before, after);
       if (after) this.publishCourse(before, after);
       if (before && after) this.publishMembers(before, after);
     }
     await dropped;
-    for (const [before, after] of pairs) await this.changed.run(before, after);
+    await stored.run();
     return result;
   }
 
@@ -197,5 +207,5 @@ export class RosterChanges {
   }
 }
 
-export const justEnded = (before: Roster | undefined, after: Roster | undefined): after is Roster =>
-  before?.course.status === 'active' && after?.course.status === 'ended';
+export const justEnded = ({ before, after }: RosterChange): boolean =>
+  before.course.status === 'active' && after.course.status === 'ended';

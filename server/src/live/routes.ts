@@ -108,9 +108,9 @@ export const installLive = async (core: Core, media: Media, feed: Feed): Promise
   feed.onPostWithdrawn(
     post => post.type === 'live' && lifecycle.end(post.id, 'stopped_by_teacher')
   );
-  rosterChanges.changed.add((before, after) => {
-    const someoneLeft = [...(before?.people.keys() ?? [])].some(user => !after?.people.has(user));
-    return after && someoneLeft && live.stopForbidden(after.course.id);
+  rosterChanges.changing.add(({ before, after, afterwards }) => {
+    const someoneLeft = [...before.people.keys()].some(user => !after.people.has(user));
+    if (someoneLeft) afterwards(() => live.stopForbidden(after.course.id));
   });
   scheduler.add('end streams', now => lifecycle.endWhatIsDue(now));
   scheduler.add('let go of streams', () => lifecycle.recorders.prune());

@@ -93,8 +93,8 @@ export class Notices {
   }
 
   /** Sets an end for a course's notices that had none. */
-  async expire(courseId: string, kind: NoticeKind, expiresAt: number): Promise<void> {
-    await this.needs.db
+  async expire(trx: Db, courseId: string, kind: NoticeKind, expiresAt: number): Promise<void> {
+    await trx
       .updateTable('notices')
       .set({ expiresAt })
       .where(eb => eb.and({ courseId, kind }))

@@ -27,8 +27,8 @@ export const installSafety = (core: Core): void => {
   });
 
   scheduler.add('watch outings', now => watch.watchDue(now));
-  rosterChanges.changed.add(async (before, after) => {
-    if (before && after?.course.status === 'active') await watch.noticeDeletedPupils(before, after);
-    if (justEnded(before, after)) await watch.clearAll(after.course.id);
+  rosterChanges.changing.add(async change => {
+    if (change.after.course.status === 'active') await watch.noticeDeletedPupils(change);
+    if (justEnded(change)) await watch.clearAll(change);
   });
 };

@@ -12,7 +12,7 @@ import { isTrackedPupil, peopleIn, teacherIds } from '../access/visibility';
 import { findUser } from '../accounts/queries';
 import type { Core } from '../core';
 import { reviewWarnings, type Cause } from './warning-rules';
-import { courseLock } from '../courses/roster-changes';
+import { courseLock, type RosterChange } from '../courses/roster-changes';
 import { insertable } from '../infra/database/insertable';
 import { exclusively, unheldRows } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
@@ -90,27 +90,26 @@ export class Watch {
   }
 
   /** Nothing is watched after the end, so no warning is left standing. */
-  async clearAll(courseId: string): Promise<void> {
-    const { clock, db, notices } = this.core;
-    await exclusively(db, courseLock(courseId), async trx => {
-      await trx
-        .updateTable('warnings')
-        .set({ clearedAt: clock.now() })
-        .where('courseId', '=', courseId)
-        .where('clearedAt', 'is', null)
-        .execute();
-      await notices.withdraw(trx, courseId, ['warning']);
-    });
-    await this.safety.publish(courseId);
+  async clearAll({ trx, after: { course }, afterwards }: RosterChange): Promise<void> {
+    const { clock, notices } = this.core;
+    await trx
+      .updateTable('warnings')
+      .set({ clearedAt: clock.now() })
+      .where('courseId', '=', course.id)
+      .where('clearedAt', 'is', null)
+      .execute();
+    await notices.withdraw(trx, course.id, ['warning']);
+    afterwards(() => this.safety.publish(course.id));
   }
 
   /** Such a pupil drops off the map and the board. Their name goes with the account. */
-  async noticeDeletedPupils(before: Roster, after: Roster): Promise<void> {
-    const { clock, db, notices } = this.core;
+  async noticeDeletedPupils({ trx, before, after, afterwards }: RosterChange): Promise<void> {
+    const { clock, notices } = this.core;
     for (const pupil of peopleIn(before, isTrackedPupil)) {
-      if (after.people.has(pupil.userId) || (await findUser(db, 'id', pupil.userId))) continue;
+      if (after.people.has(pupil.userId) || (await findUser(trx, 'id', pupil.userId))) continue;
       const group = after.groups.find(({ id }) => id === pupil.groupId);
-      await notices.send(
+      const deliver = await notices.store(
+        trx,
         teacherIds(after),
         warningOf(
           after,
@@ -119,6 +118,7 @@ export class Watch {
           clock.now()
         )
       );
+      afterwards(deliver);
     }
   }
 

@@ -18,7 +18,10 @@ export const installTracking = (core: Core, help: Help, announcements: Announcem
     items: await tracking.trail(actor, params.id, params.userId),
   }));
 
-  rosterChanges.changed.add((before, after) => tracking.forgetDeparted(before, after));
+  // Not sooner, since until then a check-in could store another position.
+  rosterChanges.changing.add(({ before, after, afterwards }) =>
+    afterwards(() => tracking.forgetDeparted(before, after))
+  );
   hooks.deletingCourse.add((trx, courseId) => tracking.refuseWhilePhonesAreOut(trx, courseId));
   scheduler.add('purge fixes', now => tracking.purgeDue(now));
 };

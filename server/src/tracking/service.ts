@@ -49,8 +49,7 @@ export class TrackingService {
     return fixes.map(({ lat, lng, accuracyM, at }) => ({ lat, lng, accuracyM, at: toIso(at) }));
   }
 
-  async forgetDeparted(before: Roster | undefined, after: Roster | undefined): Promise<void> {
-    if (!before || !after) return;
+  async forgetDeparted(before: Roster, after: Roster): Promise<void> {
     const departed = idsOf(peopleIn(before, person => !after.people.has(person.userId)));
     if (departed.length > 0) await erasePositions(this.core.db, after.course.id, departed);
   }
