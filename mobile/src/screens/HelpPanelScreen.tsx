@@ -21,6 +21,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
 import { helpRequestsQuery, mergeRequests, refetchRequests } from '@/services/help/requests';
+import { useConnectionStore } from '@/store/connectionStore';
 import { formatDateTime } from '@/utils/format';
 import { byUrgency, helpApi, isUnresolved, type HelpRequest } from '@outdoor/contract/help';
 
@@ -51,14 +52,30 @@ const reload = (courseId?: string): void => {
 };
 
 /** An alert can arrive before its request, and must open neither an all-clear nor another child. */
-const MissingRequest = ({ courseId, busy }: { courseId?: string; busy: boolean }) => {
+const NOT_LOADED = {
+  title: 'This call has not loaded',
+  message: 'Check your connection. The call may also have been closed.',
+};
+
+const NOT_CHECKED = {
+  title: 'Cannot check for calls',
+  message: 'Find a signal. A call for help may be waiting.',
+};
+
+interface UnknownProps {
+  words: { title: string; message: string };
+  courseId?: string;
+  busy: boolean;
+}
+
+const Unknown = ({ words, courseId, busy }: UnknownProps) => {
   useEffect(() => reload(courseId), [courseId]);
   return (
     <EmptyState
       icon="cloud-offline-outline"
       tone="warning"
-      title="This call has not loaded"
-      message="Check your connection. The call may also have been closed."
+      title={words.title}
+      message={words.message}
     >
       <Button title="Retry" variant="outline" busy={busy} onPress={() => reload(courseId)} />
     </EmptyState>
@@ -69,6 +86,7 @@ export const HelpPanelScreen = ({ route }: ScreenProps<'HelpPanel'>) => {
   const { requestId, courseId } = route.params ?? {};
   const navigation = useNavigation();
   const current = useQuery(helpRequestsQuery);
+  const offline = useConnectionStore(state => state.offline);
   const history = useQuery({
     queryKey: historyKey(courseId),
     queryFn: courseId ? () => call(helpApi.ofCourse, { params: { id: courseId } }) : skipToken,
@@ -94,8 +112,12 @@ export const HelpPanelScreen = ({ route }: ScreenProps<'HelpPanel'>) => {
             <Column>
               {shown ? (
                 <RequestDetails request={shown} />
-              ) : requestId ? (
-                <MissingRequest courseId={courseId} busy={current.isFetching} />
+              ) : requestId || offline || current.error ? (
+                <Unknown
+                  words={requestId ? NOT_LOADED : NOT_CHECKED}
+                  courseId={courseId}
+                  busy={current.isFetching}
+                />
               ) : (
                 <EmptyState
                   icon="shield-checkmark-outline"

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Vibration } from 'react-native';
 
 import { holdAlertSounds } from '@/services/notifications/microphone';
+import { useSessionStore } from '@/store/sessionStore';
 import { announcementsApi } from '@outdoor/contract/announcements';
 import { coursesApi } from '@outdoor/contract/courses';
 import { offsetBy } from '@outdoor/contract/geo';
@@ -9,17 +10,15 @@ import { helpApi } from '@outdoor/contract/help';
 import { trackingApi } from '@outdoor/contract/tracking';
 
 import { tapNotification } from '../phone/expo-notifications';
-import { openApp, press, withSchool } from '../support/app';
-import { placePhone, resetSystem, system } from '../support/system';
+import { navigate, openApp, press, withSchool } from '../support/app';
+import { openNetwork } from '../support/network';
+import { placePhone, resetSystem, setAppState, system } from '../support/system';
 
 const school = withSchool();
 const HERE = { lat: 35.0116, lng: 135.7681 };
 
 beforeEach(() => {
-  // The app keeps its players for as long as it runs.
-  const { players } = system;
   resetSystem();
-  Object.assign(system, { players });
   placePhone(HERE);
   jest.mocked(Linking.openURL).mockResolvedValue(true);
 });
@@ -135,6 +134,41 @@ test('while the microphone is in use, the alarm vibrates and leaves the audio al
   await waitFor(() => expect(vibrate.mock.calls.length).toBeGreaterThan(1));
   expect([system.audioModes, system.shown, ringing()]).toEqual([[], [], false]);
   release();
+});
+
+test('an alarm that the system pauses rings on, but not one that ended behind the lock screen', async () => {
+  const { teacher, pupils, calls } = await setOut();
+  await openApp(teacher);
+  const { id } = await calls(pupils[0]);
+  await waitFor(() => expect(ringing()).toBe(true));
+  system.players.forEach(player => (player.playing = false));
+  await waitFor(() => expect(ringing()).toBe(true));
+
+  act(() => setAppState('background'));
+  await pupils[0].call(helpApi.cancel, { params: { id } });
+  await waitFor(() => expect(screen.queryByRole('heading', { name: /needs help/ })).toBeNull());
+  await screen.findByText(/cancelled the call for help/);
+  act(() => setAppState('active'));
+  expect(ringing()).toBe(false);
+});
+
+test('the panel gives no all-clear while it cannot reach the server', async () => {
+  const { teacher, params } = await setOut();
+  const network = await openNetwork(school.url);
+  useSessionStore.setState({ serverUrl: network.url });
+  try {
+    await openApp(teacher, 'HelpPanel');
+    await screen.findByText('Nobody needs help');
+    network.state = 'down';
+    navigate('HelpPanel', { courseId: params.id });
+    await screen.findByText('Cannot check for calls');
+    expect(screen.queryByText('Nobody needs help')).toBeNull();
+
+    network.state = 'up';
+    await screen.findByText('Nobody needs help');
+  } finally {
+    network.close();
+  }
 });
 
 test('a tap on a notification opens its request', async () => {

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { accountsApi } from '@outdoor/contract/accounts';
 import { announcementsApi } from '@outdoor/contract/announcements';
-import { coursesApi } from '@outdoor/contract/courses';
+import { courseEvents, coursesApi } from '@outdoor/contract/courses';
 import { helpApi } from '@outdoor/contract/help';
 import { noticeEvents } from '@outdoor/contract/notices';
 import { DAY, MINUTE } from '@outdoor/contract/time';
@@ -31,6 +31,7 @@ const setOut = async (owner: 'teacher' | 'pupil', options = {}) => {
 };
 
 const alarms = () => system.shown.filter(({ identifier }) => identifier.startsWith('help:'));
+const lockScreen = () => [...system.onShow.values()];
 const signedIn = () => pocket.load('store/sessionStore').currentUser() !== null;
 
 describe("a pupil's locked phone", () => {
@@ -109,6 +110,23 @@ describe("a pupil's locked phone", () => {
     expect(await requests()).toHaveLength(1);
   });
 
+  test('with location off, a press carries no position from an earlier outing', async () => {
+    const { teacher, pupil, params } = await setOut('pupil');
+    await teacher.call(coursesApi.end, { params });
+    await pocket.walk(90, { every: 10 });
+    system.locationServices = false;
+    await pocket.wait(5 * MINUTE);
+    const next = await pocket.school.outing({ pupils: 0 });
+    const joined = await pupil.call(coursesApi.join, { body: { code: next.course.joinCode } });
+    pocket.socket.emit(courseEvents.status, { ...joined, courseId: joined.id });
+    await eventually(() => expect(pocket.outing().outings).toHaveLength(2));
+
+    await pocket.callForHelp();
+    await eventually(() => expect(pocket.unsentPresses()).toEqual([]));
+    const { items } = await next.teacher.call(helpApi.ofCourse, { params: next.params });
+    expect(items).toMatchObject([{ lat: null }]);
+  });
+
   test('an urgent announcement sounds once, and the teacher sees that it arrived', async () => {
     const { teacher, pupil, params } = await setOut('pupil');
     await teacher.call(announcementsApi.create, {
@@ -172,6 +190,48 @@ describe("a teacher's locked phone", () => {
     expect(system.shown.filter(({ identifier }) => identifier === id)).toMatchObject([
       { title: `${pupil.session.user.displayName} called for help`, sound: false },
     ]);
+  });
+
+  test('the lock screen keeps up as a call is answered, reopened, left waiting and resolved', async () => {
+    const { teacher, pupil, pupilCalls } = await setOut('teacher');
+    const name = pupil.session.user.displayName;
+    const after = async (action: Promise<unknown>) => {
+      await action;
+      await pocket.walk(20, { every: 5 });
+      return lockScreen();
+    };
+    const params = await pupilCalls();
+    await pocket.walk(20, { every: 5 });
+    const acknowledge = () => teacher.call(helpApi.acknowledge, { params });
+
+    expect(await after(acknowledge())).toEqual([`${name} called for help`]);
+    expect(await after(pupilCalls())).toEqual([`${name} needs help`]);
+    await after(acknowledge());
+    expect(await after(pocket.wait(15 * MINUTE))).toContain(
+      `${name}'s call for help is not resolved`
+    );
+    expect(await after(teacher.call(helpApi.resolve, { params, body: {} }))).toEqual([
+      `${name} called for help`,
+    ]);
+  });
+
+  test('a call that is open again in a restored backup is not taken for resolved', async () => {
+    const { pupilCalls } = await setOut('teacher');
+    const { knownRequests, noteRequest } = pocket.load('services/help/requests');
+    const request = await pupilCalls();
+    noteRequest({ ...request, status: 'resolved', resolvedAt: request.createdAt, revision: 9 });
+    await pocket.walk(20, { every: 5 });
+    expect(knownRequests()).toMatchObject([{ status: 'open' }]);
+  });
+
+  test('signed out by the server, it says that help has stopped', async () => {
+    const { teacher } = await setOut('teacher');
+    await teacher.call(accountsApi.signOut, {
+      body: { refreshToken: teacher.session.refreshToken },
+    });
+    await pocket.walk(20, { every: 5 });
+    await eventually(() => expect(lockScreen()).toEqual(['You have been signed out']));
+    expect([signedIn(), system.locationTask]).toEqual([false, null]);
   });
 
   test('an alert that cannot be shown is not reported as having reached a teacher', async () => {

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { coursesApi } from '@outdoor/contract/courses';
+import { courseEvents, coursesApi } from '@outdoor/contract/courses';
 import { distanceM } from '@outdoor/contract/geo';
-import { membersApi } from '@outdoor/contract/members';
+import { memberEvents, membersApi } from '@outdoor/contract/members';
 import { signalState } from '@outdoor/contract/signal';
 import { HOUR, MINUTE } from '@outdoor/contract/time';
 import { trackingApi } from '@outdoor/contract/tracking';
@@ -211,6 +211,38 @@ test('no position of a pupil who is not attending leaves the phone', async () =>
   await eventually(() => expect([system.locationTask, system.watchers.size]).toEqual([null, 0]));
   expect(uploads().join()).not.toContain('"lat"');
   expect(pocket.outing().outings).toMatchObject([{ active: true, sharing: false }]);
+});
+
+test('a locked phone whose pupil turns out to be missing asks to be opened, and then shares', async () => {
+  const { teacher, params, userId } = await inPocket();
+  const mark = (attendance: string) =>
+    teacher.call(membersApi.update, { params: { ...params, userId }, body: { attendance } });
+  await mark('not_attending');
+  await pocket.walk(80, { every: 10 });
+  expect([system.locationTask, system.shown]).toEqual([null, []]);
+
+  pocket.socket.emit(memberEvents.update, await mark('missing'));
+  await eventually(() => expect(system.shown).toMatchObject([{ title: 'Open the app' }]));
+  pocket.setAppState('active');
+  await eventually(() => expect(system.locationTask).not.toBeNull());
+  expect(system.onShow.size).toBe(0);
+});
+
+test('a slow reply from before the end does not switch sharing back on', async () => {
+  const { teacher, pupil, params } = await inPocket();
+  const checkIns = pocket.load('services/tracking/checkIn');
+  const { sendCheckIn } = checkIns;
+  jest.spyOn(checkIns, 'sendCheckIn').mockImplementationOnce(async (...request) => {
+    const reply = await sendCheckIn(...request);
+    await teacher.call(coursesApi.end, { params });
+    const ended = await pupil.call(coursesApi.get, { params });
+    pocket.network.state = 'down';
+    pocket.socket.emit(courseEvents.status, { ...ended, courseId: ended.id });
+    await eventually(() => expect(pocket.outing().outings[0].active).toBe(false));
+    return reply;
+  });
+  await pocket.walk(80, { every: 10 });
+  expect(pocket.outing().outings).toMatchObject([{ active: false, sharing: false }]);
 });
 
 test.each([

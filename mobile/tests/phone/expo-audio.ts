@@ -10,7 +10,9 @@ export const createAudioPlayer = () => {
     playing: false,
     play: () => void (player.playing = true),
     pause: () => void (player.playing = false),
-    seekTo: async () => undefined,
+    addListener: () => undefined,
+    remove: () => void (system.players = system.players.filter(other => other !== player)),
+    release: () => undefined,
   };
   system.players.push(player);
   return player;

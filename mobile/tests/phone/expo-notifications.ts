@@ -36,15 +36,18 @@ export const scheduleNotificationAsync = async ({ identifier, content, trigger }
   const notification = { identifier, ...content, channel };
   if (trigger.seconds) {
     system.scheduled.set(identifier, { ...notification, seconds: trigger.seconds });
-  } else if (system.notifications === 'granted') system.shown.push(notification);
+  } else if (system.notifications === 'granted') {
+    system.shown.push(notification);
+    system.onShow.set(identifier, content.title);
+  }
   return identifier;
 };
 
 export const cancelScheduledNotificationAsync = async (id: string) =>
   void system.scheduled.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => system.scheduled.clear();
-export const dismissNotificationAsync = async () => undefined;
-export const dismissAllNotificationsAsync = async () => undefined;
+export const dismissNotificationAsync = async (id: string) => void system.onShow.delete(id);
+export const dismissAllNotificationsAsync = async () => system.onShow.clear();
 
 export const getLastNotificationResponse = () => system.launchTap;
 export const clearLastNotificationResponse = () => void (system.launchTap = null);

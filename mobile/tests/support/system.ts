@@ -29,10 +29,12 @@ const fresh = () => ({
   channelChanges: {} as object,
   /** Every notification handed over for showing at once. */
   shown: [] as Notification[],
+  /** The titles of those that are still on the lock screen, by identifier. */
+  onShow: new Map<string, Notification['title']>(),
   scheduled: new Map<string, Notification & { seconds: number }>(),
   channels: new Map<string, Channel>(),
   launchTap: null as object | null,
-  players: [] as { loop: boolean; playing: boolean }[],
+  players: [] as { loop: boolean; playing: boolean; wasPlaying?: boolean }[],
   audioModes: [] as object[],
 });
 
@@ -59,5 +61,11 @@ export const appStateListeners = new Set<(state: string) => void>();
 
 export const setAppState = (state: typeof system.appState) => {
   system.appState = state;
+  // expo-audio pauses its players with the app, and resumes them whatever it was told meanwhile.
+  for (const player of system.players) {
+    if (state === 'background')
+      Object.assign(player, { wasPlaying: player.playing, playing: false });
+    else if (player.wasPlaying) Object.assign(player, { wasPlaying: false, playing: true });
+  }
   appStateListeners.forEach(listener => listener(state));
 };

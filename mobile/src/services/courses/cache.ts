@@ -3,7 +3,7 @@ import { membersQuery } from '@/hooks/useMembers';
 import { PARENT_LINKS } from '@/hooks/useParentLinks';
 import { queryClient } from '@/services/api/queryClient';
 import type { Course } from '@outdoor/contract/courses';
-import type { Member } from '@outdoor/contract/members';
+import type { Attendance, Member } from '@outdoor/contract/members';
 
 import { patchQuery } from './patchQuery';
 
@@ -49,6 +49,14 @@ export const storeMember = (member: Member): void =>
     members.some(({ userId }) => userId === member.userId)
       ? members.map(known => (known.userId === member.userId ? member : known))
       : [...members, member]
+  );
+
+export const storeAttendance = (courseId: string, byUserId: Map<string, Attendance>): void =>
+  patchQuery(membersQuery(courseId).queryKey, members =>
+    members.map(member => ({
+      ...member,
+      attendance: byUserId.get(member.userId) ?? member.attendance,
+    }))
   );
 
 export const dropMember = (courseId: string, userId: string): void =>

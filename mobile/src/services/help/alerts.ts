@@ -18,6 +18,8 @@ export const retireAlerts = (before: HelpRequest, after: HelpRequest | undefined
   const alertId = helpAlertId(status === 'open' ? 'help' : 'help_reminder', id);
   dismissBanner(alertId);
   withdrawNotification(alertId).catch(warn);
+  // A new press reopens an answered call, and the note below is then false.
+  if (after?.status === 'open') withdrawNotification(id).catch(warn);
 
   // A teacher who heard the alarm in a pocket must not find an empty lock screen.
   const user = currentUser();

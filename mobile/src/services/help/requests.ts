@@ -27,16 +27,16 @@ export const mergeRequests = (known: HelpRequest[], arrived: HelpRequest[]): Hel
   return [...byId.values()];
 };
 
-/** A request missing from a full list is closed, unless we heard of it after asking for the list. */
+/**
+ * A full list outranks what we knew when we asked for it, since a restored backup turns revisions
+ * back. A request that is missing from it is closed, unless we heard of it after asking.
+ */
 const withFullList = (list: HelpRequest[], knownWhenAsked: HelpRequest[]): HelpRequest[] => {
-  const closed = knownWhenAsked.filter(
-    request => isUnresolved(request) && !list.some(({ id }) => id === request.id)
-  );
-  const kept = knownRequests().filter(request =>
-    request.resolvedAt
-      ? serverNow() - Date.parse(request.resolvedAt) < DAY
-      : !closed.some(({ id }) => id === request.id)
-  );
+  const kept = knownRequests().filter(request => {
+    const asked = knownWhenAsked.find(({ id }) => id === request.id);
+    if (list.some(({ id }) => id === request.id)) return request.revision !== asked?.revision;
+    return request.resolvedAt ? serverNow() - Date.parse(request.resolvedAt) < DAY : !asked;
+  });
   return dismissingAnswered(mergeRequests(kept, list));
 };
 

@@ -1,19 +1,30 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-const players = new Map<number, AudioPlayer>();
+import { logger } from '@/utils/logger';
 
-/** Plays a bundled sound, through an iPhone's mute switch. Returns a function that stops it. */
-export const play = (asset: number, loop: boolean): (() => void) => {
-  const player = players.get(asset) ?? createAudioPlayer(asset);
-  players.set(asset, player);
+import type { Sound } from './types';
+
+/** A bundled sound that plays through an iPhone's mute switch. */
+export const openSound = (asset: number, loop: boolean): Sound => {
+  const player = createAudioPlayer(asset);
   player.loop = loop;
   let stopped = false;
-  void Promise.allSettled([
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }),
-    player.seekTo(0),
-  ]).then(() => stopped || player.play());
-  return () => {
+
+  // A player that was only paused behind the lock screen would start again with the app.
+  const stop = (): void => {
+    if (stopped) return;
     stopped = true;
     player.pause();
+    player.remove();
+    player.release();
   };
+  if (!loop) player.addListener('playbackStatusUpdate', status => status.didJustFinish && stop());
+
+  const play = (): void =>
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
+      .finally(() => stopped || player.play())
+      // An iPhone refuses during a call.
+      .catch(error => logger.warn('The sound was refused', error));
+
+  return { play: () => void (stopped || player.playing || play()), stop };
 };

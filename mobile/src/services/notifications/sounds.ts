@@ -1,7 +1,8 @@
 import { Vibration } from 'react-native';
 
 import { useMicrophoneStore } from './microphone';
-import { play } from './player';
+import { openSound } from './player';
+import type { Sound } from './types';
 import CHIME from '../../../assets/chime.wav';
 import ALARM from '../../../assets/help_alarm.wav';
 
@@ -12,20 +13,21 @@ const maySound = (): boolean => useMicrophoneStore.getState().holds === 0;
 
 export const playChime = (): void => {
   Vibration.vibrate(BUZZ_MS);
-  if (maySound()) play(CHIME, false);
+  if (maySound()) openSound(CHIME, false).play();
 };
 
 /** Sounds and vibrates until the returned function is called. */
 export const ringAlarm = (): (() => void) => {
-  let stopSound: (() => void) | undefined;
+  let siren: Sound | undefined;
   const ring = (): void => {
     Vibration.vibrate(BUZZ_MS);
-    if (maySound()) stopSound ??= play(ALARM, true);
+    // Each time, since the system pauses it when earbuds come out or another app starts to play.
+    if (maySound()) (siren ??= openSound(ALARM, true)).play();
   };
   ring();
   const timer = setInterval(ring, BUZZ_EVERY_MS);
   return () => {
     clearInterval(timer);
-    stopSound?.();
+    siren?.stop();
   };
 };

@@ -23,3 +23,10 @@ export interface AlertAccess {
   /** Whether the system would show its own question. If not, open Settings. */
   canAsk: boolean;
 }
+
+export interface Sound {
+  /** Does nothing while it is playing. */
+  play: () => void;
+  /** For good. */
+  stop: () => void;
+}

@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
 import { clearBanners } from '@/services/notifications/banners';
-import { withdrawAllNotifications } from '@/services/notifications/device';
+import { showNotification, withdrawAllNotifications } from '@/services/notifications/device';
 import { onServerEvent, onSocketConnected } from '@/services/socket/events';
 import { currentUser, whileSignedIn } from '@/store/sessionStore';
+import { isForeground } from '@/utils/appState';
 import { logger } from '@/utils/logger';
 import { newId } from '@/utils/newId';
 import { noticeEvents } from '@outdoor/contract/notices';
@@ -13,6 +14,13 @@ import { presentNotice } from './present';
 import { pushReceiver, receiveNotices } from './receiver';
 
 const TOKEN_KEY = 'push-token';
+
+const SIGNED_OUT = {
+  id: 'signed-out',
+  title: 'You have been signed out',
+  body: 'Calls for help and location sharing do not work until you sign in again.',
+  priority: 'urgent',
+} as const;
 
 /** With no hosted push service to issue one, the token only names this installation. */
 const deviceToken = async (): Promise<string> => {
@@ -36,8 +44,12 @@ export const startPush = (): void => {
   // With notifications switched off, notices wait for the app to be opened.
   AppState.addEventListener('change', state => state === 'active' && register());
 
-  whileSignedIn(() => () => {
+  whileSignedIn(({ role }) => () => {
+    // A password that is changed elsewhere signs out a phone that is still in a pocket.
+    const isUnnoticed = role !== 'parent' && !isForeground();
     clearBanners();
-    withdrawAllNotifications().catch(error => logger.warn('Notices were not withdrawn', error));
+    withdrawAllNotifications()
+      .then(() => (isUnnoticed ? showNotification(SIGNED_OUT) : undefined))
+      .catch(error => logger.warn('Notices were not brought up to date', error));
   });
 };

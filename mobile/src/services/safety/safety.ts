@@ -3,7 +3,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { courseKey } from '@/hooks/useCourses';
 import { call } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
-import { refreshMembers } from '@/services/courses/cache';
+import { refreshMembers, storeAttendance } from '@/services/courses/cache';
 import { defineQueueKind } from '@/services/queue/queue';
 import { safetyApi, type RollCall, type Safety } from '@outdoor/contract/safety';
 import { toIso } from '@outdoor/contract/time';
@@ -37,6 +37,8 @@ export const rollCalls = defineQueueKind<{ courseId: string; takenAt: number; ma
     const body = { id, marks, takenAt: toIso(takenAt), sentAt: toIso(Date.now()) };
     const request = { params: { id: courseId }, body };
     storeReply(await call(safetyApi.takeRollCall, request, { ownerId, signal }));
+    // The signal may be gone again before the members have been read.
+    storeAttendance(courseId, new Map(marks.map(mark => [mark.pupilId, mark.attendance])));
     await refreshMembers(courseId);
   },
 });

@@ -100,10 +100,12 @@ export const withFix = (outing: Outing, fix: TakenFix): Outing => ({
 
 export const withReply = (outing: Outing, reply: CheckInReply, now: number): Outing => {
   const ended = outing.ended || reply.status === 'ended';
+  // The socket's word of the end can overtake a slow reply.
+  const isOutdated = ended && reply.status !== 'ended';
   return {
     ...outing,
     ended,
-    share: reply.shareLocation,
+    share: reply.shareLocation && !isOutdated,
     keepCheckingIn: reply.keepCheckingIn,
     until: ended ? Date.parse(reply.serverTime) + AFTER_END_MS : Date.parse(reply.autoEndAt),
     lastContactAt: now,

@@ -10,6 +10,7 @@ import { isNullIsland } from '@outdoor/contract/geo';
 import { LATE_HELP_MS } from '@outdoor/contract/help';
 import { LIMITS } from '@outdoor/contract/limits';
 import { isMuchWorse, isCheckInDue } from '@outdoor/contract/reporting';
+import { STALE_AFTER_MS } from '@outdoor/contract/signal';
 import { toIso } from '@outdoor/contract/time';
 import type { CheckIn, CheckInReply } from '@outdoor/contract/tracking';
 
@@ -216,6 +217,8 @@ export const createReporter = (parts: ReporterParts) => {
         const known = outings.get(course.id);
         const wanted = known || course.status === 'active' || helpIn(course.id);
         if (!wanted || course.myRole === 'parent') continue;
+        // Where an earlier outing ended is no business of this one, and no guide to a call for help.
+        if (!known && latest && clock.now() - latest.at > STALE_AFTER_MS) latest = null;
         outings.set(course.id, withCourse(known, course, clock.now()));
         if (!known || (course.status === 'ended' && !known.ended)) prompted.add(course.id);
       }

@@ -4,6 +4,7 @@ import { startBackgroundTask, stopBackgroundTask } from '@/services/location/bac
 import { IS_PHONE, watchPosition } from '@/services/location/device';
 import { useLocationStore } from '@/services/location/position';
 import type { BackgroundRequest, DevicePosition } from '@/services/location/types';
+import { showNotification, withdrawNotification } from '@/services/notifications/device';
 import { isForeground } from '@/utils/appState';
 import { coalesced } from '@/utils/inTurn';
 import { logger } from '@/utils/logger';
@@ -12,6 +13,13 @@ import { SECOND } from '@outdoor/contract/time';
 import type { OutingStatus } from './outings';
 import { useOutingStore } from './outingStore';
 import { audienceOf } from './wording';
+
+const OPEN_THE_APP = {
+  id: 'open-the-app',
+  title: 'Open the app',
+  body: 'Your location is needed for the outing, and is not shared until you do.',
+  priority: 'urgent',
+} as const;
 
 const backgroundRequest = (outings: OutingStatus[]): BackgroundRequest => {
   const sharing = outings.filter(outing => outing.sharing);
@@ -31,6 +39,14 @@ export const createSources = (onPosition: (position: DevicePosition) => void) =>
   let stopWatching: (() => void) | undefined;
   /** The running task's request; null once stopped; undefined when it must be set anew. */
   let applied: string | null | undefined;
+  let askedToOpen = false;
+
+  /** Neither system lets a stopped task start in a pocket. */
+  const askToOpen = async (isNeeded: boolean): Promise<void> => {
+    if (isNeeded === askedToOpen) return;
+    await (isNeeded ? showNotification(OPEN_THE_APP) : withdrawNotification(OPEN_THE_APP.id));
+    askedToOpen = isNeeded;
+  };
 
   const apply = coalesced(async () => {
     const { access } = useLocationStore.getState();
@@ -48,6 +64,9 @@ export const createSources = (onPosition: (position: DevicePosition) => void) =>
     // With location switched off it stays registered, and resumes when that is switched on.
     const request = wanted.length > 0 && access.background ? backgroundRequest(wanted) : null;
     const next = request && JSON.stringify(request);
+    await askToOpen(request !== null && applied === null && !isForeground()).catch(error =>
+      logger.warn('The user was not asked to open the app', error)
+    );
     if (next === applied || (request && (!allowed || !isForeground()))) return;
     try {
       await (request ? startBackgroundTask(request) : stopBackgroundTask());
