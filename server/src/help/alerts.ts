@@ -22,6 +22,7 @@ import { helpView, respondersTo } from './views';
 import { exclusively } from '../infra/database/locks';
 import type { Db } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
+import type { Draft, NewNotice } from '../notices/service';
 
 const wording = (roster: Roster, request: NamedRequest, now: number) => {
   const name = request.displayName ?? 'Someone';
@@ -41,20 +42,28 @@ const wording = (roster: Roster, request: NamedRequest, now: number) => {
   return { kind: 'help', priority: 'high', title: `${name} needs help`, body } as const;
 };
 
+const alertOf = (roster: Roster, request: NamedRequest, now: number): NewNotice => ({
+  ...wording(roster, request, now),
+  courseId: request.courseId,
+  subjectId: request.id,
+  aboutUserId: request.userId,
+  expiresAt: null,
+});
+
 /** Tells people of help requests: pushes to the teachers, and events to all who may see them. */
 export class HelpAlerts {
   constructor(private readonly core: Core) {}
 
+  first(db: Db, roster: Roster, request: NamedRequest): Draft {
+    const alert = alertOf(roster, request, request.createdAt);
+    return this.core.notices.draft(db, respondersTo(roster, request.userId), alert);
+  }
+
   /** Replaces the request's earlier alert. Call the result once the transaction has committed. */
-  async store(trx: Db, roster: Roster, request: NamedRequest): Promise<() => void> {
-    if (request.alertCount > 1) await this.withdraw(trx, request.id);
-    return this.core.notices.store(trx, respondersTo(roster, request.userId), {
-      ...wording(roster, request, this.core.clock.now()),
-      courseId: request.courseId,
-      subjectId: request.id,
-      aboutUserId: request.userId,
-      expiresAt: null,
-    });
+  async renew(trx: Db, roster: Roster, request: NamedRequest): Promise<() => void> {
+    const alert = alertOf(roster, request, this.core.clock.now());
+    await this.withdraw(trx, request.id);
+    return this.core.notices.store(trx, respondersTo(roster, request.userId), alert);
   }
 
   withdraw(trx: Db, requestId: string): Promise<void> {
@@ -126,7 +135,7 @@ export class HelpAlerts {
       if (!claimed) return undefined;
       await addSteps(trx, stepOf(id, isOpen ? 'repeated' : 'reminded', now));
       const request = await readRequest(trx, id);
-      return { request, deliver: await this.store(trx, roster, request) };
+      return { request, deliver: await this.renew(trx, roster, request) };
     });
     if (!repeated) return;
     await this.publish(repeated.request);

@@ -2,13 +2,16 @@ import { isNullIsland, roundCoordinate } from '@outdoor/contract/geo';
 import { HELP_REPEAT_MS, type HelpPress } from '@outdoor/contract/help';
 import { isMuchWorse } from '@outdoor/contract/reporting';
 
-import { addSteps, reviseRequest, stepOf } from './queries';
+import { addSteps, readRequest, reviseRequest, stepOf, type NamedRequest } from './queries';
 import type { Grant } from '../access/access';
 import { correctTime } from '../infra/clock';
+import type { Insert } from '../infra/database/insert-new';
 import type { Db } from '../infra/database/tables';
 import type { HelpRequestRow } from '../infra/database/tables/outing';
 
 type Place = Pick<HelpRequestRow, 'lat' | 'lng' | 'accuracyM' | 'fixAt'>;
+
+export const NO_PLACE: Place = { lat: null, lng: null, accuracyM: null, fixAt: null };
 
 const placeOf = ({ lat, lng, accuracyM }: HelpPress, fixAt: number): Place | undefined =>
   typeof lat === 'number' && typeof lng === 'number' && !isNullIsland({ lat, lng })
@@ -20,60 +23,83 @@ const improves = (place: Place, known: Place): boolean => {
   return measured(place).at >= measured(known).at && !isMuchWorse(measured(place), measured(known));
 };
 
-/** Stores a new press as a request of its own, or joins it to the unresolved one. Gives that id. */
-export const storePress = async (
+const unansweredSince = (now: number) => ({
+  waitingSince: now,
+  reachedAt: null,
+  ackBy: null,
+  ackAt: null,
+});
+
+const alerting = ({ id }: HelpPress, now: number) =>
+  ({ status: 'open', lastPressId: id, nextAlertAt: now + HELP_REPEAT_MS }) as const;
+
+const whenAndWhere = (press: HelpPress, now: number): { pressedAt: number; place?: Place } => {
+  const timeOf = (at: string): number => Math.max(0, correctTime(at, press.sentAt, now));
+  const pressedAt = press.pressedAt ? timeOf(press.pressedAt) : now;
+  return { pressedAt, place: placeOf(press, press.fixAt ? timeOf(press.fixAt) : pressedAt) };
+};
+
+const stepsOf = (
+  { id, userId }: HelpRequestRow,
+  pressId: string,
+  pressedAt: number,
+  now: number
+) => [stepOf(id, 'pressed', pressedAt, userId, pressId), stepOf(id, 'arrived', now)];
+
+/** A press as a request of its own. Unique keys refuse a known press, or a second unresolved request. */
+export const draftRequest = (
+  db: Db,
+  { roster: { course }, viewer: { userId, displayName, avatarId } }: Grant,
+  press: HelpPress,
+  now: number
+): { request: NamedRequest; inserts: Insert[] } => {
+  const { pressedAt, place = NO_PLACE } = whenAndWhere(press, now);
+  const row: HelpRequestRow = {
+    ...alerting(press, now),
+    ...unansweredSince(now),
+    ...place,
+    id: press.id,
+    courseId: course.id,
+    userId,
+    pressedAt,
+    createdAt: now,
+    late: Number(course.status === 'ended'),
+    alertCount: 1,
+    resolvedAt: null,
+    note: null,
+    revision: 1,
+  };
+  return {
+    request: { ...row, displayName, avatarId, ackByName: null },
+    inserts: [
+      db.insertInto('helpRequests').values(row),
+      db.insertInto('helpSteps').values(stepsOf(row, press.id, pressedAt, now)),
+    ],
+  };
+};
+
+/** Joins a new press to the person's unresolved request, if they have one. */
+export const joinPress = async (
   trx: Db,
   { roster: { course }, viewer: { userId } }: Grant,
   press: HelpPress,
   now: number
-): Promise<string> => {
-  const timeOf = (at: string): number => Math.max(0, correctTime(at, press.sentAt, now));
-  const pressedAt = press.pressedAt ? timeOf(press.pressedAt) : now;
-  const fixAt = press.fixAt ? timeOf(press.fixAt) : pressedAt;
-  const place = placeOf(press, fixAt);
-  const alerting = { status: 'open', nextAlertAt: now + HELP_REPEAT_MS } as const;
-
+): Promise<NamedRequest | undefined> => {
   const unresolved = await trx
     .selectFrom('helpRequests')
     .selectAll()
     .where(eb => eb.and({ courseId: course.id, userId }))
     .where('resolvedAt', 'is', null)
     .executeTakeFirst();
+  if (!unresolved) return undefined;
 
-  if (unresolved) {
-    const unanswered = { waitingSince: now, reachedAt: null, ackBy: null, ackAt: null };
-    await reviseRequest(trx, unresolved.id, {
-      ...alerting,
-      ...(unresolved.status === 'acknowledged' && unanswered),
-      ...(place && improves(place, unresolved) && place),
-      lastPressId: press.id,
-      alertCount: unresolved.alertCount + 1,
-    }).execute();
-  } else {
-    await trx
-      .insertInto('helpRequests')
-      .values({
-        ...alerting,
-        ...place,
-        id: press.id,
-        lastPressId: press.id,
-        courseId: course.id,
-        userId,
-        pressedAt,
-        createdAt: now,
-        waitingSince: now,
-        late: Number(course.status === 'ended'),
-        alertCount: 1,
-        revision: 1,
-      })
-      .execute();
-  }
-
-  const requestId = unresolved?.id ?? press.id;
-  await addSteps(
-    trx,
-    stepOf(requestId, 'pressed', pressedAt, userId, press.id),
-    stepOf(requestId, 'arrived', now)
-  );
-  return requestId;
+  const { pressedAt, place } = whenAndWhere(press, now);
+  await reviseRequest(trx, unresolved.id, {
+    ...alerting(press, now),
+    ...(unresolved.status === 'acknowledged' && unansweredSince(now)),
+    ...(place && improves(place, unresolved) && place),
+    alertCount: unresolved.alertCount + 1,
+  }).execute();
+  await addSteps(trx, ...stepsOf(unresolved, press.id, pressedAt, now));
+  return readRequest(trx, unresolved.id);
 };

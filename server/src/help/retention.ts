@@ -1,11 +1,10 @@
 import { DAY, HOUR } from '@outdoor/contract/time';
 
 import type { Core } from '../core';
+import { NO_PLACE } from './presses';
 import { helpLock } from './queries';
 import { heldRows, lock } from '../infra/database/locks';
 import { conflict } from '../infra/errors';
-
-const NO_PLACE = { lat: null, lng: null, accuracyM: null, fixAt: null };
 
 /** Help records outlive positions and accounts, with less in them. */
 export const installHelpRetention = ({ db, hooks, scheduler, settings }: Core): void => {
@@ -23,6 +22,8 @@ export const installHelpRetention = ({ db, hooks, scheduler, settings }: Core): 
 
   hooks.deletingUser.add(async (trx, userId) => {
     await lock(trx, [helpLock(userId)]);
+    // A first press takes no lock, and could otherwise leave its position behind.
+    await heldRows(trx, trx.selectFrom('users').select('id').where('id', '=', userId)).execute();
     await trx
       .updateTable('helpRequests')
       .set({ ...NO_PLACE, note: null })

@@ -12,7 +12,7 @@ import type { Grant } from '../access/access';
 import { isTeacher, looksAfter } from '../access/visibility';
 import type { Core } from '../core';
 import type { HelpAlerts } from './alerts';
-import { storePress } from './presses';
+import { draftRequest, joinPress } from './presses';
 import {
   addSteps,
   findByPress,
@@ -26,6 +26,7 @@ import {
 } from './queries';
 import { helpView } from './views';
 import type { Actor } from '../infra/actor';
+import { insertNew } from '../infra/database/insert-new';
 import { exclusively } from '../infra/database/locks';
 import { newestFirst, type Page } from '../infra/database/paging';
 import type { Db } from '../infra/database/tables';
@@ -149,24 +150,33 @@ export class HelpService {
   }
 
   /** A press that is known already gives nothing to deliver. */
-  private store(
+  private async store(
     db: Db,
     grant: Grant,
     press: HelpPress
   ): Promise<{ request: NamedRequest; deliver?: () => void }> {
     const { roster, viewer } = grant;
     const now = this.core.clock.now();
+    const isInTime = takesHelp(roster.course, now);
+    const draft = draftRequest(db, grant, press, now);
+    const alert = this.alerts.first(db, roster, draft.request);
+    const inserts = [...draft.inserts, ...alert.inserts];
+    const opened = { request: draft.request, deliver: alert.deliver };
+    // Nothing is read or locked first, so that a first call waits for the database only once.
+    if (isInTime && (await insertNew(db, inserts))) return opened;
+
     return exclusively(db, helpLock(viewer.userId), async trx => {
       const known = await findByPress(trx, press.id);
       if (known && (known.userId !== viewer.userId || known.courseId !== roster.course.id)) {
         throw idInUse();
       }
       if (known) return { request: known };
-      if (!takesHelp(roster.course, now)) {
-        throw conflict('not_active', 'This outing is not running. Find an adult.');
-      }
-      const request = await readRequest(trx, await storePress(trx, grant, press, now));
-      return { request, deliver: await this.alerts.store(trx, roster, request) };
+      if (!isInTime) throw conflict('not_active', 'This outing is not running. Find an adult.');
+      const request = await joinPress(trx, grant, press, now);
+      if (request) return { request, deliver: await this.alerts.renew(trx, roster, request) };
+      // The request that stood in the way has just been closed.
+      for (const insert of inserts) await trx.executeQuery(insert);
+      return opened;
     });
   }
 }

@@ -9,6 +9,7 @@ import { isDue, recordReceipts, unconfirmedStatement } from './queries';
 import type { Access } from '../access/access';
 import type { Actor } from '../infra/actor';
 import type { Clock } from '../infra/clock';
+import type { Insert } from '../infra/database/insert-new';
 import { insertable } from '../infra/database/insertable';
 import type { Db } from '../infra/database/tables';
 import type { NoticeRow } from '../infra/database/tables/core';
@@ -26,6 +27,12 @@ export type NewNotice = Omit<Notice, 'id' | 'createdAt'> & {
   /** When it is no longer worth showing. Null keeps it until it is withdrawn. */
   expiresAt: number | null;
 };
+
+export interface Draft {
+  inserts: Insert[];
+  /** Call it once the inserts have been committed. */
+  deliver: () => void;
+}
 
 interface Needs {
   access: Access;
@@ -60,8 +67,7 @@ export class Notices {
     this.readUnconfirmed = unconfirmedStatement(needs.db);
   }
 
-  /** Stores a notice in the caller's transaction. Call the result once that has committed. */
-  async store(trx: Db, userIds: string[], notice: NewNotice): Promise<() => void> {
+  draft(db: Db, userIds: string[], notice: NewNotice): Draft {
     const createdAt = this.needs.clock.now();
     const row = {
       aboutUserId: null,
@@ -71,10 +77,18 @@ export class Notices {
       receivedAt: null,
       nextTryAt: createdAt + RETRY_MS,
     };
-    for (const rows of insertable(userIds.map(userId => ({ ...row, userId })))) {
-      await trx.insertInto('notices').values(rows).execute();
-    }
-    return () => this.push(userIds, noticeView(row));
+    const pieces = [...insertable(userIds.map(userId => ({ ...row, userId })))];
+    return {
+      inserts: pieces.map(rows => db.insertInto('notices').values(rows)),
+      deliver: () => this.push(userIds, noticeView(row)),
+    };
+  }
+
+  /** Stores a notice in the caller's transaction. Call the result once that has committed. */
+  async store(trx: Db, userIds: string[], notice: NewNotice): Promise<() => void> {
+    const { inserts, deliver } = this.draft(trx, userIds, notice);
+    for (const insert of inserts) await insert.execute();
+    return deliver;
   }
 
   async send(userIds: string[], notice: NewNotice): Promise<void> {

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { fastify } from 'fastify';
 import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
 
+import { accountsApi } from '@outdoor/contract/accounts';
 import { helpApi } from '@outdoor/contract/help';
 
 import { courseLock } from '../../src/courses/roster-changes';
@@ -10,8 +14,9 @@ import { exclusively } from '../../src/infra/database/locks';
 import { formatOf } from '../../src/infra/database/migrate';
 import { MIGRATIONS } from '../../src/infra/database/migrations';
 import { connectDatabase, openDatabase } from '../../src/infra/database/open';
+import { beginRequest } from '../operating/serve';
 import { test } from '../support/fixtures';
-import { press } from '../support/moves';
+import { GATE, press } from '../support/moves';
 import { databaseForTest, queryPostgres } from '../support/postgres';
 import { freePorts } from '../support/seaweed';
 
@@ -140,4 +145,21 @@ test('help gets through, with nothing cached, while other work holds every conne
     work.open();
     await Promise.all(hogs);
   }
+});
+
+test('a press that crosses the deletion of its account leaves no position behind', async ({
+  school,
+}) => {
+  const { pupil, course } = await school.outing();
+  const { body, outcome } = await beginRequest(
+    `${school.url}/courses/${course.id}/help-requests`,
+    pupil
+  );
+  school.core.hooks.deletingUser.add(() => {
+    body.end(JSON.stringify({ id: randomUUID(), ...GATE }));
+    return Promise.race([outcome, sleep(500)]);
+  });
+  await pupil.call(accountsApi.deleteMe, {});
+  expect(await outcome).not.toBe(200);
+  expect(await school.db.selectFrom('helpRequests').select('lat').execute()).toEqual([]);
 });
