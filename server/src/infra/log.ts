@@ -55,6 +55,8 @@ const withoutFloods = (): LoggerOptions['hooks'] => {
 
 // A reader that has stopped reading must cost lines, and never block a help request.
 const standardError = destination({ dest: 2, sync: false, maxLength: MAX_UNWRITTEN_BYTES });
+// So must a full disk. At exit, pino would try for ever to write what is left.
+standardError.on('error', () => (standardError.flushSync = () => undefined));
 
 /** One JSON object a line, on standard error. */
 export const createLog = ({ logLevel }: Settings): Logger =>

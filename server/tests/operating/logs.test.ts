@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { open } from 'node:fs/promises';
 
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -115,6 +116,15 @@ test('by default a check-in is not logged, and a flood of one refusal is one lin
     'Stopping',
     'Stopped',
   ]);
+});
+
+test('a log that cannot be written, as on a full disk, holds up neither help nor a stop', async () => {
+  const readOnly = await open(import.meta.filename);
+  const school = await serve({}, readOnly.fd).finally(() => readOnly.close());
+  const { pupil, params } = await school.outing();
+  await fails(press(pupil, { id: randomUUID() }), 403);
+  expect(await press(pupil, params)).toMatchObject({ status: 'open' });
+  expect(await school.stop()).toBe(0);
 });
 
 test('a crash is logged without what the error holds, and exits with 1', async () => {

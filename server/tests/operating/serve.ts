@@ -11,16 +11,17 @@ import { officeOf, STAFF_CODE, type Person } from '../support/people';
 import { databaseForTest } from '../support/postgres';
 
 /** `outdoor-learning serve` for the length of a test, with all that it prints. */
-export const serve = async (env: Record<string, string> = {}) => {
+export const serve = async (env: Record<string, string> = {}, logTo: number | 'pipe' = 'pipe') => {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'school-'));
   const database = await databaseForTest();
   const settings = { PORT: '0', DATA_DIR: dataDir, MAP_STYLE_URL: 'none', STAFF_CODE };
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', 'serve'], {
     env: { ...settings, DATABASE_URL: database?.url, ...env },
+    stdio: ['pipe', 'pipe', logTo],
   });
   const printed = { stdout: '', stderr: '' };
   child.stdout.on('data', text => (printed.stdout += text));
-  child.stderr.on('data', text => (printed.stderr += text));
+  child.stderr?.on('data', text => (printed.stderr += text));
   const exitCode = once(child, 'close').then(([code]) => code);
   onTestFinished(async () => {
     child.kill('SIGKILL');
