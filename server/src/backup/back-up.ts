@@ -21,7 +21,7 @@ import type { Db } from '../infra/database/tables';
 import type { Storage } from '../infra/storage';
 
 interface BackupResult extends Totals {
-  /** Pictures, videos and documents whose file the school's store has lost. */
+  /** Pictures, videos, documents and pieces of replays whose file the school's store has lost. */
   missingFiles: number;
 }
 
@@ -89,6 +89,21 @@ const dropDeletedMedia = async (db: Db, copies: Storage, records: Db): Promise<v
   }
 };
 
+/** A segment is stored before it is counted, so this holds for a running stream too. */
+const countMissingSegments = async (records: Db): Promise<number> => {
+  const streams = await withFileList(records)
+    .selectFrom('liveSessions')
+    .leftJoin(FILE_LIST, join => join.onRef('folder', '=', 'mediaId').on('key', 'like', '%.m4s'))
+    .select(({ fn }) => ['segmentCount', fn.count<number>('key').as('found')])
+    .where('mediaId', 'is not', null)
+    .groupBy('id')
+    .execute();
+  return streams.reduce(
+    (sum, { segmentCount, found }) => sum + Math.max(0, segmentCount - found),
+    0
+  );
+};
+
 /** One lost file must not stop every later backup. If all are lost, it is the wrong store. */
 const countMissingFiles = async (records: Db): Promise<number> => {
   const { expected, found } = await withFileList(records)
@@ -101,7 +116,7 @@ const countMissingFiles = async (records: Db): Promise<number> => {
   if (expected > 0 && found === 0) {
     throw new Error("None of the school's media files is there. Check DATA_DIR and S3_BUCKET_URL.");
   }
-  return expected - found;
+  return expected - found + (await countMissingSegments(records));
 };
 
 const fill = async (

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { copyFile as copyLocalFile, chmod, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -15,11 +16,25 @@ import { storageOf, type Storage } from '../infra/storage';
 const MARK_FOLDER = 'restoring';
 const MARK = `${MARK_FOLDER}/unfinished`;
 
-export const isBeingRestored = async (storage: Storage): Promise<boolean> =>
-  (await storage.size(MARK)) !== null;
+const isMarked = async (storage: Storage): Promise<boolean> => (await storage.size(MARK)) !== null;
+
+/** Holds a copy of every record, from before the mark is written until after it is removed. */
+const scratchOf = ({ dataDir }: Settings): string => path.join(dataDir, 'restoring');
+
+const removeScratch = (settings: Settings): Promise<void> =>
+  rm(scratchOf(settings), { recursive: true, force: true });
+
+export const isBeingRestored = async (settings: Settings): Promise<boolean> =>
+  existsSync(scratchOf(settings)) || isMarked(storageOf(settings));
+
+/** A restore that was killed just after its commit is whole, but has not cleared up. */
+export const clearUpRestore = async (settings: Settings): Promise<void> => {
+  await removeScratch(settings);
+  await storageOf(settings).removeFolder(MARK_FOLDER);
+};
 
 const requireEmptyStore = async (storage: Storage, records: Db): Promise<void> => {
-  const isRetry = await isBeingRestored(storage);
+  const isRetry = await isMarked(storage);
   const listed = withFileList(records).selectFrom(FILE_LIST).select('key');
   for await (const { key } of storage.list()) {
     if (key === MARK) continue;
@@ -60,10 +75,7 @@ const restoreFrom = async (
     const { db } = await openStores(settings);
     await db
       .transaction()
-      .execute(async trx => {
-        await copyRecords(records, trx, tables, job);
-        await storage.removeFolder(MARK_FOLDER);
-      })
+      .execute(trx => copyRecords(records, trx, tables, job))
       .finally(() => db.destroy());
   } catch (error) {
     // A commit whose answer was lost may have gone through, and then the files are needed.
@@ -72,6 +84,8 @@ const restoreFrom = async (
       .catch(() => undefined);
     throw error;
   }
+  // The school is whole by now. Should the mark stay, `serve` removes it.
+  await storage.removeFolder(MARK_FOLDER).catch(() => undefined);
   return { records: await countRecords(records, tables), ...(await countFiles(records)) };
 };
 
@@ -89,10 +103,9 @@ export const restore = async (
   }
 
   // An older format is brought up to date in a copy: the backup itself is only read.
-  const scratch = path.join(settings.dataDir, 'restoring');
-  const copy = path.join(scratch, 'records.db');
-  await rm(scratch, { recursive: true, force: true });
-  await mkdir(scratch, { recursive: true, mode: 0o700 });
+  const copy = path.join(scratchOf(settings), 'records.db');
+  await removeScratch(settings);
+  await mkdir(scratchOf(settings), { recursive: true, mode: 0o700 });
   try {
     await copyLocalFile(backup.recordsFile, copy);
     await chmod(copy, 0o600);
@@ -103,6 +116,6 @@ export const restore = async (
     );
     return { ...totals, takenAt };
   } finally {
-    await rm(scratch, { recursive: true });
+    await removeScratch(settings);
   }
 };

@@ -135,13 +135,15 @@ test('the records go into one file, so that no write to it can fail unheard', as
   expect([...names].filter(name => name.startsWith('records'))).toEqual(['records.db']);
 });
 
-test("a lost file is counted, and another school's store is refused", async () => {
+test.for(['.pdf', '/0.m4s'])('a lost %s file is counted', async ending => {
   const list = async function* () {
-    for await (const file of school.storage.list()) if (!file.key.endsWith('.pdf')) yield file;
+    for await (const file of school.storage.list()) if (!file.key.endsWith(ending)) yield file;
   };
   const lacking = { db: school.db, storage: { ...school.storage, list } };
   expect(await backUp(lacking, await newFolder())).toMatchObject({ missingFiles: 1 });
+});
 
+test("another school's store is refused", async () => {
   const elsewhere = { db: school.db, storage: storageOf(readSettings(await emptyStores())) };
   await expect(backUp(elsewhere, await newFolder())).rejects.toThrow('Check DATA_DIR');
 });

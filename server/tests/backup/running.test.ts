@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdir, stat } from 'node:fs/promises';
+import { mkdir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { expect, test, vi } from 'vitest';
@@ -9,9 +9,11 @@ import { helpApi } from '@outdoor/contract/help';
 import { mediaIdOf } from '@outdoor/contract/media';
 
 import { backUp } from '../../src/backup/back-up';
+import { isBeingRestored } from '../../src/backup/restore';
 import { withSchool } from '../../src/cli/stores';
 import { connectDatabase } from '../../src/infra/database/open';
 import { readSettings } from '../../src/infra/settings';
+import { storageOf } from '../../src/infra/storage';
 import { runCommand, startCommand } from '../cli/command';
 import { press, report } from '../support/moves';
 import { postPhoto } from '../support/posts';
@@ -110,4 +112,22 @@ test('after kill -9, a backup is not taken for whole, and a restore must be run 
   expect((await runCommand(['serve'], target)).stderr).toMatch('has not finished');
   expect(await runCommand(['restore', whole], target)).toMatchObject({ code: 0 });
   expect(await contentsAt(target)).toEqual(await contentsAt(env));
+});
+
+test('a restore that was killed before its first file leaves no empty school to serve', async () => {
+  const env = await emptyStores();
+  await mkdir(path.join(env.DATA_DIR, 'restoring'), { recursive: true });
+  await expect(serving(env)).rejects.toThrow('has not finished');
+});
+
+test('a restore that was killed just after its commit is served, and cleared up', async () => {
+  const env = await emptyStores();
+  const settings = readSettings(env);
+  await (await serving(env)).stop();
+  await mkdir(path.join(env.DATA_DIR, 'restoring'));
+  await storageOf(settings).put('restoring/unfinished', Buffer.from('left behind'));
+  expect(await isBeingRestored(settings)).toBe(true);
+
+  await serving(env);
+  await expect.poll(() => isBeingRestored(settings)).toBe(false);
 });
