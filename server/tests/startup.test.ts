@@ -16,6 +16,8 @@ test('the defaults listen on this machine only, with limits on', () => {
 
 test.for([
   ['PORT', 'eighty'],
+  ['COORDINATE_RETENTION_DAYS', '1.000'],
+  ['STAFF_CODE', '---'],
   ['MAP_STYLE_URL', 'style.json'],
   ['RATE_LIMITS', 'no'],
   ['DATABASE_URL', 'mysql://localhost/school'],

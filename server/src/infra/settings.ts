@@ -3,11 +3,18 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { normaliseCode } from '@outdoor/contract/fields';
+
 const OPEN_FREE_MAP = 'https://tiles.openfreemap.org/styles/liberty';
 
 const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+  // Digits only: much of the world writes a thousand as 1.000.
+  return z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .pipe(z.number().min(min, error).max(max, error));
 };
 
 /** Values with commas or spaces between them. */
@@ -48,7 +55,11 @@ const settingsSchema = z
       .default('127.0.0.1'),
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z.string().refine(isPostgresAddress, 'must be a postgres:// address').optional(),
-    STAFF_CODE: z.string().max(100, 'can have at most 100 characters').optional(),
+    STAFF_CODE: z
+      .string()
+      .max(100, 'can have at most 100 characters')
+      .refine(normaliseCode, 'must have more than dashes and spaces')
+      .optional(),
     MAP_STYLE_URL: z
       .string()
       .regex(/^none$|^https?:\/\//, 'must be an http(s) address or "none"')
