@@ -30,6 +30,22 @@ test('a course that is long over still follows names and parent links', async ({
   expect(await parent.call(coursesApi.list, {})).toEqual({ items: [] });
 });
 
+test('a former teacher confirms a parent only while the pupil has no newer one', async ({
+  school,
+}) => {
+  const { teacher, pupil, params } = await school.outing();
+  await teacher.call(coursesApi.end, { params });
+  await school.advanceClock(25 * HOUR);
+  await school.parentOf(pupil, teacher);
+
+  const next = await school.outing({ pupils: 0 });
+  await pupil.call(coursesApi.join, { body: { code: next.course.joinCode } });
+  await expect(school.parentOf(pupil, teacher)).rejects.toMatchObject(
+    refusal(409, { code: 'newer_teacher' })
+  );
+  await school.parentOf(pupil, next.teacher);
+});
+
 test('the list shows each role the same course as reading it alone does', async ({ school }) => {
   const { teacher, pupil, parent, params } = await familyClass(school, { pupils: 2 });
   for (const person of [teacher, pupil, parent]) {

@@ -3,11 +3,12 @@ import type { FastifyRequest } from 'fastify';
 import type { User } from '@outdoor/contract/accounts';
 import { avatarEvents, MEDIA_LIMITS } from '@outdoor/contract/media';
 
-import { updateUser } from '../accounts/queries';
+import { seesMember } from '../access/visibility';
 import type { Core } from '../core';
 import { AVATAR_FILE } from './avatar-urls';
 import { makeAvatar } from './pictures';
 import type { Media } from './service';
+import { updateUser } from '../accounts/queries';
 import type { Actor } from '../infra/actor';
 import { conflict, idInUse, noAccess } from '../infra/errors';
 
@@ -76,7 +77,10 @@ export class Avatars {
     const viewers = new Map([[userId, { userId }]]);
     for (const courseId of await access.currentCourseIdsOf(userId)) {
       const roster = await rosters.get(courseId);
-      roster?.people.forEach((person, id) => viewers.set(id, person));
+      const owner = roster?.people.get(userId);
+      roster?.people.forEach((viewer, id) => {
+        if (owner && seesMember(viewer, owner)) viewers.set(id, viewer);
+      });
     }
     // Read last, so that of two simultaneous changes the final event carries the final picture.
     const user = await db

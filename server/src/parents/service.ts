@@ -93,6 +93,14 @@ export class ParentLinks {
     const { access, clock, rosterChanges } = this.core;
     const link = await this.load(id);
     await access.requireTeacherOf(actor, link.childId);
+    // A link opens the child's positions in courses that a former teacher may not see.
+    const inCharge = await access.currentTeachersOf(link.childId);
+    if (inCharge.length > 0 && !inCharge.includes(actor.userId)) {
+      throw conflict(
+        'newer_teacher',
+        "Ask a teacher of the pupil's current course to confirm this."
+      );
+    }
     await rosterChanges.forUsers([link.childId], trx =>
       trx
         .updateTable('parentLinks')

@@ -55,6 +55,15 @@ test('a change reaches each who shares a course, with a URL of their own, and no
   expect(heard).toEqual([...viewers.slice(0, -1).map(changesFor), []]);
 });
 
+test("a parent's photo is not sent to other families", async () => {
+  const parent = await school.parentOf(pupil, teacher);
+  const viewers = [teacher, pupil, classmate, await school.parentOf(classmate, teacher)];
+  const listeners = await Promise.all(viewers.map(viewer => viewer.listen()));
+  await setAvatar(parent);
+  const heard = await Promise.all(listeners.map(listener => listener.all(avatarEvents.update)));
+  expect(heard.map(events => events.length)).toEqual([1, 1, 0, 0]);
+});
+
 test("a removed member's URL stops working, also for a cached copy", async () => {
   await setAvatar();
   const { items } = await classmate.call(membersApi.list, { params: { id: course.id } });
