@@ -258,3 +258,35 @@ test('a token outlasts a restart, but not a change to any of its parts', async (
   await school.advanceClock(2 * HOUR);
   expect(await statusWith(session.accessToken)).toBe(401);
 });
+
+test('usernames and link codes ignore case and surrounding spaces too', async ({ school }) => {
+  const { teacher, params } = await school.outing({ pupils: 0 });
+  const { items } = await teacher.call(schoolAccountsApi.create, { params, body: { text: 'Tom' } });
+  const [{ userId, username, password, linkCode }] = items;
+  expect((await school.signIn(` ${username.toUpperCase()} `, password)).id).toBe(userId);
+
+  await signUp(school, { role: 'parent', childCode: ` ${linkCode.toLowerCase()} ` });
+  expect((await teacher.call(parentsApi.ofCourse, { params })).items).toMatchObject([
+    { childId: userId, status: 'pending' },
+  ]);
+});
+
+test('300 pupils sign up from one address, and no code of theirs has a look-alike', async ({
+  school,
+}) => {
+  const sessions = await Promise.all(
+    Array.from({ length: 300 }, (_, index) => signUp(school, { email: `${index}@school.example` }))
+  );
+  expect(sessions.map(({ user }) => user.linkCode).join('')).toMatch(/^[2-9A-HJKMNP-Z]+$/);
+});
+
+test('guessing at the staff code is stopped, also under a new e-mail each time', async ({
+  school,
+}) => {
+  const guess = (email: string, staffCode = 'GUESS') =>
+    signUp(school, { email, role: 'teacher', staffCode });
+  for (let count = 0; count < 50; count++) {
+    await expect(guess(`${count}@school.example`)).rejects.toMatchObject(refusal(403));
+  }
+  await expect(guess('lin@school.example', school.staffCode)).rejects.toMatchObject(refusal(429));
+});

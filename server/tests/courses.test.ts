@@ -69,6 +69,16 @@ test("another course's group cannot be taken or used", async ({ school }) => {
   );
 });
 
+test('neither its start time nor an edit starts a course', async ({ school }) => {
+  const body = { title: 'River walk', status: 'active' };
+  const { teacher, course, params } = await school.outing({ start: false, details: body });
+  expect(course.startAt).toBe(course.createdAt);
+  await school.advanceClock(HOUR);
+  expect(await teacher.call(coursesApi.update, { params, body })).toMatchObject({
+    status: 'draft',
+  });
+});
+
 test('starting a course whose automatic end has passed asks for new times', async ({ school }) => {
   const { teacher, params } = await school.outing({ start: false });
   await school.advanceClock(DAY);

@@ -2,10 +2,11 @@ import { expect } from 'vitest';
 
 import { announcementsApi } from '@outdoor/contract/announcements';
 import { coursesApi } from '@outdoor/contract/courses';
-import { membersApi } from '@outdoor/contract/members';
+import { memberEvents, membersApi } from '@outdoor/contract/members';
 import { noticesApi } from '@outdoor/contract/notices';
 import { parentsApi } from '@outdoor/contract/parents';
 import { MINUTE } from '@outdoor/contract/time';
+import { trackingEvents } from '@outdoor/contract/tracking';
 
 import { refusal, test } from './support/fixtures';
 import { markersFor, press, report } from './support/moves';
@@ -82,6 +83,27 @@ test('nobody joins without the teachers being told, even if the first try fails 
   ]);
 });
 
+test('an added teacher is told of joins and calls for help, until they are removed', async ({
+  school,
+}) => {
+  const { teacher, course, params } = await school.outing({ pupils: 0 });
+  const [colleague, pupil] = [await school.signUp('teacher'), await school.signUp('pupil')];
+  await teacher.call(membersApi.add, { params, body: { login: colleague.login } });
+  await pupil.call(coursesApi.join, { body: { code: course.joinCode! } });
+  await press(pupil, params);
+  const { heard, settle } = await colleague.listen();
+
+  await teacher.call(membersApi.remove, { params: { ...params, userId: colleague.id } });
+  await report(pupil, params, school.clock.now());
+  for (let minute = 0; minute < 2; minute++) await school.advanceClock(MINUTE);
+  await settle();
+
+  const names = heard.map(({ name }) => name);
+  expect(names.slice(names.indexOf('course.gone'))).toEqual(['course.gone']);
+  expect(school.pushes.to(colleague.id, 'member_joined')).toHaveLength(1);
+  expect([teacher, colleague].map(({ id }) => school.pushes.to(id, 'help').length)).toEqual([2, 1]);
+});
+
 test('a parent of two keeps access through the other child', async ({ school }) => {
   const { teacher, pupils, params } = await school.outing({ pupils: 2 });
   const parent = await school.parentOf(pupils[0], teacher);
@@ -128,6 +150,57 @@ test('moving a pupil changes at once whose positions they see', async ({ school 
   expect(await seen()).toEqual([pupils[0].id, teacher.id].sort());
   for (const pupil of pupils) await place(pupil.id, null);
   expect(await seen()).toEqual([pupils[0].id]);
+});
+
+test('an open socket is sent the fixes of its present group, and with no group only its own', async ({
+  school,
+}) => {
+  const { teacher, pupils, course, params } = await school.outing({ pupils: 2 });
+  const parent = await school.parentOf(pupils[0], teacher);
+  const listeners = [await pupils[0].listen(), await parent.listen()];
+  const place = (userId: string, groupId: string | null) =>
+    teacher.call(membersApi.update, { params: { ...params, userId }, body: { groupId } });
+  const sent = async () => {
+    for (const { heard } of listeners) heard.length = 0;
+    await school.advanceClock(MINUTE);
+    for (const member of [...pupils, teacher]) await report(member, params, school.clock.now());
+    const fixes = await Promise.all(listeners.map(({ all }) => all(trackingEvents.fix)));
+    return fixes.map(list => list.map(({ userId }) => userId));
+  };
+  const [own, other] = pupils.map(({ id }) => id);
+
+  expect(await sent()).toEqual([[own, other], [own]]);
+  for (const id of [own, teacher.id]) await place(id, course.groups[1].id);
+  expect(await sent()).toEqual([[own, teacher.id], [own]]);
+  for (const id of [own, other]) await place(id, null);
+  expect(await sent()).toEqual([[own], [own]]);
+});
+
+test('a link code reaches only its pupil and their teachers, by list or by socket', async ({
+  school,
+}) => {
+  const { teacher, pupil, pupils, params } = await school.outing({ pupils: 2 });
+  const viewers = [teacher, ...pupils, await school.parentOf(pupil, teacher)];
+  const listeners = await Promise.all(viewers.map(viewer => viewer.listen()));
+  const { linkCode } = await pupil.call(parentsApi.replaceLinkCode, { params: { id: pupil.id } });
+
+  const lists = await Promise.all(viewers.map(viewer => viewer.call(membersApi.list, { params })));
+  const events = await Promise.all(listeners.map(({ all }) => all(memberEvents.update)));
+  for (const seen of [lists, events]) {
+    expect(seen.map(one => JSON.stringify(one).includes(linkCode))).toEqual([
+      true,
+      true,
+      false,
+      false,
+    ]);
+  }
+});
+
+test("nobody's e-mail is in another family's list of members", async ({ school }) => {
+  const { teacher, pupil, params } = await school.outing({ pupils: 2 });
+  for (const viewer of [pupil, await school.parentOf(pupil, teacher)]) {
+    expect(JSON.stringify(await viewer.call(membersApi.list, { params }))).not.toContain('@');
+  }
 });
 
 test('a replaced link code stops working', async ({ school }) => {

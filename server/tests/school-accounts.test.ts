@@ -184,3 +184,15 @@ test('a reset signs a school account out everywhere, and is for school accounts 
   expect((await school.signIn(first.username, password)).id).toBe(tom.id);
   await expect(reset(pupil.id)).rejects.toMatchObject(refusal(409));
 });
+
+test("a teacher cannot reset another class's password through a course of their own", async ({
+  school,
+}) => {
+  const { accounts } = await withEarlierClass(school);
+  const [{ userId, username, password }] = accounts;
+  const { teacher, params } = await school.outing({ pupils: 0 });
+  await expect(
+    teacher.call(schoolAccountsApi.resetPassword, { params: { ...params, userId } })
+  ).rejects.toMatchObject(refusal(404));
+  expect((await school.signIn(username, password)).id).toBe(userId);
+});
