@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 
 import { announcementEvents, announcementsApi } from '@outdoor/contract/announcements';
 import { coursesApi } from '@outdoor/contract/courses';
+import { membersApi } from '@outdoor/contract/members';
 import { noticesApi } from '@outdoor/contract/notices';
 import { SECOND } from '@outdoor/contract/time';
 
@@ -36,6 +37,21 @@ test('an urgent one is pushed once to every member, and pinned until the end', a
     { text: 'Lunch at noon' },
     { text: body.text, pinned: false },
   ]);
+});
+
+test('an ordinary one is pushed quietly to pupils, parents and the other teachers', async ({
+  school,
+}) => {
+  const { teacher, pupil, params } = await school.outing();
+  const parent = await school.parentOf(pupil, teacher);
+  const colleague = await school.signUp('teacher');
+  await teacher.call(membersApi.add, { params, body: { login: colleague.login } });
+  await teacher.call(announcementsApi.create, { params, body: { text: 'Lunch at noon' } });
+  for (const { id } of [pupil, parent, colleague]) {
+    expect(school.pushes.to(id, 'announcement')).toMatchObject([
+      { body: 'Lunch at noon', priority: 'normal' },
+    ]);
+  }
 });
 
 test('it rides on check-ins until confirmed, and the teacher sees who still lacks it', async ({

@@ -83,6 +83,43 @@ test('a new press joins the unresolved request and alerts again, even after Ackn
   });
 });
 
+test('a known press neither undoes an answer nor reopens a resolved request', async ({
+  school,
+}) => {
+  const { teacher, pupil, params } = await school.outing();
+  const ids = [randomUUID(), randomUUID()];
+  const sendBoth = async (status: string) => {
+    for (const id of ids)
+      expect(await press(pupil, params, { id })).toMatchObject({ id: ids[0], status });
+  };
+  await sendBoth('open');
+  await teacher.call(helpApi.acknowledge, { params: { id: ids[0] } });
+  await sendBoth('acknowledged');
+  await teacher.call(helpApi.resolve, { params: { id: ids[0] }, body: {} });
+  await sendBoth('resolved');
+  expect(school.pushes.to(teacher.id, 'help')).toHaveLength(2);
+});
+
+test('a closed request stays closed and silent, and the next press is a new one', async ({
+  school,
+}) => {
+  const { teacher, pupil, params } = await school.outing();
+  const cancelled = await pupil.call(helpApi.cancel, { params: await press(pupil, params) });
+  const resolved = await teacher.call(helpApi.acknowledge, { params: await press(pupil, params) });
+  await teacher.call(helpApi.resolve, { params: resolved, body: {} });
+  for (const closed of [cancelled, resolved]) {
+    await expect(teacher.call(helpApi.acknowledge, { params: closed })).rejects.toMatchObject(
+      refusal(409)
+    );
+  }
+
+  school.pushes.sent = [];
+  await school.advanceClock(20 * MINUTE);
+  expect(school.pushes.sent.filter(({ payload }) => payload.kind.startsWith('help'))).toEqual([]);
+  const { items } = await teacher.call(helpApi.ofCourse, { params });
+  expect(items.map(({ status }) => status).sort()).toEqual(['cancelled', 'resolved']);
+});
+
 test("someone else's press id reveals nothing", async ({ school }) => {
   const { pupils, params } = await school.outing({ pupils: 2 });
   const { id } = await press(pupils[0], params);
@@ -111,6 +148,22 @@ test('the alert repeats every 2 minutes until acknowledged, then reminds after 1
   await school.advanceClock(MINUTE);
   expect(school.pushes.to(teacher.id, 'help_reminder')).toHaveLength(1);
   expect(alerts()).toBe(3);
+});
+
+test('an alert that reached a phone repeats all the same, to every teacher and at high priority', async ({
+  school,
+}) => {
+  const { teacher, pupil, params } = await school.outing();
+  const colleague = await school.signUp('teacher');
+  await teacher.call(membersApi.add, { params, body: { login: colleague.login } });
+  await press(pupil, params);
+  const ids = school.pushes.to(teacher.id, 'help').map(alert => alert.id);
+  await teacher.call(noticesApi.confirm, { body: { ids } });
+
+  await school.advanceClock(2 * MINUTE);
+  for (const { id } of [teacher, colleague]) {
+    expect(school.pushes.to(id, 'help').map(alert => alert.priority)).toEqual(['high', 'high']);
+  }
 });
 
 test('after kill -9 and a restart, an open request is still there and still repeats', async ({
@@ -218,6 +271,14 @@ test("a teacher's own request alerts only the other teachers, and says when ther
   await expect(teacher.call(helpApi.acknowledge, { params: { id } })).rejects.toMatchObject(
     refusal(403)
   );
+
+  const colleague = await school.signUp('teacher');
+  await teacher.call(membersApi.add, { params, body: { login: colleague.login } });
+  expect(await press(teacher, params)).toMatchObject({ responderCount: 1 });
+  expect(school.pushes.to(colleague.id, 'help')).toMatchObject([
+    { priority: 'high', title: 'Ms Lin needs help' },
+  ]);
+  expect(school.pushes.to(teacher.id, 'help')).toEqual([]);
 });
 
 test('help needs a started outing, and is accepted as late for 24 hours after it', async ({

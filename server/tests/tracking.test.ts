@@ -282,3 +282,81 @@ test('a parent of two in a group of three gets no centre, which would give away 
   for (const pupil of pupils) await report(pupil, params, now());
   expect((await parent.call(trackingApi.positions, { params })).groupCentres).toEqual([]);
 });
+
+test("a parent is given the centre of their child's group, and of no other", async ({ school }) => {
+  const { teacher, pupil, pupils, course, params, now } = await underWay(school, 6);
+  const body = { groupId: course.groups[1].id };
+  for (const { id } of pupils.slice(3)) {
+    await teacher.call(membersApi.update, { params: { ...params, userId: id }, body });
+  }
+  const parent = await school.parentOf(pupil, teacher);
+  const heard = await parent.listen();
+  for (const member of pupils) await report(member, params, now());
+  await school.advanceClock(10 * SECOND);
+
+  const own = [{ groupId: course.groups[0].id }];
+  expect((await parent.call(trackingApi.positions, { params })).groupCentres).toMatchObject(own);
+  expect((await heard.all(trackingEvents.groupCentres)).at(-1)?.items).toMatchObject(own);
+
+  await teacher.call(coursesApi.end, { params });
+  expect(await parent.call(trackingApi.positions, { params })).toMatchObject({
+    items: [],
+    groupCentres: [],
+  });
+});
+
+test.for([
+  ['east', 30, 0],
+  ['north', 0, 30],
+] as const)("a group's centre moves %s in steps of 100 m", async ([, east, north], { school }) => {
+  const { teacher, pupil, pupils, params, now } = await underWay(school, 3);
+  const parent = await school.parentOf(pupil, teacher);
+  const centres = [];
+  for (let step = 0; step < 6; step++) {
+    await school.advanceClock(30 * SECOND);
+    const place = offsetBy(GATE, east * step, north * step);
+    for (const member of pupils) await report(member, params, now(), [place]);
+    centres.push((await parent.call(trackingApi.positions, { params })).groupCentres[0]);
+  }
+  const [first] = centres;
+  const moves = centres.map(({ lat, lng }) =>
+    distanceM(first, { ...first, ...(east ? { lng } : { lat }) })
+  );
+  expect([...new Set(moves.map(Math.round))].slice(0, 2)).toEqual([0, 100]);
+});
+
+test('a centre needs three who are sharing now: not silent, at home or with location off', async ({
+  school,
+}) => {
+  const { teacher, pupil, pupils, params, now, send } = await underWay(school, 3);
+  const parent = await school.parentOf(pupil, teacher);
+  const centres = async () => (await parent.call(trackingApi.positions, { params })).groupCentres;
+  await send();
+  await school.advanceClock(10 * MINUTE);
+  for (const other of pupils.slice(1)) await report(other, params, now());
+  expect(await centres()).toEqual([]);
+
+  await send();
+  expect(await centres()).toHaveLength(1);
+  await send([], now(), { locationState: 'off' });
+  expect(await centres()).toEqual([]);
+
+  await send([], now(), { locationState: 'on' });
+  expect(await centres()).toHaveLength(1);
+  await teacher.call(membersApi.update, {
+    params: { ...params, userId: pupils[2].id },
+    body: { attendance: 'not_attending' },
+  });
+  expect(await centres()).toEqual([]);
+});
+
+test('marking a pupil as not attending hides the position that they had sent from home', async ({
+  school,
+}) => {
+  const { teacher, pupil, pupils, params, send } = await underWay(school, 2);
+  const ofPupil = { params: { ...params, userId: pupil.id } };
+  await send();
+  await teacher.call(membersApi.update, { ...ofPupil, body: { attendance: 'not_attending' } });
+  for (const viewer of [teacher, pupils[1]]) expect(await markersFor(viewer, params)).toEqual([]);
+  expect((await teacher.call(trackingApi.trail, ofPupil)).items).toEqual([]);
+});
