@@ -14,7 +14,7 @@ import { refusal, test } from '../support/fixtures';
 import { cameraJpeg, cardJpeg, cornersOf, UPRIGHT } from '../support/pictures';
 import { familyClass, postPhoto, sendFile, TAINAN } from '../support/posts';
 import { openSchool } from '../support/school';
-import { foldersKept, openUpload, readMedia } from '../support/uploads';
+import { foldersKept, openUpload, readMedia, sendFiles } from '../support/uploads';
 import { makeVideo, removeVideos } from '../support/videos';
 
 afterAll(removeVideos);
@@ -58,6 +58,23 @@ describe('posting', () => {
     });
     const thumb = await sharp(await download(school, post.thumbUrl)).metadata();
     expect([thumb.width, thumb.height]).toEqual([180, 320]);
+  });
+
+  test('a video and its poster are served with no location', async ({ school }) => {
+    const { pupil } = await school.outing();
+    const file = await readFile(
+      await makeVideo({ container: 'mov', location: '+27.2939+112.6932/' })
+    );
+    expect(file.includes('27.2939')).toBe(true);
+    const { body } = await sendFiles(school, pupil, 'POST /media', {
+      file,
+      poster: await cameraJpeg(),
+    });
+
+    expect((await download(school, body.url)).includes('27.2939')).toBe(false);
+    const thumb = await download(school, body.thumbUrl);
+    expect(await cornersOf(thumb)).toEqual(UPRIGHT);
+    expect((await sharp(thumb).metadata()).exif).toBeUndefined();
   });
 
   test('the server refuses a 4-minute video, and keeps nothing of it', async ({ school }) => {

@@ -9,9 +9,10 @@ import { LIVE_LIMITS, liveApi } from '@outdoor/contract/live';
 import { membersApi } from '@outdoor/contract/members';
 
 import { refusal } from '../support/fixtures';
-import { cardJpeg } from '../support/pictures';
+import { cameraJpeg, cardJpeg } from '../support/pictures';
 import { openSchool, type School } from '../support/school';
 import { decodeStream, ingestAt, phoneClip, startStream, tone } from '../support/streams';
+import { readMedia } from '../support/uploads';
 import { removeVideos } from '../support/videos';
 
 let clip: Buffer;
@@ -78,6 +79,16 @@ describe('starting', () => {
     await expect(start(classmate, id)).rejects.toMatchObject(refusal(409));
   });
 
+  test('a draft takes a stream, but not from someone who is live in another course', async () => {
+    const draft = await teacher.call(coursesApi.create, { body: { title: 'Bird count' } });
+    await host.call(coursesApi.join, { body: { code: draft.joinCode } });
+    const startInDraft = () => host.call(liveApi.start, { body: { courseId: draft.id } });
+    const { id } = await goLive();
+    await expect(startInDraft()).rejects.toMatchObject(refusal(409, { code: 'already_live' }));
+    await stop(id);
+    expect(await startInDraft()).toMatchObject({ status: 'starting' });
+  });
+
   test("a crashed host's slot is freed for their next tap", async () => {
     const { id } = await goLive();
     await school.advanceClock(6000);
@@ -111,6 +122,7 @@ describe('starting', () => {
   test('a parent watches, and cannot stream', async () => {
     const parent = await school.parentOf(classmate, teacher);
     const { id } = await goLive();
+    expect(school.pushes.to(parent.id, 'live')).toHaveLength(1);
     expect(await statusOf(await playlistUrl(id, parent))).toBe(200);
     await expect(start(parent)).rejects.toMatchObject(refusal(403));
   });
@@ -155,6 +167,7 @@ describe('watching', () => {
     for (const url of urls) {
       const bare = url.split('?')[0];
       expect(await statusOf(url)).toBe(200);
+      expect((await fetch(url)).headers.get('cache-control')).toMatch(/no-store|no-cache/);
       expect(await statusOf(bare, as(teacher))).toBe(200);
       expect(await statusOf(bare)).toBe(401);
       expect(await statusOf(bare, as(stranger))).toBe(403);
@@ -217,6 +230,26 @@ test('a poster replaces the plain cover that a viewer has fetched already', asyn
   expect((await fetch(cover, { headers })).status).toBe(304);
   await ingest.poster(await cardJpeg(64, 48));
   expect((await fetch(cover, { headers })).status).toBe(200);
+});
+
+test("neither a clip's location nor a poster's reaches a viewer", async () => {
+  const located = await phoneClip('ios', {
+    width: 320,
+    height: 240,
+    location: '+27.2939+112.6932/',
+  });
+  const poster = await cameraJpeg(1, 64, 48);
+  const hasMetadata = (bytes: Buffer) => bytes.includes('27.2939') || bytes.includes('Exif');
+  expect([located, poster].map(hasMetadata)).toEqual([true, true]);
+  const { id, ingest } = await startStream(school, host, course.id, located);
+  expect((await ingest.poster(poster)).status).toBe(204);
+
+  const { mediaUrl, thumbUrl } = await classmate.call(postsApi.get, { params: { id } });
+  const parts = ['init.mp4', '0.m4s'].map(name => mediaUrl.replace('index.m3u8', name));
+  for (const url of [...parts, thumbUrl]) {
+    const { status, bytes } = await readMedia(school, url);
+    expect([status, hasMetadata(bytes)]).toEqual([200, false]);
+  }
 });
 
 describe('ending', () => {
@@ -322,6 +355,13 @@ describe('ending', () => {
     expect(await posts()).toEqual([]);
     expect(await statusOf(url)).toBe(403);
     expect(await statusOf(await playlistUrl(id, teacher))).toBe(200);
+  });
+
+  test('shows the replay of a stream that a teacher made after the outing', async () => {
+    await teacher.call(coursesApi.end, { params: { id: course.id } });
+    const { id } = await goLive(teacher);
+    await stop(id, teacher);
+    expect(await posts()).toMatchObject([{ id }]);
   });
 
   test("takes a stream away with its host's account", async () => {
