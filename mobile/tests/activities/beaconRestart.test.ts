@@ -31,6 +31,7 @@ test('a beacon gives one notice a day, also after a restart with no signal', asy
   await pocket.open({ session: { ...pupil.session, user } });
   await soon(() => expect(isSearching()).toBe(true));
 
+  passBeacon({ ...BRIDGE, beaconUuid: crypto.randomUUID() });
   [FOUNTAIN, FOUNTAIN, { ...BRIDGE, major: 7 }, { ...BRIDGE, minor: 2 }].forEach(passBeacon);
   await noticesAre(FOUNTAIN);
   await soon(async () =>

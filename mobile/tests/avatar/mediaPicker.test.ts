@@ -43,6 +43,13 @@ test.each([
   expect(await pickMedia(fromAlbum)).toMatchObject({ media: { kind: 'video', durationMs } });
 });
 
+test('the camera is told to stop a video at 3 minutes', async () => {
+  await pickMedia(fromCamera);
+  expect(picker.launchCameraAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mediaTypes: ['videos'], videoMaxDuration: 180 })
+  );
+});
+
 test('only an iPhone needs our permission to record sound', async () => {
   jest.mocked(requestRecordingPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
   expect(await pickMedia(fromCamera)).toEqual(

@@ -1,7 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { queryClient } from '@/services/api/queryClient';
 import { positionsQuery } from '@/services/safety/positions';
+import { signOut } from '@/services/session';
 import { dispatchEvent } from '@/services/socket/events';
 import { coursesApi } from '@outdoor/contract/courses';
 import { membersApi } from '@outdoor/contract/members';
@@ -54,4 +56,16 @@ test('a removed pupil keeps no position of their group', async () => {
 
   await teacher.call(membersApi.remove, { params: { id: course.id, userId: pupils[1].id } });
   await waitFor(() => expect(cached(course.id)).toBeUndefined());
+});
+
+test('signing out leaves no position and no picture for the next person', async () => {
+  const clearPictures = jest.spyOn(Image, 'clearDiskCache');
+  const { teacher, course, fix } = await walkWithOneFix();
+  await signInAs(teacher);
+  await waitFor(() => expect(cached(course.id)).toEqual([fix]));
+  clearPictures.mockClear();
+
+  await signOut();
+  expect(queryClient.getQueriesData({}).filter(([, data]) => data)).toEqual([]);
+  expect(clearPictures).toHaveBeenCalled();
 });

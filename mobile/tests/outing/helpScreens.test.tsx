@@ -3,10 +3,13 @@ import { Linking, Platform, Vibration } from 'react-native';
 
 import { holdAlertSounds } from '@/services/notifications/microphone';
 import { useSessionStore } from '@/store/sessionStore';
+import { formatTime } from '@/utils/format';
 import { announcementsApi } from '@outdoor/contract/announcements';
 import { coursesApi } from '@outdoor/contract/courses';
 import { offsetBy } from '@outdoor/contract/geo';
 import { helpApi } from '@outdoor/contract/help';
+import { membersApi } from '@outdoor/contract/members';
+import { MINUTE, toIso } from '@outdoor/contract/time';
 import { trackingApi } from '@outdoor/contract/tracking';
 
 import { tapNotification } from '../phone/expo-notifications';
@@ -121,6 +124,41 @@ test('the alarm rings for the oldest request first, and the panel navigates and 
   await press('Mark as resolved');
   await screen.findByText('Resolved');
   expect(await requests()).toMatchObject([{ status: 'open' }, { note: 'Grazed knee' }]);
+});
+
+test('the panel tells when a late call was pressed and arrived, and how old its position is', async () => {
+  const { teacher, pupils, params, calls } = await setOut();
+  await teacher.call(coursesApi.end, { params });
+  await openApp(teacher);
+  const [sentAt, pressedAt, fixAt] = [20, 8, 0].map(minute => toIso(minute * MINUTE));
+  const request = await calls(pupils[0], { ...HERE, sentAt, pressedAt, fixAt });
+  await press('See on the map first');
+
+  const [pressed, arrived] = [request.pressedAt, request.createdAt].map(formatTime);
+  expect(await screen.findByText(/^Pressed at/)).toHaveTextContent(
+    new RegExp(`${pressed}, 1[12] min ago. Arrived at ${arrived}, after the outing’s end`)
+  );
+  expect(screen.getByText(/^35.01160, 135.76810 · taken (19|20) min ago/)).toBeTruthy();
+});
+
+test('a pupil always sees whether their position is shared, and with whom', async () => {
+  const { teacher, pupils, params } = await setOut();
+  const change = body =>
+    teacher.call(membersApi.update, { params: { ...params, userId: pupils[0].id }, body });
+  system.location = 'whileOpen';
+  await openApp(pupils[0], 'Account');
+  await screen.findByText(/^Location shared with your teachers, your group and your parents\. /);
+  await change({ groupId: null });
+  await screen.findByText(/^Location shared with your teachers and your parents/);
+
+  await change({ attendance: 'not_attending' });
+  await screen.findByText('Your location is not shared');
+  await waitFor(() => expect(system.watchers.size).toBe(0));
+  expect(screen.getByTestId('help-button')).toBeTruthy();
+
+  await change({ attendance: 'missing' });
+  await screen.findByText(/^Location shared with/);
+  await waitFor(() => expect(system.watchers.size).toBe(1));
 });
 
 test('while the microphone is in use, the alarm vibrates and leaves the audio alone', async () => {

@@ -41,6 +41,29 @@ describe("a pupil's locked phone", () => {
     await eventually(() => expect(pocket.unsentPresses()[0].message).not.toBeNull());
   };
 
+  test('a press does not wait for the receiver, and goes with the last position and its age', async () => {
+    const { requests } = await setOut('pupil');
+    await pocket.wait(5 * MINUTE);
+    jest
+      .spyOn(jest.requireMock('expo-location'), 'getCurrentPositionAsync')
+      .mockReturnValue(new Promise(() => {}));
+    void pocket.callForHelp();
+
+    await eventually(async () => expect(await requests()).toMatchObject([{ lat: 35.0116 }]));
+    const [{ pressedAt, fixAt }] = await requests();
+    expect(Math.round((Date.parse(pressedAt) - Date.parse(fixAt)) / MINUTE)).toBe(5);
+  });
+
+  test('a press is on disk while its first attempt is still under way', async () => {
+    const { requests } = await setOut('pupil');
+    pocket.network.state = 'silent';
+    void pocket.callForHelp();
+    await eventually(() => expect(pocket.unsentPresses()).toMatchObject([{ status: 'sending' }]));
+    const [{ id }] = pocket.unsentPresses();
+    expect([...pocket.disk.entries.values()].join()).toContain(id);
+    expect(await requests()).toEqual([]);
+  });
+
   test('a press whose reply is lost outlives the process, and counts once', async () => {
     const { requests } = await setOut('pupil');
     await pressWhile('losing replies');
@@ -322,6 +345,17 @@ describe('the connection', () => {
 
     pocket.network.state = 'up';
     expect(await readAccount()).toMatchObject({ id: pupil.session.user.id });
+  });
+
+  test("on a shared phone, one pupil's request never goes out as the next one's", async () => {
+    const { teacher, pupils, params } = await pocket.school.outing({ pupils: 2 });
+    await pocket.open(pupils[1]);
+    const request = { params, body: { id: crypto.randomUUID() } };
+    await expect(
+      pocket.load('services/api/client').call(helpApi.raise, request, { ownerId: pupils[0].id })
+    ).rejects.toMatchObject({ status: 401 });
+    expect((await teacher.call(helpApi.ofCourse, { params })).items).toEqual([]);
+    expect(signedIn()).toBe(true);
   });
 
   test('a socket that dies in silence is replaced, and what it missed is fetched', async () => {

@@ -245,6 +245,19 @@ test('a slow reply from before the end does not switch sharing back on', async (
   expect(pocket.outing().outings).toMatchObject([{ active: false, sharing: false }]);
 });
 
+test("a parent's phone takes no position during their child's outing", async () => {
+  const { teacher, pupil } = await setOut();
+  const parent = await pocket.school.parentOf(pupil, teacher);
+  await pocket.launch('active');
+  pocket.load('store/sessionStore').useSessionStore.setState({ serverUrl: pocket.network.url });
+  await pocket.load('services/api/credentials').beginSession(parent.session);
+  const { queryClient } = pocket.load('services/api/queryClient');
+  await queryClient.fetchInfiniteQuery(pocket.load('hooks/useCourses').coursesQuery);
+  await pocket.wait(MINUTE);
+
+  expect([system.taskStarts, system.watchers.size, uploads()]).toEqual([0, 0, []]);
+});
+
 test.each([
   [{ precise: false }, 'approximate', true],
   [{ location: 'whileOpen' }, 'foreground_only', false],
