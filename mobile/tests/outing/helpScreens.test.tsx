@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync, notificationAsync } from 'expo-haptics';
 import { Linking, Platform, Vibration } from 'react-native';
 
 import { holdAlertSounds } from '@/services/notifications/microphone';
@@ -60,8 +61,11 @@ test('holding calls for help, letting go does not, and the status follows the te
   await screen.findByText('Hold for 2 seconds');
   await waitFor(() => expect(screen.queryByText('Hold for 2 seconds')).toBeNull());
   expect(await requests()).toEqual([]);
+  expect(impactAsync).toHaveBeenCalledWith('heavy');
+  expect(notificationAsync).not.toHaveBeenCalled();
 
   holdFor(button, 2000);
+  expect(notificationAsync).toHaveBeenCalledWith('warning');
   await screen.findByText(SENT);
   const [request] = await requests();
   expect(request).toMatchObject(HERE);
@@ -132,6 +136,7 @@ test('the panel tells when a late call was pressed and arrived, and how old its 
   await openApp(teacher);
   const [sentAt, pressedAt, fixAt] = [20, 8, 0].map(minute => toIso(minute * MINUTE));
   const request = await calls(pupils[0], { ...HERE, sentAt, pressedAt, fixAt });
+  await screen.findByText(/^Position from (19|20) min ago/);
   await press('See on the map first');
 
   const [pressed, arrived] = [request.pressedAt, request.createdAt].map(formatTime);

@@ -18,6 +18,7 @@ import { ringAlarm } from '@/services/notifications/sounds';
 import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatAge, formatTime } from '@/utils/format';
 import type { HelpRequest } from '@outdoor/contract/help';
+import { STALE_AFTER_MS } from '@outdoor/contract/signal';
 
 interface HelpAlarmProps {
   request: HelpRequest;
@@ -27,7 +28,7 @@ interface HelpAlarmProps {
 
 /** Covers whatever is open, and unmounts none of it. */
 export const HelpAlarm = ({ request, waiting }: HelpAlarmProps) => {
-  const { id, courseId, displayName, avatarUrl, pressedAt } = request;
+  const { id, courseId, displayName, avatarUrl, pressedAt, fixAt } = request;
   const { top, bottom } = useSafeAreaInsets();
   const now = useServerNow();
   const course = useCourse(courseId).data;
@@ -85,6 +86,11 @@ export const HelpAlarm = ({ request, waiting }: HelpAlarmProps) => {
           >
             {way}
           </Text>
+          {fixAt && now - Date.parse(fixAt) >= STALE_AFTER_MS && (
+            <Text color="white" bold className="w-full text-center">
+              Position from {formatAge(fixAt, now)}
+            </Text>
+          )}
           <Text color="white" className="w-full text-center">
             Pressed at {formatTime(pressedAt)}, {formatAge(pressedAt, now)}
           </Text>
