@@ -272,7 +272,9 @@ for (const [title, fault] of Object.entries(FAULTS)) {
     await expect.poll(() => drawnEastM(page, 'Noah Patel')).toBe(100);
     await expect(page.getByText('© Test tiles')).toHaveCount(fault === 'refused' ? 1 : 0);
     await screenshot(page, `map-${fault}`);
-    await marker(page, 'Mia Chen: Help is coming').click();
+    const pin = marker(page, 'Mia Chen: Help is coming');
+    await expect(pin).toHaveCSS('background-color', 'rgb(179, 15, 15)');
+    await pin.click();
     await expect(page.getByText('120 m north')).toBeVisible();
     await screenshot(page, 'map-help');
     expect(requests.filter(({ headers }) => headers.authorization)).toEqual([]);

@@ -290,3 +290,18 @@ test('guessing at the staff code is stopped, also under a new e-mail each time',
   }
   await expect(guess('lin@school.example', school.staffCode)).rejects.toMatchObject(refusal(429));
 });
+
+test('guessing from one address is stopped, however many accounts it is spread over', async ({
+  school,
+}) => {
+  const guesses = [
+    [200, 404, (email: string) => signUp(school, { email, role: 'parent', childCode: 'GUESS' })],
+    [1000, 401, (email: string) => school.signIn(email, PASSWORD)],
+  ] as const;
+  for (const [allowed, status, guess] of guesses) {
+    for (let count = 0; count < allowed; count++) {
+      await expect(guess(`${count}@school.example`)).rejects.toMatchObject(refusal(status));
+    }
+    await expect(guess('last@school.example')).rejects.toMatchObject(refusal(429));
+  }
+});

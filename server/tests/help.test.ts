@@ -12,6 +12,7 @@ import { DAY, HOUR, MINUTE, SECOND, toIso } from '@outdoor/contract/time';
 import { refusal, test } from './support/fixtures';
 import { launchSchool } from './support/launch';
 import { GATE, press, report } from './support/moves';
+import { openSchool } from './support/school';
 
 test('a request alerts every teacher, then is acknowledged and resolved', async ({ school }) => {
   const { teacher, pupil, params } = await school.outing();
@@ -346,15 +347,23 @@ test('the list puts the oldest unanswered request first', async ({ school }) => 
   expect(items.map(request => request.id)).toEqual([ids[1], ids[2], ids[0]]);
 });
 
-test('a record loses its coordinates after 90 days', async ({ school }) => {
-  const { pupil, params } = await school.outing();
-  await pupil.call(helpApi.cancel, { params: await press(pupil, params) });
-  const stored = () => school.db.selectFrom('helpRequests').select('lat').execute();
-  await school.advanceClock(89 * DAY);
-  expect(await stored()).toEqual([{ lat: GATE.lat }]);
-  await school.advanceClock(DAY);
-  expect(await stored()).toEqual([{ lat: null }]);
-});
+test.for([
+  [90, {}],
+  [7, { COORDINATE_RETENTION_DAYS: '7' }],
+] as const)(
+  'a record loses its coordinates after %i days, given %o',
+  async ([days, env], { onTestFinished }) => {
+    const school = await openSchool({ env });
+    onTestFinished(school.close);
+    const { pupil, params } = await school.outing();
+    await pupil.call(helpApi.cancel, { params: await press(pupil, params) });
+    const stored = () => school.db.selectFrom('helpRequests').select('lat').execute();
+    await school.advanceClock((days - 1) * DAY);
+    expect(await stored()).toEqual([{ lat: GATE.lat }]);
+    await school.advanceClock(DAY);
+    expect(await stored()).toEqual([{ lat: null }]);
+  }
+);
 
 test('a cancellation that was held up does not close a later call', async ({ school }) => {
   const { pupil, params } = await school.outing();

@@ -201,6 +201,16 @@ test('positions vanish at the end, and fixes are deleted 24 hours later', async 
   expect(await rows()).toEqual([]);
 });
 
+test('fixes are also deleted 24 hours after an end that nobody tapped', async ({ school }) => {
+  const { course, now, send } = await underWay(school);
+  const fixes = () => school.db.selectFrom('fixes').selectAll().execute();
+  await send();
+  await school.advanceClock(Date.parse(course.autoEndAt) - now() + DAY - MINUTE);
+  expect(await fixes()).toHaveLength(1);
+  await school.advanceClock(MINUTE);
+  expect(await fixes()).toEqual([]);
+});
+
 test("after the end a teacher's phone stays on for pupils who have not heard, and for help", async ({
   school,
 }) => {

@@ -12,6 +12,7 @@ import { probeVideo, removeVideos } from '../../../server/tests/support/videos';
 import { microphone } from '../phone/expo-audio';
 import { camera } from '../phone/expo-camera';
 import { cacheFile, File, scratchFiles } from '../phone/expo-file-system';
+import { display } from '../phone/expo-keep-awake';
 import { openApp, withSchool } from '../support/app';
 
 const school = withSchool();
@@ -85,11 +86,13 @@ test("a phone's clips and sound become a stream that plays", async () => {
     return film(() => clipSizes.length >= total);
   };
 
+  expect(display.staysOn).toBe(false);
   fireEvent.press(await screen.findByRole('button', { name: 'Go Live' }));
   await waitFor(() => expect(microphone.deliver && filming).toBeTruthy());
   expect(camera.open).toMatchObject({ mode: 'video', mute: true, videoQuality: '480p' });
   await filmClips(4);
   await screen.findByText('LIVE');
+  expect(display.staysOn).toBe(true);
   const [{ id }] = (await teacher.call(liveApi.list, { params: { id: course.id } })).items;
   const session = () => teacher.call(liveApi.get, { params: { id } });
 

@@ -358,6 +358,19 @@ describe('the connection', () => {
     expect(signedIn()).toBe(true);
   });
 
+  test('a socket that keeps dropping is tried ever less often, down to every 10 seconds', async () => {
+    await setOut('pupil');
+    const opened = jest.spyOn(pocket.socket, 'openSocket');
+    for (const waitMs of [500, 1000, 2000, 4000, 8000, 10_000, 10_000]) {
+      opened.mockClear();
+      pocket.socket.drop();
+      await jest.advanceTimersByTimeAsync(waitMs / 2 - 1);
+      expect(opened).not.toHaveBeenCalled();
+      await jest.advanceTimersByTimeAsync(waitMs / 2 + 1);
+      expect(opened).toHaveBeenCalledTimes(1);
+    }
+  });
+
   test('a socket that dies in silence is replaced, and what it missed is fetched', async () => {
     const { pupilCalls } = await setOut('teacher', { realSocket: true });
     await eventually(() => expect(pocket.network.requestsTo('/me/push-token')).toHaveLength(1));

@@ -14,6 +14,7 @@ export const fakeSocket = () => {
       };
     },
     connect: () => line.emit('connect'),
+    drop: () => line.emit('disconnect'),
     emit: (event: { name: string }, payload: unknown) => line.emit('any', event.name, payload),
   };
 };
