@@ -84,6 +84,15 @@ test('a new press joins the unresolved request and alerts again, even after Ackn
   });
 });
 
+test('parallel copies of a later press each get an answer, and count once', async ({ school }) => {
+  const { pupil, params } = await school.outing();
+  for (let alertCount = 1; alertCount <= 20; alertCount++) {
+    const id = randomUUID();
+    const copies = Array.from({ length: 10 }, () => press(pupil, params, { id }));
+    for (const reply of await Promise.all(copies)) expect(reply).toMatchObject({ alertCount });
+  }
+});
+
 test('a known press neither undoes an answer nor reopens a resolved request', async ({
   school,
 }) => {

@@ -94,12 +94,13 @@ export const joinPress = async (
   if (!unresolved) return undefined;
 
   const { pressedAt, place } = whenAndWhere(press, now);
+  // First: a copy of this press may hold the step's id, and would wait for a revised request.
+  await addSteps(trx, ...stepsOf(unresolved, press.id, pressedAt, now));
   await reviseRequest(trx, unresolved.id, {
     ...alerting(press, now),
     ...(unresolved.status === 'acknowledged' && unansweredSince(now)),
     ...(place && improves(place, unresolved) && place),
     alertCount: unresolved.alertCount + 1,
   }).execute();
-  await addSteps(trx, ...stepsOf(unresolved, press.id, pressedAt, now));
   return readRequest(trx, unresolved.id);
 };

@@ -26,7 +26,7 @@ import {
 } from './queries';
 import { helpView } from './views';
 import type { Actor } from '../infra/actor';
-import { insertNew } from '../infra/database/insert-new';
+import { insertNew, isKeyTaken } from '../infra/database/insert-new';
 import { exclusively } from '../infra/database/locks';
 import { newestFirst, type Page } from '../infra/database/paging';
 import type { Db } from '../infra/database/tables';
@@ -165,18 +165,21 @@ export class HelpService {
     // Nothing is read or locked first, so that a first call waits for the database only once.
     if (isInTime && (await insertNew(db, inserts))) return opened;
 
-    return exclusively(db, helpLock(viewer.userId), async trx => {
-      const known = await findByPress(trx, press.id);
-      if (known && (known.userId !== viewer.userId || known.courseId !== roster.course.id)) {
-        throw idInUse();
-      }
-      if (known) return { request: known };
-      if (!isInTime) throw conflict('not_active', 'This outing is not running. Find an adult.');
-      const request = await joinPress(trx, grant, press, now);
-      if (request) return { request, deliver: await this.alerts.renew(trx, roster, request) };
-      // The request that stood in the way has just been closed.
-      for (const insert of inserts) await trx.executeQuery(insert);
-      return opened;
-    });
+    const inTurn = () =>
+      exclusively(db, helpLock(viewer.userId), async trx => {
+        const known = await findByPress(trx, press.id);
+        if (known && (known.userId !== viewer.userId || known.courseId !== roster.course.id)) {
+          throw idInUse();
+        }
+        if (known) return { request: known };
+        if (!isInTime) throw conflict('not_active', 'This outing is not running. Find an adult.');
+        const request = await joinPress(trx, grant, press, now);
+        if (request) return { request, deliver: await this.alerts.renew(trx, roster, request) };
+        // The request that stood in the way has just been closed.
+        for (const insert of inserts) await trx.executeQuery(insert);
+        return opened;
+      });
+    // Another press, which took no lock, may have opened the next request meanwhile.
+    return inTurn().catch((error: Error) => (isKeyTaken(error) ? inTurn() : Promise.reject(error)));
   }
 }

@@ -7,7 +7,8 @@ export type Insert = {
   [Table in keyof Tables]: InsertQueryBuilder<Tables, Table, InsertResult>;
 }[keyof Tables];
 
-const TAKEN = /^(23505|SQLITE_CONSTRAINT_(PRIMARYKEY|UNIQUE))$/;
+export const isKeyTaken = ({ code = '' }: NodeJS.ErrnoException): boolean =>
+  /^(23505|SQLITE_CONSTRAINT_(PRIMARYKEY|UNIQUE))$/.test(code);
 
 const asOneStatement = (inserts: Insert[]) => {
   const parts = inserts.map((insert, index) => sql`${sql.id(`part${index}`)} as (${insert})`);
@@ -26,6 +27,6 @@ export const insertNew = async (db: Db, inserts: Insert[]): Promise<boolean> => 
       });
   return stored.then(
     () => true,
-    (error: NodeJS.ErrnoException) => (TAKEN.test(error.code ?? '') ? false : Promise.reject(error))
+    (error: Error) => (isKeyTaken(error) ? false : Promise.reject(error))
   );
 };
