@@ -255,6 +255,9 @@ describe("a teacher's locked phone", () => {
     await pocket.walk(20, { every: 5 });
     await eventually(() => expect(lockScreen()).toEqual(['You have been signed out']));
     expect([signedIn(), system.locationTask]).toEqual([false, null]);
+
+    await pocket.open(await pocket.school.signIn(teacher.login));
+    await eventually(() => expect(lockScreen()).toEqual([]));
   });
 
   test('an alert that cannot be shown is not reported as having reached a teacher', async () => {

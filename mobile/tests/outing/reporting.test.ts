@@ -223,7 +223,7 @@ test('a locked phone whose pupil turns out to be missing asks to be opened, and 
 
   pocket.socket.emit(memberEvents.update, await mark('missing'));
   await eventually(() => expect(system.shown).toMatchObject([{ title: 'Open the app' }]));
-  pocket.setAppState('active');
+  await pocket.launch('active');
   await eventually(() => expect(system.locationTask).not.toBeNull());
   expect(system.onShow.size).toBe(0);
 });

@@ -2,12 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
 import { clearBanners } from '@/services/notifications/banners';
-import { showNotification, withdrawAllNotifications } from '@/services/notifications/device';
+import {
+  showNotification,
+  withdrawAllNotifications,
+  withdrawNotification,
+} from '@/services/notifications/device';
 import { onServerEvent, onSocketConnected } from '@/services/socket/events';
 import { currentUser, whileSignedIn } from '@/store/sessionStore';
 import { isForeground } from '@/utils/appState';
 import { logger } from '@/utils/logger';
 import { newId } from '@/utils/newId';
+import type { User } from '@outdoor/contract/accounts';
 import { noticeEvents } from '@outdoor/contract/notices';
 
 import { presentNotice } from './present';
@@ -34,6 +39,17 @@ const register = (): void =>
     .then(pushReceiver.register)
     .catch(error => logger.warn('Missed notices were not fetched', error));
 
+const warn = (error: unknown): void => logger.warn('Notices were not brought up to date', error);
+
+const clearNoticesOf = ({ role }: User): void => {
+  // A password that is changed elsewhere signs out a phone that is still in a pocket.
+  const isUnnoticed = role !== 'parent' && !isForeground();
+  clearBanners();
+  withdrawAllNotifications()
+    .then(() => (isUnnoticed ? showNotification(SIGNED_OUT) : undefined))
+    .catch(warn);
+};
+
 export const startPush = (): void => {
   pushReceiver.onReceive(presentNotice);
   onServerEvent(noticeEvents.push, notice => {
@@ -44,12 +60,8 @@ export const startPush = (): void => {
   // With notifications switched off, notices wait for the app to be opened.
   AppState.addEventListener('change', state => state === 'active' && register());
 
-  whileSignedIn(({ role }) => () => {
-    // A password that is changed elsewhere signs out a phone that is still in a pocket.
-    const isUnnoticed = role !== 'parent' && !isForeground();
-    clearBanners();
-    withdrawAllNotifications()
-      .then(() => (isUnnoticed ? showNotification(SIGNED_OUT) : undefined))
-      .catch(error => logger.warn('Notices were not brought up to date', error));
+  whileSignedIn(user => {
+    withdrawNotification(SIGNED_OUT.id).catch(warn);
+    return () => clearNoticesOf(user);
   });
 };

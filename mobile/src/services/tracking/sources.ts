@@ -39,7 +39,8 @@ export const createSources = (onPosition: (position: DevicePosition) => void) =>
   let stopWatching: (() => void) | undefined;
   /** The running task's request; null once stopped; undefined when it must be set anew. */
   let applied: string | null | undefined;
-  let askedToOpen = false;
+  /** Undefined at first, since the notice outlives the process. */
+  let askedToOpen: boolean | undefined;
 
   /** Neither system lets a stopped task start in a pocket. */
   const askToOpen = async (isNeeded: boolean): Promise<void> => {
@@ -64,7 +65,8 @@ export const createSources = (onPosition: (position: DevicePosition) => void) =>
     // With location switched off it stays registered, and resumes when that is switched on.
     const request = wanted.length > 0 && access.background ? backgroundRequest(wanted) : null;
     const next = request && JSON.stringify(request);
-    await askToOpen(request !== null && applied === null && !isForeground()).catch(error =>
+    const isStuck = request !== null && applied === null && AppState.currentState === 'background';
+    await askToOpen(isStuck && wanted.some(outing => outing.sharing)).catch(error =>
       logger.warn('The user was not asked to open the app', error)
     );
     if (next === applied || (request && (!allowed || !isForeground()))) return;
