@@ -273,7 +273,7 @@ for (const [title, fault] of Object.entries(FAULTS)) {
     await expect(page.getByText('© Test tiles')).toHaveCount(fault === 'refused' ? 1 : 0);
     await screenshot(page, `map-${fault}`);
     const pin = marker(page, 'Mia Chen: Help is coming');
-    await expect(pin).toHaveCSS('background-color', 'rgb(179, 15, 15)');
+    await expect(pin.getByTestId('help-flag')).toHaveCSS('background-color', 'rgb(179, 15, 15)');
     await pin.click();
     await expect(page.getByText('120 m north')).toBeVisible();
     await screenshot(page, 'map-help');

@@ -48,6 +48,7 @@ export const HelpPins = ({ requests, zoom, now, onPress }: HelpPinsProps) =>
           >
             <View className="items-center">
               <View
+                testID="help-flag"
                 className="min-h-11 flex-row items-center gap-1.5 rounded-full border-2 border-white bg-danger-fill pl-2 pr-3.5"
                 style={{ maxWidth: WIDTH }}
               >
