@@ -18,7 +18,7 @@ import { ringAlarm } from '@/services/notifications/sounds';
 import { BAR_TEXT_GROWTH } from '@/theme/tokens';
 import { formatAge, formatTime } from '@/utils/format';
 import type { HelpRequest } from '@outdoor/contract/help';
-import { STALE_AFTER_MS } from '@outdoor/contract/signal';
+import { ageMs, STALE_AFTER_MS } from '@outdoor/contract/signal';
 
 interface HelpAlarmProps {
   request: HelpRequest;
@@ -86,7 +86,7 @@ export const HelpAlarm = ({ request, waiting }: HelpAlarmProps) => {
           >
             {way}
           </Text>
-          {fixAt && now - Date.parse(fixAt) >= STALE_AFTER_MS && (
+          {fixAt && ageMs(fixAt, now) >= STALE_AFTER_MS && (
             <Text color="white" bold className="w-full text-center">
               Position from {formatAge(fixAt, now)}
             </Text>
